@@ -1,0 +1,85 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from coincide.auth.dependencies import Caller
+from coincide.context import Context
+from coincide.errors import InvalidInputError
+from coincide.idempotency.service import IdempotencyKeyHeader, claim_idempotency_key
+from coincide.schemas import MAX_DATE, MIN_DATE, LocalDate
+from coincide.trips import queries, service
+from coincide.trips.schemas import OwnTrip, SharedTrip, TripCreate, TripUpdate
+from coincide.users.locks import lock_user
+
+router = APIRouter(tags=["trips"])
+
+
+@router.get("/map")
+def list_visible_trips(
+    context: Context,
+    caller: Caller,
+    from_date: Annotated[LocalDate, Query(alias="from")] = MIN_DATE,
+    to_date: Annotated[LocalDate, Query(alias="to")] = MAX_DATE,
+) -> list[SharedTrip]:
+    """List every trip that the caller may see and that has a day in the range, ends included."""
+    if to_date < from_date:
+        raise InvalidInputError("end_before_start", f"to={to_date} precedes from={from_date}")
+    with context.begin_transaction() as session:
+        return queries.list_visible_trips(
+            session, viewer_id=caller.user_id, from_date=from_date, to_date=to_date
+        )
+
+
+@router.get("/trips")
+def list_own_trips(context: Context, caller: Caller) -> list[OwnTrip]:
+    with context.begin_transaction() as session:
+        return queries.list_own_trips(session, owner_id=caller.user_id)
+
+
+@router.get("/trips/{trip_id}")
+def get_trip(context: Context, caller: Caller, trip_id: UUID) -> OwnTrip | SharedTrip:
+    with context.begin_transaction() as session:
+        trip = queries.get_visible_trip(session, viewer_id=caller.user_id, trip_id=trip_id)
+        schema = OwnTrip if trip.owner_id == caller.user_id else SharedTrip
+        return schema.model_validate(trip)
+
+
+@router.post("/trips", status_code=201)
+def create_trip(
+    context: Context, caller: Caller, body: TripCreate, idempotency_key: IdempotencyKeyHeader = None
+) -> OwnTrip:
+    """Create a trip. A replay changes nothing and returns the trip's current state."""
+    with context.begin_transaction() as session:
+        lock_user(session, caller.user_id)
+        if claim_idempotency_key(session, user_id=caller.user_id, key=idempotency_key):
+            service.create_trip(session, owner_id=caller.user_id, fields=body)
+        return OwnTrip.model_validate(queries.get_own_trip(session, owner_id=caller.user_id, trip_id=body.id))
+
+
+@router.patch("/trips/{trip_id}")
+def update_trip(
+    context: Context,
+    caller: Caller,
+    trip_id: UUID,
+    body: TripUpdate,
+    idempotency_key: IdempotencyKeyHeader = None,
+) -> OwnTrip:
+    """Change the given fields. A replay changes nothing and returns the trip's current state."""
+    with context.begin_transaction() as session:
+        lock_user(session, caller.user_id)
+        trip = queries.get_own_trip(session, owner_id=caller.user_id, trip_id=trip_id)
+        if claim_idempotency_key(session, user_id=caller.user_id, key=idempotency_key):
+            service.update_trip(session, trip=trip, changes=body)
+        return OwnTrip.model_validate(trip)
+
+
+@router.delete("/trips/{trip_id}", status_code=204)
+def delete_trip(
+    context: Context, caller: Caller, trip_id: UUID, idempotency_key: IdempotencyKeyHeader = None
+) -> None:
+    with context.begin_transaction() as session:
+        lock_user(session, caller.user_id)
+        if claim_idempotency_key(session, user_id=caller.user_id, key=idempotency_key):
+            trip = queries.get_own_trip(session, owner_id=caller.user_id, trip_id=trip_id)
+            service.delete_trip(session, trip=trip)

@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from coincide.errors import NotFoundError
+from coincide.users.models import User
+
+
+def lock_users(session: Session, *user_ids: UUID) -> list[User]:
+    """Lock the user rows until the transaction ends, and return them in the order of `user_ids`.
+
+    Every write takes this lock first. It makes per-user limits exact and excludes a concurrent
+    account deletion. Rows are locked in id order, which prevents deadlocks.
+    """
+    statement = select(User).where(User.id.in_(user_ids)).order_by(User.id).with_for_update(key_share=True)
+    users_by_id = {user.id: user for user in session.scalars(statement)}
+    if missing_ids := set(user_ids) - users_by_id.keys():
+        raise NotFoundError("user_not_found", f"user_id={missing_ids.pop()} does not exist")
+    return [users_by_id[user_id] for user_id in user_ids]
+
+
+def lock_user(session: Session, user_id: UUID) -> User:
+    return lock_users(session, user_id)[0]

@@ -1,0 +1,27 @@
+from datetime import date, timedelta
+from random import Random
+
+from coincide.cities.catalog import get_local_date
+from coincide.cities.schemas import City
+from coincide.weather.forecast_provider import DailyForecast, WeatherCondition
+
+FORECAST_DAY_COUNT = 16
+CONDITIONS: list[WeatherCondition] = ["clear", "partly_cloudy", "cloudy", "rain"]
+
+
+class FakeForecastProvider:
+    """Returns sample values that are stable per city and date."""
+
+    def fetch_forecast(self, city: City) -> list[DailyForecast]:
+        today = get_local_date(city)
+        return [
+            create_sample_forecast(city, today + timedelta(offset)) for offset in range(FORECAST_DAY_COUNT)
+        ]
+
+
+def create_sample_forecast(city: City, forecast_date: date) -> DailyForecast:
+    random = Random(f"{city.id}:{forecast_date}")
+    high_c = random.randint(14, 22)
+    return DailyForecast(
+        date=forecast_date, high_c=high_c, low_c=high_c - 8, condition=random.choice(CONDITIONS)
+    )
