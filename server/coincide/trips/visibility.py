@@ -17,7 +17,7 @@ _VIEWER_OWNER_PAIRS = union_all(
     ),
     select(User.id.label("viewer_id"), User.id.label("owner_id")),
 ).subquery("viewer_owner_pairs")
-_VIEWER_ID = _VIEWER_OWNER_PAIRS.c.viewer_id
+VIEWER_ID = _VIEWER_OWNER_PAIRS.c.viewer_id
 
 # A check constraint guarantees that circle_id is NULL unless visibility is "circle".
 _VISIBLE_TRIPS = (
@@ -25,9 +25,9 @@ _VISIBLE_TRIPS = (
     .join(_VIEWER_OWNER_PAIRS, _VIEWER_OWNER_PAIRS.c.owner_id == Trip.owner_id)
     .where(
         or_(
-            Trip.owner_id == _VIEWER_ID,
+            Trip.owner_id == VIEWER_ID,
             Trip.visibility == "everyone",
-            exists().where(CircleMember.circle_id == Trip.circle_id, CircleMember.user_id == _VIEWER_ID),
+            exists().where(CircleMember.circle_id == Trip.circle_id, CircleMember.user_id == VIEWER_ID),
         )
     )
 )
@@ -38,9 +38,14 @@ def select_visible_trips(viewer_id: UUID | BindParameter[UUID]) -> Select[Trip]:
     return _VISIBLE_TRIPS.where(_VIEWER_OWNER_PAIRS.c.viewer_id == viewer_id)
 
 
+def select_shared_trips() -> Select[Trip]:
+    """Select each trip once per friend who may see it. The VIEWER_ID column identifies that friend."""
+    return _VISIBLE_TRIPS.where(Trip.owner_id != VIEWER_ID)
+
+
 def get_viewer_ids(session: Session, trip: Trip) -> set[UUID]:
     """Return the id of every user who may see `trip`, the owner included."""
-    statement = _VISIBLE_TRIPS.with_only_columns(_VIEWER_ID).where(
+    statement = _VISIBLE_TRIPS.with_only_columns(VIEWER_ID).where(
         Trip.id == trip.id, Trip.owner_id == trip.owner_id
     )
     return set(session.scalars(statement))

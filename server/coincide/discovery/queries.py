@@ -1,0 +1,73 @@
+"""Friends' trips that are of interest without being overlaps."""
+
+from datetime import timedelta
+from math import asin, cos, radians, sin, sqrt
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from coincide.cities.schemas import City
+from coincide.discovery.schemas import NearbyKind, NearbyTrip
+from coincide.overlaps.matches import VISITING_TRIPS, get_earliest_local_date, is_past
+from coincide.trips.models import Trip
+from coincide.trips.schemas import SharedTrip
+from coincide.trips.visibility import select_visible_trips
+from coincide.users.models import User
+
+MAX_DAY_GAP = timedelta(days=2)
+MAX_DISTANCE_KM = 100
+EARTH_RADIUS_KM = 6371
+
+
+def list_visits(session: Session, *, viewer_id: UUID) -> list[SharedTrip]:
+    statement = VISITING_TRIPS.where(User.id == viewer_id, Trip.end_date >= get_earliest_local_date())
+    return [
+        SharedTrip.model_validate(trip)
+        for trip in session.scalars(statement.order_by(Trip.start_date, Trip.id))
+        if not is_past(trip.end_date, city_id=trip.city_id)
+    ]
+
+
+def list_nearby_trips(session: Session, *, own_trip: Trip) -> list[NearbyTrip]:
+    statement = (
+        select_visible_trips(own_trip.owner_id)
+        .where(
+            Trip.owner_id != own_trip.owner_id,
+            Trip.end_date >= own_trip.start_date - MAX_DAY_GAP,
+            Trip.start_date <= own_trip.end_date + MAX_DAY_GAP,
+        )
+        .order_by(Trip.start_date, Trip.id)
+    )
+    candidates = (build_nearby_trip(own_trip, friend_trip) for friend_trip in session.scalars(statement))
+    return [candidate for candidate in candidates if candidate is not None]
+
+
+def build_nearby_trip(own_trip: Trip, friend_trip: Trip) -> NearbyTrip | None:
+    """Classify a `friend_trip` within MAX_DAY_GAP of `own_trip`. Return None if it is not nearby."""
+    days_before = (own_trip.start_date - friend_trip.end_date).days
+    days_after = (friend_trip.start_date - own_trip.end_date).days
+    day_gap = max(days_before, days_after, 0)
+    distance_km = compute_distance_km(own_trip.city, friend_trip.city)
+    is_same_city = own_trip.city_id == friend_trip.city_id
+
+    kind: NearbyKind
+    if is_same_city and day_gap > 0:
+        kind = "leaves_before" if days_before > 0 else "arrives_after"
+    elif not is_same_city and day_gap == 0 and distance_km <= MAX_DISTANCE_KM:
+        kind = "nearby_city"
+    else:
+        return None
+    return NearbyTrip(
+        trip=SharedTrip.model_validate(friend_trip),
+        kind=kind,
+        day_gap=day_gap,
+        distance_km=round(distance_km),
+    )
+
+
+def compute_distance_km(origin: City, destination: City) -> float:
+    """Return the great-circle distance, by the haversine formula."""
+    latitude_term = sin(radians(destination.lat - origin.lat) / 2) ** 2
+    longitude_term = sin(radians(destination.lng - origin.lng) / 2) ** 2
+    haversine = latitude_term + cos(radians(origin.lat)) * cos(radians(destination.lat)) * longitude_term
+    return 2 * EARTH_RADIUS_KM * asin(sqrt(haversine))

@@ -1,0 +1,113 @@
+"""Keeps the `overlaps` table in step with the live matches, which decides who is notified."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID, uuid4
+
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, literal, select, union_all
+from sqlalchemy.orm import Session
+
+from coincide.overlaps.matches import (
+    IS_RECORD_OF_MATCH,
+    IS_RECORD_UP_TO_DATE,
+    MATCHES,
+    get_earliest_local_date,
+    is_past,
+)
+from coincide.overlaps.models import OverlapRecord
+from coincide.users.locks import lock_users
+
+RECOMPUTE_TASK = "overlaps.recompute"
+
+_MATCHES_WITH_RECORDS = (
+    select(MATCHES, OverlapRecord.id.label("record_id"), IS_RECORD_UP_TO_DATE.is_(True).label("is_recorded"))
+    .outerjoin(OverlapRecord, IS_RECORD_OF_MATCH)
+    .where(MATCHES.c.to_date >= bindparam("min_date"))
+)
+# Each branch uses its own index, whereas `recipient_id = user OR friend_id = user` uses neither.
+_USER_MATCHES = union_all(
+    _MATCHES_WITH_RECORDS.where(MATCHES.c.recipient_id == bindparam("user_id")),
+    _MATCHES_WITH_RECORDS.where(MATCHES.c.friend_id == bindparam("user_id")),
+)
+
+
+@dataclass(frozen=True, kw_only=True)
+class Match:
+    recipient_id: UUID
+    own_trip_id: UUID | None
+    friend_id: UUID
+    friend_trip_id: UUID
+    city_id: str
+    from_date: date
+    to_date: date
+    record_id: UUID | None
+    # False if there is no record, or if the record has another city or other dates.
+    is_recorded: bool
+
+    @property
+    def is_visit(self) -> bool:
+        return self.own_trip_id is None
+
+
+def record_new_matches(session: Session, *, user_id: UUID) -> dict[UUID, Match]:
+    """Record the new and changed matches in which the user is the recipient or the friend.
+
+    Return those that need a notification, by record id. A visit needs none if its recipient also has
+    an overlap with the same trip.
+    """
+    matches = lock_matches(session, user_id=user_id)
+    new_matches = {uuid4(): match for match in matches if not match.is_recorded}
+    if not new_matches:
+        return {}
+    delete_records(session, [match.record_id for match in new_matches.values() if match.record_id])
+    session.add_all(build_record(record_id, match) for record_id, match in new_matches.items())
+    session.flush()
+
+    overlap_keys = {(match.recipient_id, match.friend_trip_id) for match in matches if not match.is_visit}
+    return {
+        record_id: match
+        for record_id, match in new_matches.items()
+        if not (match.is_visit and (match.recipient_id, match.friend_trip_id) in overlap_keys)
+    }
+
+
+def lock_matches(session: Session, *, user_id: UUID) -> list[Match]:
+    """Lock both users of each unrecorded match, and return all current matches between locked users.
+
+    The locks exclude other workers and every write that could change those matches. A match with any
+    other user that appears meanwhile is left to the job of the write that caused it.
+    """
+    locked_ids: set[UUID] = set()
+    for match in list_upcoming_matches(session, user_id=user_id):
+        if not match.is_recorded:
+            locked_ids |= {match.recipient_id, match.friend_id}
+    if not locked_ids:
+        return []
+    lock_users(session, *locked_ids)
+    matches = list_upcoming_matches(session, user_id=user_id)
+    return [match for match in matches if {match.recipient_id, match.friend_id} <= locked_ids]
+
+
+def list_upcoming_matches(session: Session, *, user_id: UUID) -> list[Match]:
+    rows = session.execute(_USER_MATCHES, {"user_id": user_id, "min_date": get_earliest_local_date()})
+    return [Match(**row._asdict()) for row in rows if not is_past(row.to_date, city_id=row.city_id)]
+
+
+def build_record(record_id: UUID, match: Match) -> OverlapRecord:
+    return OverlapRecord(
+        id=record_id,
+        recipient_id=match.recipient_id,
+        own_trip_id=match.own_trip_id,
+        friend_trip_id=match.friend_trip_id,
+        city_id=match.city_id,
+        from_date=match.from_date,
+        to_date=match.to_date,
+    )
+
+
+def delete_records(session: Session, record_ids: Collection[UUID]) -> None:
+    """Delete the records and their notifications. The caller holds the row lock of each recipient."""
+    # One array parameter, because a statement may have at most 65,535 parameters.
+    id_array = literal(list(record_ids), ARRAY(Uuid))
+    session.execute(delete(OverlapRecord).where(OverlapRecord.id == any_(id_array)))
