@@ -4,7 +4,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey, true
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
+from coincide.cities.catalog import get_city
 from coincide.cities.models import CityRecord
+from coincide.cities.schemas import City
 from coincide.database import Base, CreatedAt
 from coincide.users.contact_hash import hash_contact
 
@@ -30,6 +32,14 @@ class User(Base):
     notify_friendships: Mapped[bool] = mapped_column(server_default=true())
     calendar_feed_token: Mapped[str | None] = mapped_column(unique=True)
     created_at: Mapped[CreatedAt]
+
+    @property
+    def home_city(self) -> City | None:
+        return get_city(self.home_city_id) if self.home_city_id else None
+
+    @validates("home_city_id")
+    def validate_home_city_id(self, _key: str, city_id: str | None) -> str | None:
+        return None if city_id is None else get_city(city_id).id
 
     @validates("email")
     def update_email_hash(self, _key: str, email: str) -> str:
