@@ -1,0 +1,91 @@
+"""The city and district tables."""
+
+from collections import defaultdict
+
+from coincide.cities.names import create_name_key, split_list
+from scripts.reference_data.airports import Airport
+from scripts.reference_data.alternate_names import is_plain_name, join_alternate_names
+from scripts.reference_data.localities import Locality
+from scripts.reference_data.selection import Selection
+from scripts.reference_data.tables import OVERRIDE_DIRECTORY, OutputRow, SourceRow, read_table
+from scripts.reference_data.territories import get_region_name, load_country_names
+
+
+def apply_released_ids(localities: list[Locality], released_rows: list[SourceRow]) -> None:
+    """Keep each released id on its locality when the sources add, change or reassign an IATA code."""
+    ids_by_geoname_id = {row["geoname_id"]: row["id"] for row in released_rows if row["geoname_id"]}
+    reserved_ids = set(ids_by_geoname_id.values())
+    for locality in localities:
+        if locality.geoname_id in ids_by_geoname_id:
+            locality.id = ids_by_geoname_id[locality.geoname_id]
+        elif locality.id in reserved_ids:
+            locality.id = f"G{locality.geoname_id}"
+
+
+def apply_overrides(localities: list[Locality], airports: dict[str, Airport]) -> None:
+    localities_by_id = {locality.id: locality for locality in localities}
+    for override in read_table(OVERRIDE_DIRECTORY / "destinations.csv"):
+        locality = localities_by_id[override["id"]]
+        locality.is_destination = True
+        locality.set_primary_name(override["name"])
+        locality.alternate_names += split_list(override["alternate_names"])
+        for code in split_list(override["airport_codes"]):
+            airports[code].locality = locality
+
+
+def get_name_keys(city: Locality) -> set[str]:
+    return {create_name_key(name) for name in [city.name, *city.alternate_names]}
+
+
+def group_districts(selection: Selection) -> dict[Locality, list[Locality]]:
+    """Return each city's districts, omitting those that repeat one of the city's own names."""
+    districts_by_city = defaultdict(list)
+    for district, city in selection.parents_by_district.items():
+        if is_plain_name(district.name) and create_name_key(district.name) not in get_name_keys(city):
+            districts_by_city[city].append(district)
+    return districts_by_city
+
+
+def create_district_rows(selection: Selection) -> list[OutputRow]:
+    return [
+        {
+            "city_id": city.id,
+            "name": district.name,
+            "region": get_region_name(district),
+            "population": district.population,
+        }
+        for city, districts in sorted(group_districts(selection).items(), key=lambda item: item[0].id)
+        for district in districts
+    ]
+
+
+def create_city_row(city: Locality, district_names: list[str]) -> OutputRow:
+    alternate_names = [*filter(is_plain_name, city.alternate_names), *district_names]
+    return {
+        "id": city.id,
+        "name": city.name,
+        "region": get_region_name(city),
+        "country_code": city.country_code,
+        "country_name": load_country_names()[city.country_code],
+        "lat": city.lat,
+        "lng": city.lng,
+        "timezone": city.timezone,
+        "population": city.population,
+        "alternate_names": join_alternate_names(alternate_names, primary_name=city.name),
+        "is_destination": int(city.is_destination),
+        "elevation_m": city.elevation_m,
+        "geoname_id": city.geoname_id,
+    }
+
+
+def create_city_rows(selection: Selection, released_rows: list[SourceRow]) -> list[OutputRow]:
+    """Return the selected cities, plus every released row that the sources no longer contain."""
+    rows_by_id: dict[str, OutputRow] = {row["id"]: row for row in released_rows}
+    city_name_keys = {key for city in selection.cities for key in get_name_keys(city)}
+    districts_by_city = group_districts(selection)
+    for city in selection.cities:
+        # Venice is a district of Los Angeles, but as an alternate name it would outrank the Italian city.
+        names = [district.name for district in districts_by_city.get(city, [])]
+        unambiguous_names = [name for name in names if create_name_key(name) not in city_name_keys]
+        rows_by_id[city.id] = create_city_row(city, unambiguous_names)
+    return [rows_by_id[city_id] for city_id in sorted(rows_by_id)]
