@@ -1,5 +1,6 @@
 """Friendships. The caller of a write holds the row locks of both users."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import delete, func, select, tuple_, update
@@ -88,5 +89,10 @@ def set_trips_hidden(session: Session, *, owner_id: UUID, friend_id: UUID, is_hi
 
 def emit_friendship_change(session: Session, *, user_id: UUID, friend_id: UUID) -> None:
     emit_change(session, resource="friends", user_ids=[user_id, friend_id])
-    emit_change(session, resource="trips", user_ids=[user_id, friend_id])
-    enqueue_job(session, task_name="overlaps.recompute", payload={"user_id": str(user_id)})
+    emit_visibility_change(session, owner_id=user_id, viewer_ids=[user_id, friend_id])
+
+
+def emit_visibility_change(session: Session, *, owner_id: UUID, viewer_ids: Iterable[UUID]) -> None:
+    """Make `viewer_ids` refetch their trips, and schedule overlap recomputation for `owner_id`."""
+    emit_change(session, resource="trips", user_ids=viewer_ids)
+    enqueue_job(session, task_name="overlaps.recompute", payload={"user_id": str(owner_id)})

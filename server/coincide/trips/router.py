@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query
 
 from coincide.auth.dependencies import Caller
 from coincide.context import Context
+from coincide.documents.service import delete_trip_files
 from coincide.errors import InvalidInputError
 from coincide.idempotency.service import IdempotencyKeyHeader, claim_idempotency_key
 from coincide.schemas import MAX_DATE, MIN_DATE, LocalDate
@@ -82,4 +83,5 @@ def delete_trip(
         lock_user(session, caller.user_id)
         if claim_idempotency_key(session, user_id=caller.user_id, key=idempotency_key):
             trip = queries.get_own_trip(session, owner_id=caller.user_id, trip_id=trip_id)
+            delete_trip_files(session, trip=trip)
             service.delete_trip(session, trip=trip)
