@@ -1,4 +1,3 @@
-from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
@@ -36,5 +35,5 @@ def list_devices(session: Session, *, user_id: UUID) -> list[Device]:
     return list(session.scalars(statement))
 
 
-def delete_devices(session: Session, *, tokens: Collection[str]) -> None:
-    session.execute(delete(Device).where(Device.token.in_(tokens)))
+def delete_device(session: Session, *, token: str) -> None:
+    session.execute(delete(Device).where(Device.token == token))

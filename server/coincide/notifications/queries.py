@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select
+from sqlalchemy import Executable, and_, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from coincide.cities.catalog import get_city
@@ -55,16 +55,20 @@ _VISIBLE_NOTIFICATIONS = (
 
 
 def list_newest_notifications(session: Session, *, recipient_id: UUID) -> list[Notification]:
-    condition = NotificationRecord.recipient_id == recipient_id
-    return list_visible_notifications(session, condition, limit=MAX_LISTED_NOTIFICATIONS)
+    statement = _VISIBLE_NOTIFICATIONS.where(NotificationRecord.recipient_id == recipient_id)
+    return load_notifications(session, statement.limit(MAX_LISTED_NOTIFICATIONS))
 
 
-def list_visible_notifications(
-    session: Session, condition: ColumnElement[bool], *, limit: int | None = None
-) -> list[Notification]:
-    """List the notifications that satisfy `condition`, newest first and then by from_date."""
-    rows = session.execute(_VISIBLE_NOTIFICATIONS.where(condition).limit(limit))
+def list_batch_notifications(session: Session, *, recipient_id: UUID, batch_id: UUID) -> list[Notification]:
+    """List the recipient's notifications of one batch, earliest from_date first."""
+    statement = _VISIBLE_NOTIFICATIONS.where(
+        NotificationRecord.recipient_id == recipient_id, NotificationRecord.batch_id == batch_id
+    )
+    return load_notifications(session, statement)
+
+
+def load_notifications(session: Session, statement: Executable) -> list[Notification]:
     return [
         Notification.model_validate({**row._asdict(), "city": get_city(row.city_id) if row.city_id else None})
-        for row in rows
+        for row in session.execute(statement)
     ]

@@ -41,6 +41,8 @@ def run_job(context: AppContext, *, job_id: UUID, handlers: Mapping[str, JobHand
                 handlers[job.task_name](context, session, job.payload)
         except Exception:
             logger.exception("Outbox job failed: task_name=%s job_id=%s", job.task_name, job_id)
+            # session.info holds the events and job ids of the writes that were rolled back.
+            session.info.clear()
             schedule_retry(session, job)
         else:
             session.delete(job)

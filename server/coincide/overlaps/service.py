@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, literal, select, union_all
 from sqlalchemy.orm import Session
 
+from coincide.outbox.service import enqueue_job
 from coincide.overlaps.matches import (
     IS_RECORD_OF_MATCH,
     IS_RECORD_UP_TO_DATE,
@@ -104,6 +105,14 @@ def build_record(record_id: UUID, match: Match) -> OverlapRecord:
         from_date=match.from_date,
         to_date=match.to_date,
     )
+
+
+def discard_unsent_records(session: Session, *, recipient_id: UUID, record_ids: Collection[UUID]) -> None:
+    """Delete the records of matches that were hidden before their push, so that re-sharing notifies."""
+    lock_users(session, recipient_id)
+    delete_records(session, record_ids)
+    # If a trip was re-shared meanwhile, its job found the record and notified nobody.
+    enqueue_job(session, task_name=RECOMPUTE_TASK, payload={"user_id": str(recipient_id)})
 
 
 def delete_records(session: Session, record_ids: Collection[UUID]) -> None:
