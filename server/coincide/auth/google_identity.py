@@ -4,6 +4,8 @@ from typing import Protocol
 
 @dataclass(frozen=True, kw_only=True)
 class GoogleIdentity:
+    """`email` is lower-case. `is_email_verified` means that Google is authoritative for it."""
+
     subject: str
     email: str
     is_email_verified: bool

@@ -35,7 +35,8 @@ class GoogleAuthTokenVerifier:
                 audience=self._client_ids,
                 clock_skew_in_seconds=CLOCK_SKEW_SECONDS,
             )
-        except ValueError as error:
+        # google-auth lets the RecursionError of a deeply nested JSON segment propagate.
+        except (ValueError, RecursionError) as error:
             raise InvalidInputError(
                 "google_token_invalid", "idToken is malformed, forged, expired or for another client"
             ) from error

@@ -14,6 +14,7 @@ from coincide.auth.schemas import (
 from coincide.context import Context
 from coincide.errors import ServiceUnavailableError
 from coincide.invites.rate_limits import limit_invite_lookups
+from coincide.users.locks import lock_user
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -60,4 +61,5 @@ def sign_up(context: Context, body: Signup) -> SignedIn:
 def sign_out(context: Context, caller: Caller) -> None:
     """Revoke the caller's token, with its WebSockets and push devices."""
     with context.begin_transaction() as session:
+        lock_user(session, caller.user_id)
         service.sign_out(session, principal=caller)

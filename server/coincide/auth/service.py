@@ -38,7 +38,7 @@ def sign_in_with_google(
     if not identity.is_email_verified:
         raise InvalidInputError("google_email_unverified", "Google is not authoritative for the address")
 
-    email = identity.email.lower()
+    email = identity.email
     user = find_and_lock_user(session, User.email == email)
     if user is None:
         signup_token = create_signup_token(settings, email=email, google_subject=identity.subject)

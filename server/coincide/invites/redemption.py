@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from coincide.friends.models import FriendRequest
 from coincide.friends.requests import send_friend_request
 from coincide.friends.service import create_friendship, find_friendship
 from coincide.invites.models import Invite
@@ -48,7 +49,8 @@ def determine_outcome(session: Session, *, inviter_id: UUID, user_id: UUID) -> R
         return "befriended"
     if friendship.status == "active":
         return "already_friends"
-    return "requested" if friendship.is_removed_by_user else "befriended"
+    has_inviter_sent_request = session.get(FriendRequest, (inviter_id, user_id)) is not None
+    return "requested" if friendship.is_removed_by_user and not has_inviter_sent_request else "befriended"
 
 
 def lock_open_invite(session: Session, *, code: str, user_id: UUID) -> Invite:

@@ -3,7 +3,7 @@ from fastapi import APIRouter, Depends
 from coincide.auth.dependencies import Caller
 from coincide.config import Settings
 from coincide.context import Context
-from coincide.invites import redemption, service, waitlist
+from coincide.invites import landing_page, redemption, service, waitlist
 from coincide.invites.codes import InviteCode, build_invite_url
 from coincide.invites.models import Invite
 from coincide.invites.rate_limits import limit_invite_lookups, limit_waitlist_requests
@@ -11,6 +11,7 @@ from coincide.invites.schemas import InvitePreview, InviteRedemption, OwnInvite,
 from coincide.users.locks import lock_user
 
 router = APIRouter(tags=["invites"])
+router.include_router(landing_page.router)
 
 
 @router.post("/invites", status_code=201)

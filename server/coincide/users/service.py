@@ -34,7 +34,7 @@ def normalize_phone_number(text: str | None) -> str | None:
         raise InvalidInputError(
             "phone_number_invalid", "phoneNumber is not a number with a '+' and a country code"
         ) from error
-    # is_valid_number would reject ranges that were allocated after the library's metadata was built.
-    if not phonenumbers.is_possible_number(number):
+    # is_valid_number rejects newly allocated ranges, and is_possible_number accepts a missing area code.
+    if phonenumbers.is_possible_number_with_reason(number) != phonenumbers.ValidationResult.IS_POSSIBLE:
         raise InvalidInputError("phone_number_invalid", "phoneNumber has the wrong length for its country")
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)

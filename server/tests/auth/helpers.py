@@ -7,6 +7,7 @@ from threading import Barrier
 from sqlalchemy import select, update
 
 from coincide.errors import ServiceUnavailableError
+from coincide.realtime.events import ChangeEvent
 
 EMAIL = "ben@example.com"
 
@@ -22,6 +23,10 @@ def list_emails(client, email=EMAIL):
 def obtain_code(client, email=EMAIL):
     assert request_code(client, email).status_code == 204
     return re.search(r"\d{6}", list_emails(client, email)[0]["subject"]).group()
+
+
+def get_wrong_code(code):
+    return "111111" if code == "000000" else "000000"
 
 
 def verify_code(client, code, email=EMAIL):
@@ -59,3 +64,15 @@ def list_rows(context, model):
 def update_rows(context, model, **values):
     with context.begin_transaction() as session:
         session.execute(update(model).values(**values))
+
+
+def record_events(monkeypatch):
+    """Return a set that collects a (resource, user_id) pair for each recipient of a published event."""
+    events = set()
+
+    def record_event(_redis, _channel, message):
+        event = ChangeEvent.model_validate_json(message)
+        events.update((event.resource, user_id) for user_id in event.user_ids)
+
+    monkeypatch.setattr("redis.Redis.publish", record_event)
+    return events
