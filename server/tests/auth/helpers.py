@@ -7,7 +7,6 @@ from threading import Barrier
 from sqlalchemy import select, update
 
 from coincide.errors import ServiceUnavailableError
-from coincide.realtime.events import ChangeEvent
 
 EMAIL = "ben@example.com"
 
@@ -64,15 +63,3 @@ def list_rows(context, model):
 def update_rows(context, model, **values):
     with context.begin_transaction() as session:
         session.execute(update(model).values(**values))
-
-
-def record_events(monkeypatch):
-    """Return a set that collects a (resource, user_id) pair for each recipient of a published event."""
-    events = set()
-
-    def record_event(_redis, _channel, message):
-        event = ChangeEvent.model_validate_json(message)
-        events.update((event.resource, user_id) for user_id in event.user_ids)
-
-    monkeypatch.setattr("redis.Redis.publish", record_event)
-    return events

@@ -2,8 +2,9 @@ from datetime import timedelta
 
 from coincide.auth.models import AuthSession, SignInAttempt, SignInCode
 from coincide.auth.tasks import delete_expired_auth_rows
-from tests.auth.helpers import get_error, list_rows, record_events, request_code, update_rows
+from tests.auth.helpers import get_error, list_rows, request_code, update_rows
 from tests.invites.helpers import PAST_TIME
+from tests.recorders import record_events
 
 
 def backdate_sessions(context, *, days):
@@ -20,13 +21,13 @@ def test_sign_out_revokes_only_the_callers_token(client, factory):
     assert client.get("/me", headers=tablet_headers).status_code == 200
 
 
-def test_sign_out_emits_session_change(client, factory, monkeypatch):
+def test_sign_out_emits_session_change(client, context, factory):
     user = factory.create_user()
-    events = record_events(monkeypatch)
 
-    client.delete("/auth/session", headers=factory.create_auth_headers(user))
+    with record_events(context) as resources_by_user_id:
+        client.delete("/auth/session", headers=factory.create_auth_headers(user))
 
-    assert events == {("session", user.id)}
+    assert resources_by_user_id == {user.id: {"session"}}
 
 
 def test_session_expires_after_90_idle_days(client, context, factory):

@@ -3,7 +3,8 @@ import pytest
 from coincide.outbox.models import OutboxJob
 from coincide.users.contact_hash import hash_contact
 from coincide.users.models import User
-from tests.auth.helpers import get_error, list_rows, record_events
+from tests.auth.helpers import get_error, list_rows
+from tests.recorders import record_events
 
 
 @pytest.fixture
@@ -91,15 +92,15 @@ def test_invalid_update_changes_nothing(client, headers, changes, expected_code)
     ],
 )
 def test_friend_receives_events_only_for_visible_changes(
-    client, factory, user, headers, monkeypatch, changes, expected_resources
+    client, context, factory, user, headers, changes, expected_resources
 ):
     friend = factory.create_user()
     factory.create_friendship(user, friend)
-    events = record_events(monkeypatch)
 
-    client.patch("/me", json=changes, headers=headers)
+    with record_events(context) as resources_by_user_id:
+        client.patch("/me", json=changes, headers=headers)
 
-    assert {resource for resource, user_id in events if user_id == friend.id} == expected_resources
+    assert resources_by_user_id[friend.id] == expected_resources
 
 
 def test_changed_home_city_enqueues_overlap_recomputation(client, context, user, headers):
