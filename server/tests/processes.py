@@ -12,6 +12,9 @@ from pathlib import Path
 from uuid import uuid4
 
 from pydantic import SecretStr
+from sqlalchemy import func, select
+
+from coincide.outbox.models import OutboxJob
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 HOST = "127.0.0.1"
@@ -34,6 +37,15 @@ def wait_until(condition, timeout_seconds=TIMEOUT_SECONDS):
             raise TimeoutError(f"condition={condition!r} was not met within {timeout_seconds} s")
         time.sleep(POLL_INTERVAL_SECONDS)
     return result
+
+
+def count_jobs(context):
+    with context.begin_transaction() as session:
+        return session.scalar(select(func.count(OutboxJob.id)))
+
+
+def wait_for_empty_outbox(context):
+    wait_until(lambda: count_jobs(context) == 0)
 
 
 def find_free_port():

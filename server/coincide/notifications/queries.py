@@ -27,6 +27,7 @@ _IS_FRIENDSHIP_ACTIVE = exists().where(
     Friendship.user_id == NotificationRecord.recipient_id,
     Friendship.friend_id == NotificationRecord.actor_id,
     Friendship.status == "active",
+    Friendship.created_at <= NotificationRecord.created_at,
 )
 _VISIBLE_NOTIFICATIONS = (
     select(

@@ -31,7 +31,7 @@ def notify_matches(session: Session, matches_by_record_id: Mapping[UUID, Match])
 def notify_friendship(
     session: Session, *, kind: NotificationKind, recipient_id: UUID, actor_id: UUID
 ) -> None:
-    # The notification of an earlier friendship between the two users would become visible again.
+    """Replace any earlier notification of this `kind`, so that a repeated request is listed once."""
     values = {"recipient_id": recipient_id, "actor_id": actor_id, "kind": kind}
     session.execute(delete(NotificationRecord).filter_by(**values))
     add_batch(session, [NotificationRecord(**values)])

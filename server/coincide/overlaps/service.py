@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, literal, select, union_all
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, literal, select
 from sqlalchemy.orm import Session
 
 from coincide.outbox.service import enqueue_job
@@ -21,16 +21,9 @@ from coincide.users.locks import lock_users
 
 RECOMPUTE_TASK = "overlaps.recompute"
 
-_MATCHES_WITH_RECORDS = (
-    select(MATCHES, OverlapRecord.id.label("record_id"), IS_RECORD_UP_TO_DATE.is_(True).label("is_recorded"))
-    .outerjoin(OverlapRecord, IS_RECORD_OF_MATCH)
-    .where(MATCHES.c.to_date >= bindparam("min_date"))
-)
-# Each branch uses its own index, whereas `recipient_id = user OR friend_id = user` uses neither.
-_USER_MATCHES = union_all(
-    _MATCHES_WITH_RECORDS.where(MATCHES.c.recipient_id == bindparam("user_id")),
-    _MATCHES_WITH_RECORDS.where(MATCHES.c.friend_id == bindparam("user_id")),
-)
+_MATCHES_WITH_RECORDS = select(
+    MATCHES, OverlapRecord.id.label("record_id"), IS_RECORD_UP_TO_DATE.is_(True).label("is_recorded")
+).outerjoin(OverlapRecord, IS_RECORD_OF_MATCH)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -57,7 +50,10 @@ def record_new_matches(session: Session, *, user_id: UUID) -> dict[UUID, Match]:
     Return those that need a notification, by record id. A visit needs none if its recipient also has
     an overlap with the same trip.
     """
-    matches = lock_matches(session, user_id=user_id)
+    friend_matches = list_upcoming_matches(session, MATCHES.c.friend_id == user_id)
+    recipient_ids = {user_id} | {match.recipient_id for match in friend_matches if not match.is_recorded}
+    # Taking all matches of a recipient keeps queued jobs of two friends from splitting one change's push.
+    matches = lock_matches(session, recipient_ids=recipient_ids)
     new_matches = {uuid4(): match for match in matches if not match.is_recorded}
     if not new_matches:
         return {}
@@ -73,25 +69,28 @@ def record_new_matches(session: Session, *, user_id: UUID) -> dict[UUID, Match]:
     }
 
 
-def lock_matches(session: Session, *, user_id: UUID) -> list[Match]:
-    """Lock both users of each unrecorded match, and return all current matches between locked users.
+def lock_matches(session: Session, *, recipient_ids: set[UUID]) -> list[Match]:
+    """Lock both users of each unrecorded match of `recipient_ids`, and return the matches among them.
 
     The locks exclude other workers and every write that could change those matches. A match with any
     other user that appears meanwhile is left to the job of the write that caused it.
     """
+    condition = MATCHES.c.recipient_id.in_(recipient_ids)
     locked_ids: set[UUID] = set()
-    for match in list_upcoming_matches(session, user_id=user_id):
+    for match in list_upcoming_matches(session, condition):
         if not match.is_recorded:
             locked_ids |= {match.recipient_id, match.friend_id}
     if not locked_ids:
         return []
     lock_users(session, *locked_ids)
-    matches = list_upcoming_matches(session, user_id=user_id)
+    matches = list_upcoming_matches(session, condition)
     return [match for match in matches if {match.recipient_id, match.friend_id} <= locked_ids]
 
 
-def list_upcoming_matches(session: Session, *, user_id: UUID) -> list[Match]:
-    rows = session.execute(_USER_MATCHES, {"user_id": user_id, "min_date": get_earliest_local_date()})
+def list_upcoming_matches(session: Session, condition: ColumnElement[bool]) -> list[Match]:
+    rows = session.execute(
+        _MATCHES_WITH_RECORDS.where(condition, MATCHES.c.to_date >= get_earliest_local_date())
+    )
     return [Match(**row._asdict()) for row in rows if not is_past(row.to_date, city_id=row.city_id)]
 
 
