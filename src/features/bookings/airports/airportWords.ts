@@ -1,0 +1,10 @@
+import { splitWords } from '../text/foldText';
+
+/** Words that any airport's name may contain, and that therefore identify none. */
+export const AIRPORT_TYPE_WORDS = new Set(
+  splitWords(`airport airfield airstrip aerodrome apt arpt international intl int regional municipal metropolitan
+    flughafen flugplatz internationaler aéroport aeropuerto aeroporto aeródromo internacional internazionale
+    aireportua lufthavn flygplats bandar udara internasional havalimanı`),
+);
+
+export const NAME_PARTICLES = new Set(splitWords('d da das de del dell della di do dos du of the am'));

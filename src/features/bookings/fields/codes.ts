@@ -1,0 +1,52 @@
+import { findCellBelow } from './labeledValues';
+import { isLabelText } from '../text/labelBlocks';
+import { getTextAfter, getTextBefore, type SourceText, type Span } from '../text/sourceText';
+
+const LOOKAHEAD_LENGTH = 100;
+const CODE = String.raw`(\d{3,4}(?: \d{3,4}){1,3}|[a-z\d]+(?:[-./_][a-z\d]+)*)(?![\p{L}\d@]|,\d)`;
+const SEPARATOR = String.raw`[^\p{L}\d\n£$€+]*`;
+const LEADING_CODE = new RegExp(`^${SEPARATOR}${CODE}`, 'iu');
+const CODE_AFTER_WORDS = new RegExp(
+  String.raw`^(?: ?[^\d\s.:!]){0,35}?(?: (?:is|ist|lautet|est|es|é|è)(?: le| el)?[:\s]\s?| ?[:#)])${SEPARATOR}${CODE}`,
+  'iu',
+);
+const TRAILING_CODE = new RegExp(String.raw`^[^\n]* ${CODE}(?=\n|$)`, 'iu');
+const HEADING_WORD =
+  /^(confirm|conferm|detail|detalle|dettagl|informa|summary|receipt|itinerar|complete|cancel|policy|pending|approved|please|thank|voucher|online|manage|outbound|return|economy|required|electronic|travel)/i;
+
+function isCode(code: string, isAlphabeticAllowed: boolean): boolean {
+  if (/\d/.test(code))
+    return code.length >= 4 && code.length <= 30 && !/^\d+\.\d\d$|^\d+(st|nd|rd|th|kg)$/i.test(code);
+  return isAlphabeticAllowed && /^[A-Z]{5,12}$/.test(code) && !HEADING_WORD.test(code) && !isLabelText(code);
+}
+
+/**
+ * Returns the code beside or below `label`, exactly as printed: O/0 and I/1 cannot be repaired in a
+ * random string. `tokenMask` marks dates, times and other tokens that are no code.
+ */
+export function readCode(source: SourceText, label: Span, tokenMask: Uint8Array): string | undefined {
+  const isLabelUppercase = !/[a-z]/.test(source.text.slice(label.start, label.end));
+  const match = (pattern: RegExp, offset: number): string | undefined => {
+    const text = source.text.slice(offset, offset + LOOKAHEAD_LENGTH);
+    const [matchedText = '', code = ''] = pattern.exec(text) ?? [];
+    const end = offset + matchedText.length;
+    const isToken = tokenMask[end - code.length] && tokenMask[end - 1];
+    // In `BOOKING REFERENCE SHOWN BELOW`, the capitals do not set a code apart.
+    const continuesInCapitals = /^( [A-Z]{2,}(?![A-Z]*:)|:)/.test(text.slice(matchedText.length));
+    const isDelimited =
+      /[:#]/.test(matchedText) || (!continuesInCapitals && (!isLabelUppercase || code.length === 6));
+    return !isToken && isCode(code, isDelimited) ? code : undefined;
+  };
+
+  const inlineCode = match(LEADING_CODE, label.end) ?? match(CODE_AFTER_WORDS, label.end);
+  const cellBelow = findCellBelow(source, label);
+  const endsCell = /^( (is|ist|lautet|est|es|e)| ?\([a-z ]*\))?\W{0,3}( {2}|$)/.test(
+    getTextAfter(source, label),
+  );
+  if (inlineCode || !cellBelow || !endsCell) return inlineCode;
+  const endsHeaderRow = isLabelText(getTextBefore(source, label)) && cellBelow.text.includes(' ');
+  return (
+    (endsHeaderRow ? match(TRAILING_CODE, cellBelow.start) : undefined) ??
+    match(LEADING_CODE, cellBelow.start)
+  );
+}

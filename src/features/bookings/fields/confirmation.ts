@@ -1,0 +1,46 @@
+import { readCode } from './codes';
+import { createLazyValue } from '../createLazyValue';
+import { createVocabulary, findPhrases, type PhraseMatch } from '../text/phrases';
+import { createMask, type SourceText, type Span } from '../text/sourceText';
+
+/** From the most to the least specific. */
+const LABEL_RANKS = ['locator', 'confirmation', 'booking', 'order', 'bare', 'ticket'] as const;
+
+export interface ConfirmationCandidate {
+  code: string;
+  label: PhraseMatch<string>;
+}
+
+const getVocabulary = createLazyValue(() =>
+  createVocabulary({
+    ticket: `ticket|voucher number|no|id|code, ticketnummer, code, código, codice, id`,
+    bare: `booking, reservation, reference, ref, order, itinerary, buchung, reservierung, referenz, bestellung,
+      réservation, référence, commande, dossier, reserva, referencia, pedido, prenotazione, riferimento, rif, ordine`,
+    order: `order|itinerary|trip number|no|id|reference|ref|code, bestellnummer, auftragsnummer, vorgangsnummer,
+      bestell|auftrags nr, reiseplannummer, numéro|n|no de commande|voyage, número|n|no de|do pedido|itinerario|encomenda,
+      numero|n d|di|dell| ordine`,
+    booking: `booking|reservation|reference|ref|res reference|ref| number|no|nr|code|id, booking|reservation reference|ref,
+      buchungscode, buchungsnummer, buchungsreferenz, buchungsnr, reservierungsnummer, reservierungscode, reservierungsnr,
+      referenznummer, buchungs|reservierungs|buchung|reservierung nr|id|nummer|code,
+      référence|réf|numéro|n|no|code de| la|votre| réservation|dossier, réservation|dossier|reserva|prenotazione n|no|nr|numero,
+      código|cód|número|n|no|referencia de|da| la|tu|su|sua| reserva, codice|numero|n|riferimento di|della| prenotazione`,
+    confirmation: `confirmation|conf number|no|nr|code|id|, bestätigungsnummer, bestätigungscode,
+      numéro|n|no|code de confirmation, código|número|n|no de confirmación|confirmação, confirmación, confirmação,
+      codice|numero|n di conferma`,
+    locator: `pnr number|no|code|, record| locator, localizador, localizador de|da reserva, localizzatore, filekey,
+      airline|flight|hotel booking|reservation| reference|ref|confirmation number|no|code|`,
+    unrelated: `promo|discount|door|access|postal|post|zip|pin|dress|entry|rate|iata|tour|fare|security|lockbox code,
+      tax|vat|member|customer|user id, payment|transaction|customer reference|ref|id number|no|, código postal,
+      código de acceso|acesso|descuento, codice fiscale|sconto, code postal|promo|porte|d-accès`,
+  }),
+);
+
+/** Returns every labelled booking code, the most specific label first. `claimed` spans are no codes. */
+export function findConfirmationCandidates(source: SourceText, claimed: Span[]): ConfirmationCandidate[] {
+  const labels = findPhrases(source.words, getVocabulary());
+  const tokenMask = createMask(source, claimed);
+  return LABEL_RANKS.flatMap((rank) => labels.filter(({ value }) => value === rank)).flatMap((label) => {
+    const code = readCode(source, label, tokenMask);
+    return code ? [{ code, label }] : [];
+  });
+}

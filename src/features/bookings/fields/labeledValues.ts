@@ -1,0 +1,43 @@
+import { isLabelText } from '../text/labelBlocks';
+import { type Cell, getTextAfter, getTextBefore, type SourceText, type Span } from '../text/sourceText';
+
+const MAX_VALUE_LENGTH = 200;
+const MAX_COLUMN_COUNT = 20;
+
+function findCell(source: SourceText, span: Span): Cell | undefined {
+  return source.rows[span.line]?.slice(0, MAX_COLUMN_COUNT).find((cell) => cell.end > span.start);
+}
+
+/** Returns the cell of the next line that is in the column of `span`. */
+export function findCellBelow(source: SourceText, span: Span): Cell | undefined {
+  const column = findCell(source, span)?.column;
+  const [row = [], nextRow = []] = source.rows.slice(span.line, span.line + 2);
+  if (column === undefined) return undefined;
+  if (column === 0 || row.length === nextRow.length) return nextRow[column];
+  return column === row.length - 1 ? nextRow.at(-1) : undefined;
+}
+
+/** Returns the text beside or below `label`, or undefined when `label` is a word of a sentence. */
+export function findLabeledValue(source: SourceText, label: Span): Cell | undefined {
+  const cell = findCell(source, label);
+  const separator = /^(?: ?\/[a-z ]{1,25})?(?: ?[:\]] ?|(?= {2}|$))/.exec(getTextAfter(source, label))?.[0];
+  if (!cell || separator === undefined || !/(^| {2})\W*$/.test(getTextBefore(source, label)))
+    return undefined;
+
+  const start = label.end + separator.length;
+  if (start < cell.end) {
+    const text = source.text.slice(start, cell.end);
+    return text.length <= MAX_VALUE_LENGTH ? { ...cell, start, text } : undefined;
+  }
+  const nextCell = source.rows[cell.line]
+    ?.slice(cell.column + 1, cell.column + 3)
+    .find(({ text }) => text !== ':');
+  return [nextCell, findCellBelow(source, cell)].find(
+    (value) => value && !isLabelText(value.text) && value.text.length <= MAX_VALUE_LENGTH,
+  );
+}
+
+/** Removes the icons, stars and punctuation that surround a name or an address. */
+export function trimSymbols(text: string): string {
+  return /[\p{L}\d](?:.*[\p{L}\d)])?/u.exec(text)?.[0] ?? '';
+}

@@ -1,0 +1,69 @@
+import { findFlightNumbers, type FlightToken } from './flightNumbers';
+import { findMentions, type LocationToken, weighMentions } from './locations';
+import { getLocationVocabulary, getTimeVocabulary, type TimeRole } from './vocabulary';
+import { findPhrases } from '../text/phrases';
+import { createMask, removeOverlaps, sortSpans, type SourceText } from '../text/sourceText';
+import { type DateToken, findDates } from '../tokens/dates';
+import { assignRoles, type WithRole } from '../tokens/roles';
+import { findTimes, type TimeToken } from '../tokens/times';
+
+export type FlightDate = WithRole<DateToken, TimeRole>;
+export type FlightTime = WithRole<TimeToken, TimeRole>;
+export type Token = FlightToken | LocationToken | FlightDate | FlightTime;
+
+interface FlightTokens {
+  /** The tokens that may belong to a flight, with those of one flight next to each other. */
+  tokens: Token[];
+  dates: DateToken[];
+}
+
+/** In a text that writes clock times as `14:30`, an unlabelled `2h30` is a duration. */
+function removeDurations(source: SourceText, times: FlightTime[]): FlightTime[] {
+  const isDurationFormat = ({ start, end }: FlightTime): boolean =>
+    /\d ?h ?\d/.test(source.folded.slice(start, end));
+  const clockTimes = times.filter((time) => time.role !== undefined || !isDurationFormat(time));
+  return times.filter((time) => !isDurationFormat(time)).length * 2 > times.length ? clockTimes : times;
+}
+
+/** Reorders a table that has one column per flight, where each kind of token repeats once per column. */
+function transposeFlightColumns(tokens: Token[]): Token[] {
+  const flightIndexes = tokens.flatMap(({ kind }, index) => (kind === 'flight' ? [index] : []));
+  const columnCount = flightIndexes.length;
+  const locationCount = tokens.filter(({ kind }) => kind === 'location').length;
+  const isTable =
+    columnCount > 1 &&
+    locationCount === 2 * columnCount &&
+    tokens.every(({ kind }, index) => kind === tokens[index - (index % columnCount)]?.kind);
+  return isTable
+    ? flightIndexes.flatMap((_, column) => tokens.filter((__, index) => index % columnCount === column))
+    : tokens;
+}
+
+export function findFlightTokens(source: SourceText, referenceDate: string): FlightTokens {
+  const allDates = findDates(source, referenceDate);
+  const {
+    labels: timeLabels,
+    dates,
+    times,
+  } = assignRoles(source, getTimeVocabulary(), { dates: allDates, times: findTimes(source, allDates) });
+  const claimed = [...dates, ...times];
+
+  const labels = findPhrases(source.words, getLocationVocabulary());
+  const mentions = findMentions(source, labels, claimed);
+  const knownSpans = [...claimed, ...timeLabels, ...labels, ...mentions];
+  const flights = findFlightNumbers(source, createMask(source, knownSpans), claimed);
+  const tokenMask = createMask(source, [...knownSpans, ...flights]);
+  const locations = weighMentions(source, removeOverlaps(source, mentions, flights), {
+    labels,
+    times,
+    tokenMask,
+  });
+
+  const travelDates = dates.filter(({ role }) => role !== 'unrelated' && role !== 'deadline');
+  const travelTimes = removeDurations(
+    source,
+    times.filter(({ role }) => role !== 'unrelated' && role !== 'deadline'),
+  );
+  const tokens = sortSpans<Token>([...flights, ...locations, ...travelDates, ...travelTimes]);
+  return { tokens: transposeFlightColumns(tokens), dates };
+}

@@ -1,0 +1,171 @@
+import type { LocationRole } from './vocabulary';
+import { getAirportNameTable, type IndexedAirport, listAirportsForCode } from '../airports/airports';
+import { AIRPORT_TYPE_WORDS, NAME_PARTICLES } from '../airports/airportWords';
+import { splitWords } from '../text/foldText';
+import { findPhrases, type PhraseMatch } from '../text/phrases';
+import {
+  countProseNeighbors,
+  getTextAfter,
+  getTextBetween,
+  removeOverlaps,
+  sortSpans,
+  type SourceText,
+  type Span,
+} from '../text/sourceText';
+import type { TimeToken } from '../tokens/times';
+
+/** A printed name or code, with every airport that it may mean, the busiest first. */
+export interface Mention extends Span {
+  airports: IndexedAirport[];
+  hasCode: boolean;
+  hasName: boolean;
+}
+
+export interface LocationToken extends Mention {
+  kind: 'location';
+  role?: LocationRole;
+  /** The strength of the evidence that the mention is one end of a flight. */
+  weight: number;
+  /** True when an arrow, a dash or `to` joins the previous location to this one. */
+  followsConnector: boolean;
+}
+
+const CONNECTOR =
+  /^\)?,?\s{0,2}(?:\(?t\d\)?)?\s?([-=~>»›→➔➜➝➞⟶⇒▸►✈]{1,4}|to|nach|a|vers|para|per)\s{0,2}\(?$/;
+const MERGEABLE_GAP = /^[^a-z\d]{0,4}((?:[a-z]{2}|t\d|terminal \w{1,3})[^a-z\d]{1,4}){0,2}$/;
+const PUNCTUATION_GAP = /^\W{0,4}$/;
+const AMOUNT = /^ ?\d+[.,]\d\d\b(?!\.)/;
+
+function findCodes(source: SourceText): Mention[] {
+  return source.words.flatMap((word) => {
+    if (word.key.length !== 3 && word.key.length !== 6) return [];
+    if (source.hasMixedCase && /[a-z]/.test(source.text.slice(word.start, word.end))) return [];
+    // Reservation systems print a route as one word: `LHRJFK`.
+    const mentions = (word.key.toUpperCase().match(/.../g) ?? []).map((code, index) => {
+      const start = word.start + 3 * index;
+      return {
+        start,
+        end: start + 3,
+        line: word.line,
+        airports: listAirportsForCode(code),
+        hasCode: true,
+        hasName: false,
+      };
+    });
+    const isRoute =
+      mentions.length === 1 || /^[ *]{1,2}([a-z]{2}\d|\d{3,4})/.test(getTextAfter(source, word));
+    return isRoute && mentions.every(({ airports }) => airports.length > 0) ? mentions : [];
+  });
+}
+
+function hasNameWord({ nameKeys, name, city }: IndexedAirport, word: string): boolean {
+  return splitWords([name, city.region, city.countryName, ...nameKeys].join(' ')).includes(word);
+}
+
+/** Extends `London` over `Heathrow Airport, United Kingdom`, and keeps the airports that those words fit. */
+function extendName(source: SourceText, name: PhraseMatch<IndexedAirport[]>): Mention {
+  let { end, value: airports } = name;
+  const [restOfCell = ''] = getTextAfter(source, name).split('  ', 1);
+  for (const { 0: word, index } of restOfCell.matchAll(/[a-z\d]+/g)) {
+    if (NAME_PARTICLES.has(word) || /^[a-z]$/.test(word)) continue;
+    const matchingAirports = AIRPORT_TYPE_WORDS.has(word)
+      ? airports
+      : airports.filter((airport) => hasNameWord(airport, word));
+    if (matchingAirports.length === 0) break;
+    airports = matchingAirports;
+    end = name.end + index + word.length;
+  }
+  return { start: name.start, end, line: name.line, airports, hasCode: false, hasName: true };
+}
+
+/** Joins adjacent mentions of one airport, such as `Heathrow (London)` or `Lisbon LIS`. */
+function mergeMentions(source: SourceText, mentions: Mention[]): Mention[] {
+  const merged: Mention[] = [];
+  for (const mention of mentions) {
+    const previous = merged.at(-1);
+    const gap = previous ? getTextBetween(source, previous, mention) : '';
+    const isRepetition =
+      previous &&
+      gap.includes('\n') &&
+      previous.hasCode === mention.hasCode &&
+      previous.airports.length <= mention.airports.length;
+    // A code in parentheses overrules the name before it, which may be that of a nearby city.
+    const isCodeOfName = mention.hasCode && !previous?.hasCode && /^ ?\($/.test(gap);
+    const airports = mention.airports.filter(
+      (airport) => isCodeOfName || previous?.airports.includes(airport),
+    );
+    if (
+      previous &&
+      airports.length > 0 &&
+      MERGEABLE_GAP.test(gap) &&
+      !isRepetition &&
+      !(previous.hasCode && previous.hasName && gap.includes('\n'))
+    ) {
+      const [hasCode, hasName] = [previous.hasCode || mention.hasCode, previous.hasName || mention.hasName];
+      merged[merged.length - 1] = { ...previous, end: mention.end, airports, hasCode, hasName };
+    } else {
+      merged.push(mention);
+    }
+  }
+  return merged;
+}
+
+/** Finds the airport codes and the names of cities and airports that are not themselves a label. */
+export function findMentions(source: SourceText, labels: Span[], claimed: Span[]): Mention[] {
+  const labelEnds = new Map(labels.map(({ start, end }) => [start, end]));
+  const names = findPhrases(source.words, getAirportNameTable())
+    .filter(({ start }) => !source.hasMixedCase || !/[a-z]/.test(source.text.charAt(start)))
+    .map((name) => extendName(source, name));
+  const codes = findCodes(source);
+  const enclosedCodes = codes.filter(
+    ({ start, end }) => source.text[start - 1] === '(' && source.text[end] === ')',
+  );
+  const candidates = [...enclosedCodes, ...names, ...codes].filter(
+    ({ start, end }) => (labelEnds.get(start) ?? 0) < end,
+  );
+  return mergeMentions(source, removeOverlaps(source, candidates, claimed));
+}
+
+function createToken(source: SourceText, mention: Mention, tokenMask: Uint8Array): LocationToken {
+  const isCertain = mention.hasCode && (mention.hasName || source.text[mention.end] === ')');
+  const isCurrency =
+    !mention.hasName && !tokenMask[mention.end + 1] && AMOUNT.test(getTextAfter(source, mention));
+  const penalty = countProseNeighbors(source, mention, tokenMask) + 2 * Number(isCurrency);
+  return {
+    ...mention,
+    kind: 'location',
+    weight: isCertain ? 3 : 1 + Number(mention.hasCode) / 2 - penalty,
+    followsConnector: false,
+  };
+}
+
+/** Weighs each mention by its neighbours, and drops those that read as ordinary words or connections. */
+export function weighMentions(
+  source: SourceText,
+  mentions: Mention[],
+  context: { labels: PhraseMatch<LocationRole>[]; times: TimeToken[]; tokenMask: Uint8Array },
+): LocationToken[] {
+  const locations = mentions.map((mention) => createToken(source, mention, context.tokenMask));
+  const labels = removeOverlaps(source, context.labels, mentions);
+
+  const spans = sortSpans([...locations, ...labels, ...context.times]);
+  const areAdjacent = (first?: Span, second?: Span): boolean =>
+    Boolean(first && second && PUNCTUATION_GAP.test(getTextBetween(source, first, second)));
+
+  spans.forEach((span, index) => {
+    if (!('airports' in span)) return;
+    const previous = areAdjacent(spans[index - 1], span) ? spans[index - 1] : undefined;
+    const next = areAdjacent(span, spans[index + 1]) ? spans[index + 1] : undefined;
+    if (previous && 'value' in previous && (previous.value !== 'connection' || previous.line === span.line))
+      span.role = previous.value;
+    if (span.role === 'origin' || span.role === 'destination') span.weight += 1;
+    if ([previous, next].some((neighbor) => neighbor && 'time' in neighbor)) span.weight += 1.5;
+  });
+  locations.forEach((location, index) => {
+    const previous = locations[index - 1];
+    if (!previous || !CONNECTOR.test(getTextBetween(source, previous, location))) return;
+    location.followsConnector = true;
+    for (const end of [previous, location]) end.weight = Math.max(end.weight, 1);
+  });
+  return locations.filter(({ weight, role }) => weight > 0 && role !== 'connection');
+}

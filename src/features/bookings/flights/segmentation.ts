@@ -1,0 +1,159 @@
+import type { FlightToken } from './flightNumbers';
+import type { FlightDate, FlightTime, Token } from './flightTokens';
+import type { LocationToken } from './locations';
+import { findRoute, isSameCity, type Route } from './route';
+
+/** A run of consecutive tokens, read as one flight. */
+export interface TokenRun {
+  tokens: Token[];
+  locations: LocationToken[];
+  route: Route;
+  flight?: FlightToken;
+  depDate?: FlightDate;
+  arrDate?: FlightDate;
+  depTime?: FlightTime;
+  arrTime?: FlightTime;
+  boardingTime?: FlightTime;
+}
+
+export interface ScoredRun extends TokenRun {
+  score: number;
+}
+
+const MAX_RUN_LENGTH = 24;
+const MAX_RUN_CHARACTERS = 1500;
+const MAX_RUN_FLIGHTS = 3;
+const MAX_ROUTE_WEIGHT = 10;
+
+/** `run` outweighs the best route, so printing the route twice never splits one flight in two. */
+const PENALTIES = { run: 3.1, unusedToken: 0.3, dividedLine: 1, line: 0.03, character: 0.002 };
+const REWARDS = {
+  routeWeight: 0.3,
+  depDate: 2.5,
+  depTime: 2,
+  arrTime: 1.5,
+  boardingTime: 1.5,
+  arrDate: 1,
+  label: 0.5,
+};
+
+/** Compares without years, and accepts either order of an ambiguous day and month. */
+function canBeArrivalDate(departure: FlightDate, arrival: FlightDate): boolean {
+  const isNear = (depDay: number, depMonth: number, arrDay: number, arrMonth: number): boolean =>
+    depMonth === arrMonth ? arrDay - depDay >= -1 && arrDay - depDay <= 2 : Math.abs(arrDay - depDay) >= 26;
+  return (
+    isNear(departure.day, departure.month, arrival.day, arrival.month) ||
+    (departure.isOrderAmbiguous && isNear(departure.month, departure.day, arrival.month, arrival.day))
+  );
+}
+
+function readDates(dates: FlightDate[], route: Route): Pick<TokenRun, 'depDate' | 'arrDate'> {
+  const [first, ...others] = dates;
+  if (!first) return {};
+  const followsRoute = first.start > Math.min(route.from.start, route.to.start);
+  if (first.role === 'arrival' && followsRoute) {
+    return { depDate: others.find(({ role }) => role === 'departure'), arrDate: first };
+  }
+  // A heading often repeats the departure date, so the arrival date is the last one that fits.
+  const arrivals = others.filter((date) => date.role !== 'departure' && canBeArrivalDate(first, date));
+  return {
+    depDate: first,
+    arrDate: arrivals.find(({ day, month }) => day !== first.day || month !== first.month) ?? arrivals.at(-1),
+  };
+}
+
+function readTimes(times: FlightTime[]): Pick<TokenRun, 'depTime' | 'arrTime' | 'boardingTime'> {
+  const findByRole = (role: string): FlightTime | undefined => times.find((time) => time.role === role);
+  const unlabeledTimes = times.filter(({ role }) => !role);
+  const depTime = findByRole('departure') ?? unlabeledTimes[0];
+  const arrTime =
+    findByRole('arrival') ??
+    unlabeledTimes.find(({ start, time }) => depTime && start > depTime.start && time !== depTime.time);
+  return { depTime, arrTime, boardingTime: findByRole('boarding') };
+}
+
+function readRun(tokens: Token[]): TokenRun | undefined {
+  const locations = tokens.filter((token) => token.kind === 'location');
+  const route = findRoute(locations);
+  if (!route) return undefined;
+  const [flight] = tokens.filter((token) => token.kind === 'flight').sort((a, b) => b.weight - a.weight);
+  const { depDate, arrDate } = readDates(
+    tokens.filter((token) => token.kind === 'date'),
+    route,
+  );
+  const { depTime, arrTime, boardingTime } = readTimes(tokens.filter((token) => token.kind === 'time'));
+  return { tokens, locations, route, flight, depDate, arrDate, depTime, arrTime, boardingTime };
+}
+
+/** Returns whether `token` is one of the run's fields, or repeats one. */
+function isUsed(run: TokenRun, token: Token): boolean {
+  switch (token.kind) {
+    case 'flight':
+      return token.flightNo === run.flight?.flightNo;
+    case 'location':
+      return isSameCity(token, run.route.from) || isSameCity(token, run.route.to);
+    case 'date':
+      return [run.depDate, run.arrDate].some((date) => date?.day === token.day && date.month === token.month);
+    case 'time':
+      return [run.depTime, run.arrTime, run.boardingTime].some((time) => time?.time === token.time);
+  }
+}
+
+function scoreFields(run: TokenRun): number {
+  let score = REWARDS.routeWeight * Math.min(run.route.weight, MAX_ROUTE_WEIGHT) + (run.flight?.weight ?? 0);
+  for (const field of ['depDate', 'arrDate', 'depTime', 'arrTime', 'boardingTime'] as const) {
+    const token = run[field];
+    if (token) score += REWARDS[field] + (token.role ? REWARDS.label : 0);
+  }
+  return score - PENALTIES.unusedToken * run.tokens.filter((token) => !isUsed(run, token)).length;
+}
+
+/** Lists the runs that end just before `endIndex`, with their scores. */
+function listRunsEndingAt(tokens: Token[], endIndex: number): ScoredRun[] {
+  const runs: ScoredRun[] = [];
+  const last = tokens[endIndex - 1];
+  let flightCount = 0;
+  for (let startIndex = endIndex - 1; startIndex >= endIndex - MAX_RUN_LENGTH; startIndex -= 1) {
+    const first = tokens[startIndex];
+    flightCount += Number(first?.kind === 'flight');
+    if (!first || !last || flightCount > MAX_RUN_FLIGHTS || last.end - first.start > MAX_RUN_CHARACTERS)
+      break;
+    const run = readRun(tokens.slice(startIndex, endIndex));
+    if (!run) continue;
+    const dividedLineCount =
+      Number(tokens[startIndex - 1]?.line === first.line) + Number(tokens[endIndex]?.line === last.line);
+    const penalty =
+      PENALTIES.run +
+      PENALTIES.dividedLine * dividedLineCount +
+      PENALTIES.line * (last.line - first.line) +
+      PENALTIES.character * (last.end - first.start);
+    runs.push(Object.assign(run, { score: scoreFields(run) - penalty }));
+  }
+  return runs;
+}
+
+/**
+ * Divides `tokens` into flights. Layouts print a flight's fields in any order, so dynamic programming
+ * chooses the disjoint runs with the highest total score: complete, compact and made of whole lines.
+ */
+export function findTokenRuns(tokens: Token[]): ScoredRun[] {
+  const totals = [0];
+  const lastRuns: (ScoredRun | undefined)[] = [undefined];
+  for (let endIndex = 1; endIndex <= tokens.length; endIndex += 1) {
+    let best: { total: number; run?: ScoredRun } = { total: totals[endIndex - 1] ?? 0 };
+    for (const run of listRunsEndingAt(tokens, endIndex)) {
+      const total = run.score + (totals[endIndex - run.tokens.length] ?? 0);
+      if (total > best.total) best = { total, run };
+    }
+    totals.push(best.total);
+    lastRuns.push(best.run);
+  }
+
+  const runs: ScoredRun[] = [];
+  for (let endIndex = tokens.length; endIndex > 0;) {
+    const run = lastRuns[endIndex];
+    if (run) runs.push(run);
+    endIndex -= run?.tokens.length ?? 1;
+  }
+  return runs.reverse();
+}

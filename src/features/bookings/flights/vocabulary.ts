@@ -1,0 +1,49 @@
+import { createLazyValue } from '../createLazyValue';
+import { createVocabulary } from '../text/phrases';
+import { UNRELATED_LABELS } from '../tokens/roles';
+
+export type TimeRole = 'departure' | 'arrival' | 'boarding' | 'deadline';
+export type LocationRole = 'origin' | 'destination' | 'connection' | 'caption';
+
+const DEPARTURE_LABELS = `departure, departures, depart, departs, departing, dep, std, etd, leave, leaves, leaving, take off, takeoff,
+  abflug, abflugzeit, décollage, salida, sale, partida, saída, partenza`;
+const ARRIVAL_LABELS = `arrival, arrivals, arrive, arrives, arriving, arr, sta, eta, landing, lands, reaches, ankunft, ankunftszeit, landung,
+  arrivée, atterrissage, llegada, llega, chegada, arrivo`;
+
+export const getTimeVocabulary = createLazyValue(() =>
+  createVocabulary<TimeRole | 'unrelated'>({
+    departure: DEPARTURE_LABELS,
+    arrival: ARRIVAL_LABELS,
+    boarding:
+      'boarding, boards, board, einstieg, einsteigen, einsteigezeit, boardingzeit, embarquement, embarque, imbarco',
+    deadline: `boarding|gate|gates|door|doors|check-in|bag-drop closes|close|closing|closure|ends|opens, last|latest| check in, bag drop,
+      duration, flight|travel|flying|journey|connection|elapsed time, layover, stopover,
+      dauer, flugdauer, flugzeit, reisezeit, meldeschluss, annahmeschluss, gate schließt,
+      durée, enregistrement, fin|fermeture de-l|d|de-la embarquement|porte, duración, facturación,
+      cierre de|del puerta|puertas|embarque, duração, fim|fecho|encerramento do|da embarque|porta, durata, chiusura del| gate|imbarco`,
+    unrelated: `${UNRELATED_LABELS}, nvb, nva, not valid before|after, valid until`,
+  }),
+);
+
+export const getLocationVocabulary = createLazyValue(() =>
+  createVocabulary<LocationRole>({
+    origin: `${DEPARTURE_LABELS}, from, origin, von, ab, de, desde, origen, origem, da`,
+    destination: `${ARRIVAL_LABELS}, arrive|arrives|arriving|arrival|landing|lands|ankunft in|at, to, destination, nach, an, ziel, a, vers, destino, para, per`,
+    connection: `via, stop|stops|stopover|layover|transfer|connection|change|change-planes in|at, layover, 1 stop, über,
+      umstieg|umsteigen|zwischenstopp|aufenthalt in, escale|correspondance|escala|conexión|conexão|scalo a|en|em`,
+    caption: `flight, terminal, gate, seat, date, time, class, pnr, seq, row, adt, mrs, vat, tax, fee, nvb, nva, price, page, outbound, inbound, return, direct, nonstop, economy,
+      business, confirmed, boarding, at, on, flug, hinflug, rückflug, am, um, vol, aller, retour, le, vuelo, ida, vuelta, el, voo,
+      volta, volo, andata, ritorno, ore, alle, il`,
+  }),
+);
+
+/** Words that tell an air ticket from another document that names two cities and a time. */
+export const getTransportVocabulary = createLazyValue(() =>
+  createVocabulary({
+    air: `flight, flights, airline, airlines, airways, air, boarding pass, nonstop, fly, flug, flüge, hinflug, rückflug, abflug,
+      bordkarte, vol, vols, vuelo, vuelos, voo, voos, volo, voli`,
+    ground: `train, trains, rail, railway, railcard, eurostar, amtrak, platform, coach, carriage, station, bus, flixbus, ferry,
+      parking, car park|rental|hire, vehicle, pick up, pickup, drop off, driver, zug, gleis, wagen, hbf, bahn, fahrkarte, tgv, sncf, gare,
+      voiture, tren, renfe, coche, autobús, comboio, carruagem, ônibus, treno, trenitalia, carrozza, binario`,
+  }),
+);

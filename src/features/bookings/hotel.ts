@@ -1,0 +1,111 @@
+import { createLazyValue } from './createLazyValue';
+import { findAddresses } from './fields/address';
+import { findBusinessName, type NameRules } from './fields/businessName';
+import { findConfirmationCandidates } from './fields/confirmation';
+import { findCoordinates } from './fields/coordinates';
+import { createVocabulary } from './text/phrases';
+import { createMask, getTextBefore, sortSpans, type SourceText } from './text/sourceText';
+import { type DateToken, findDateRange, findDates } from './tokens/dates';
+import { resolveDates } from './tokens/resolveDates';
+import { assignRoles, type LabeledTokens, UNRELATED_LABELS } from './tokens/roles';
+import { findTimes, joinTimeWindows } from './tokens/times';
+import type { HotelBooking, ParseOptions } from './types';
+import { addDays } from '../../utils/dates';
+
+type StayRole = 'checkIn' | 'checkOut';
+type StayTokens = LabeledTokens<StayRole>;
+
+const MAX_DATE_TO_TIME_GAP = 30;
+const NIGHT_COUNT =
+  /\b(\d\d?)[ -](?:nights?|nachte?|ubernachtung(?:en)?|nuits?|nuitees?|noches?|noites?|diarias?|nott[ei])\b|\b(?:nights|nachte|nuits|noches|noites|notti) ?: {0,2}(\d\d?)\b/;
+const LATEST_TIME_PREFIX =
+  /\b(until|till|by|before|bis|jusqu'a|avant|hasta las|ate( as)?|entro le|fino alle) $/;
+
+const getVocabulary = createLazyValue(() =>
+  createVocabulary({
+    checkIn: `check|checking in, checkin, arrival, arrive, arrives, arriving, expecting you, anreise, anreisedatum, anreisetag,
+      ankunft, arrivée, entrada, llegada, chegada, arrivo`,
+    checkOut: `check|checking out, checkout, departure, depart, departs, departing, leaving, abreise, abreisedatum,
+      abreisetag, salida, saída, partida, partenza`,
+    unrelated: `${UNRELATED_LABELS}, early|late|online check-in|check-out|checkout|arrival, breakfast, reception,
+      frühstück, rezeption, petit déjeuner, desayuno, recepción, pequeno almoço, café da manhã, colazione`,
+  }),
+);
+
+const getNameRules = createLazyValue<NameRules>(() => ({
+  labels: createVocabulary({
+    primary: `hotel|property|accommodation|hostel|listing name|, hotelname, unterkunft, hébergement, établissement,
+      alojamiento, establecimiento, alojamento, hospedagem, propriedade, struttura, albergo`,
+    secondary: `hotel|property|accommodation details|information`,
+  }),
+  keywords:
+    /hotel\b|\b(hostel|hostal|inn|resort|lodge|motel|suites|apartments?|apartamentos?|appartements?|guest ?house|house|b&b|residence|residenza|villas?|casa|riad|ryokan|pension|gasthof|gasthaus|ferienwohnung|auberge|maison|albergo|locanda|agriturismo|palazzo|pousada|posada|parador|quinta|marriott|hilton|hyatt|sheraton|westin|radisson|ibis|mercure|sofitel|scandic|melia)\b/,
+}));
+
+/** Prefers a check-in date that its check-out date follows directly: the terms mention single ones. */
+function findStayDates(source: SourceText, tokens: StayTokens): (DateToken | undefined)[] {
+  const dates = tokens.dates.filter(({ role }) => role !== 'unrelated');
+  const pairIndex = dates.findIndex(
+    ({ role }, index) => role === 'checkIn' && dates[index + 1]?.role === 'checkOut',
+  );
+  if (pairIndex >= 0) return dates.slice(pairIndex, pairIndex + 2);
+
+  const checkIn = dates.find(({ role }) => role === 'checkIn');
+  const checkOut = dates.find(({ role }) => role === 'checkOut');
+  if (checkIn && checkOut) return [checkIn, checkOut];
+  const isOnlyPair = dates.length === 2 && dates[0] !== checkOut && dates[1] !== checkIn;
+  const isOnlyDate = dates.length === 1 && !checkOut && NIGHT_COUNT.test(source.folded);
+  return (
+    findDateRange(source, dates) ?? (isOnlyDate || (isOnlyPair && !checkIn) ? dates : [checkIn, checkOut])
+  );
+}
+
+/** Gives a time without a label the role of the date before it. */
+function inheritTimeRoles({ dates, times }: StayTokens): void {
+  sortSpans([...dates, ...times]).forEach((token, index, tokens) => {
+    const previous = tokens[index - 1];
+    if (token.kind !== 'time' || token.role || previous?.kind !== 'date') return;
+    if (token.start - previous.end <= MAX_DATE_TO_TIME_GAP) token.role = previous.role;
+  });
+}
+
+function findStayTimes(
+  source: SourceText,
+  tokens: StayTokens,
+): Pick<HotelBooking, 'checkInTime' | 'checkOutTime'> {
+  inheritTimeRoles(tokens);
+  const checkIn = tokens.times.find(
+    (time) => time.role === 'checkIn' && !LATEST_TIME_PREFIX.test(getTextBefore(source, time)),
+  );
+  const checkOut = tokens.times.find(({ role }) => role === 'checkOut');
+  return { checkInTime: checkIn?.time, checkOutTime: checkOut?.endTime ?? checkOut?.time };
+}
+
+export function readHotelBooking(source: SourceText, options: ParseOptions): HotelBooking | null {
+  const dates = findDates(source, options.referenceDate);
+  const times = joinTimeWindows(source, findTimes(source, dates));
+  const tokens = assignRoles(source, getVocabulary(), { dates, times });
+  const claimed = [...dates, ...times];
+  const tokenMask = createMask(source, claimed);
+
+  const [checkInDate, printedCheckOutDate] = resolveDates(findStayDates(source, tokens), dates, options);
+  const nights = NIGHT_COUNT.exec(source.folded);
+  const checkOutDate =
+    printedCheckOutDate ??
+    (checkInDate && nights ? addDays(checkInDate, Number(nights[1] ?? nights[2])) : undefined);
+  const confirmation = findConfirmationCandidates(source, claimed)[0]?.code;
+  if (!checkInDate && !checkOutDate && !confirmation) return null;
+
+  const addresses = findAddresses(source, tokenMask);
+  const name = findBusinessName(source, getNameRules(), addresses, tokenMask);
+  const address = addresses.find(({ cells }) => name && cells[0]?.line === name.line + 1) ?? addresses[0];
+  return {
+    name: name?.text,
+    address: address?.text,
+    ...findCoordinates(source.text),
+    checkInDate,
+    checkOutDate: checkInDate && checkOutDate && checkOutDate < checkInDate ? undefined : checkOutDate,
+    ...findStayTimes(source, tokens),
+    confirmation,
+  };
+}

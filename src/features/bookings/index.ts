@@ -1,0 +1,29 @@
+import { readFlightBooking } from './flight';
+import { readHotelBooking } from './hotel';
+import { readReservation } from './reservation';
+import { createSourceText, type SourceText } from './text/sourceText';
+import type { ParseOptions } from './types';
+import { readVisa } from './visa';
+
+export { findAirlineName } from './airports/airlines';
+export { findAirport, findAirportCity, listAirportCities } from './airports/airports';
+export { findCountryName } from './airports/countries';
+export { joinRecognizedLines } from './text/recognizedLines';
+export type * from './types';
+
+export const MAX_BOOKING_TEXT_LENGTH = 100_000;
+
+/** Returns null when `text` holds no such booking or is longer than `MAX_BOOKING_TEXT_LENGTH`. */
+type Parser<Result> = (text: string, options: ParseOptions) => Result | null;
+
+function createParser<Result>(
+  read: (source: SourceText, options: ParseOptions) => Result | null,
+): Parser<Result> {
+  return (text, options) =>
+    text.length > MAX_BOOKING_TEXT_LENGTH ? null : read(createSourceText(text), options);
+}
+
+export const parseFlightBooking = createParser(readFlightBooking);
+export const parseHotelBooking = createParser(readHotelBooking);
+export const parseVisa = createParser(readVisa);
+export const parseReservation = createParser(readReservation);

@@ -1,0 +1,121 @@
+import { MONTH_BY_NAME, WEEKDAY_BY_NAME } from './calendarNames';
+import { createSpan, getTextBetween, removeOverlaps, type SourceText, type Span } from '../text/sourceText';
+
+export interface DateToken extends Span {
+  kind: 'date';
+  day: number;
+  month: number;
+  year?: number;
+  weekday?: number;
+  /** True for `03/04/2027`: `day` holds the first number, and the document decides whether to swap. */
+  isOrderAmbiguous: boolean;
+}
+
+type Groups = Partial<Record<string, string>>;
+
+const MAX_YEAR_DISTANCE = 2;
+
+function joinNames(names: Map<string, number>): string {
+  return [...names.keys()].sort((a, b) => b.length - a.length).join('|');
+}
+
+const RANGE_WORDS = 'to|until|till|through|bis(?: zum)?|au|al|a|ate|hasta(?: el)?';
+const RANGE = String.raw`(?: ?- ?| (?:${RANGE_WORDS}) )`;
+const RANGE_GAP = new RegExp(String.raw`^[.,)]?\s*(?:-|~|-?>|→|${RANGE_WORDS})\s*$`);
+const WEEKDAY_NAMES = joinNames(WEEKDAY_BY_NAME);
+const START = String.raw`(?<![a-z\d]|\d[:.,/])(?:(?<weekday>${WEEKDAY_NAMES})(?:-feira)?[.,]{0,2}(?: [-·•])?\s{0,2}(?:the |den |dia )?)?`;
+const ORDINAL = String.raw`(?:st|nd|rd|th|er|o|°|\.)?`;
+const NOT_TIME = String.raw`(?![\da-z]|[:.]\d| ?[ap]m\b)`;
+const DAY = String.raw`(?<!(?:terminal|gate|flight) )(?<day>\d{1,2})${ORDINAL}`;
+const END_DAY = String.raw`(?<endDay>\d{1,2})${ORDINAL}`;
+const MONTH = String.raw`(?<monthName>${joinNames(MONTH_BY_NAME)})(?![a-z])(?: ?/ ?[a-z]{3,4}(?= \d{4}))?\.?`;
+const YEAR = String.raw`(?:,?\s|,| del? |[-/])?(?<year>(?:19|20)\d\d)(?![\d:])`;
+const SHORT_YEAR = String.raw`(?:[-/]|,? '?|')?(?<year>\d\d)${NOT_TIME}`;
+const OF = '(?: de | of |[-/ ])?';
+
+/** In order of precedence. The last two accept a date that a line break or a column gap divides. */
+const DATE_PATTERNS = [
+  String.raw`(?<year>20\d\d)[-/.年](?<month>\d\d?)[-/.月](?<day>\d\d?)(?!\d)`,
+  String.raw`(?<day>\d\d?)\.${RANGE}(?<endDay>\d\d?)\.(?<month>\d\d?)\.(?<year>(?:20)?\d\d)(?!\d)`,
+  String.raw`(?<day>\d\d?)(?<separator>[-/.]|\. | / )(?<month>\d\d?)\k<separator>(?<year>(?:19|20)?\d\d)(?!\d|[./]\d)`,
+  `${DAY}${RANGE}${END_DAY}${OF}${MONTH}${YEAR}`,
+  `${MONTH} ${DAY}${RANGE}${END_DAY}${YEAR}`,
+  `${MONTH}[- ]${DAY}(?!\\d)${YEAR}`,
+  `${DAY}${OF}${MONTH}${YEAR}`,
+  `${DAY}${OF}${MONTH}${SHORT_YEAR}`,
+  `${DAY}${RANGE}${END_DAY}${OF}${MONTH}`,
+  `${MONTH} ${DAY}${RANGE}${END_DAY}${NOT_TIME}(?! (?:night|guest|adult|people|stop))`,
+  `${DAY}${OF}${MONTH}`,
+  `${MONTH} ?${DAY}${NOT_TIME}`,
+  String.raw`(?<day>\d\d?)(?<separator>/|\.(?=\d\d?\.))(?<month>\d\d?)(?![\d/]|\.\d)\.?`,
+  String.raw`${DAY}\s{1,2}${MONTH}(?: ?${YEAR})?`,
+  String.raw`${MONTH}\s{1,2}${DAY}${NOT_TIME}(?:,? ?${YEAR})?`,
+].map((pattern) => new RegExp(START + pattern, 'g'));
+
+function readYear(digits: string | undefined, referenceYear: number): number | undefined {
+  if (digits?.length !== 2) return digits ? Number(digits) : undefined;
+  const year = 2000 + Number(digits);
+  return year > referenceYear + 20 ? year - 100 : year;
+}
+
+function readDate(span: Span, groups: Groups, referenceYear: number): DateToken {
+  return {
+    ...span,
+    kind: 'date',
+    day: Number(groups.day),
+    month: MONTH_BY_NAME.get(groups.monthName ?? '') ?? Number(groups.month),
+    year: readYear(groups.year, referenceYear),
+    weekday: WEEKDAY_BY_NAME.get(groups.weekday ?? ''),
+    isOrderAmbiguous: /[-/]/.test(groups.separator ?? ''),
+  };
+}
+
+function isPlausible(date: DateToken, matchedText: string, referenceYear: number): boolean {
+  const { day, month, year = referenceYear } = date;
+  // The last number of `14JUL 2030` is a time, and that of `14 Jul 12` may be anything.
+  const isYearDoubtful = /\d[a-z]{3} \d{4}$|[a-z][.,]? \d\d$/.test(matchedText);
+  if (isYearDoubtful && Math.abs(year - referenceYear) > MAX_YEAR_DISTANCE) return false;
+  const lowestMonth = date.isOrderAmbiguous ? Math.min(day, month) : month;
+  return Math.min(day, month) >= 1 && Math.max(day, month) <= 31 && lowestMonth <= 12;
+}
+
+/** Finds the dates of `source`. `3 - 6 Jun 2027` gives two adjacent tokens. */
+export function findDates(source: SourceText, referenceDate: string): DateToken[] {
+  const referenceYear = Number(referenceDate.slice(0, 4));
+  const candidates = DATE_PATTERNS.flatMap((pattern) => [...source.folded.matchAll(pattern)]).flatMap(
+    (match) => {
+      const groups: Groups = match.groups ?? {};
+      const span = createSpan(source, match.index, match[0].length);
+      const date = readDate(span, groups, referenceYear);
+      const endDay = groups.endDay ? Number(groups.endDay) : undefined;
+      const isValidRange = endDay === undefined || (endDay > date.day && endDay <= 31);
+      const isFraction = Boolean(groups.separator) && !groups.year && !groups.weekday;
+      const isValid = isValidRange && isPlausible(date, match[0], referenceYear);
+      return isValid ? [{ ...span, date, endDay, isFraction }] : [];
+    },
+  );
+  // `1/2` is a page number, and `09/28` may be a card's expiry: it counts only without a better date.
+  const certainMatches = candidates.filter(({ isFraction }) => !isFraction);
+  const matches = certainMatches.length
+    ? certainMatches
+    : candidates.filter((match) => match.end - match.start >= 5);
+  return removeOverlaps(source, matches).flatMap(({ date, endDay }) => {
+    if (endDay === undefined) return [date];
+    const boundary = date.end - 1;
+    return [
+      { ...date, end: boundary },
+      { ...date, start: boundary, day: endDay, weekday: undefined },
+    ];
+  });
+}
+
+/** Returns the first two dates that a dash or a word such as `until` joins. */
+export function findDateRange(source: SourceText, dates: DateToken[]): [DateToken, DateToken] | undefined {
+  for (const [index, first] of dates.entries()) {
+    const second = dates[index + 1];
+    if (!second) break;
+    const gap = getTextBetween(source, first, second);
+    if (gap === '' || RANGE_GAP.test(gap)) return [first, second];
+  }
+  return undefined;
+}

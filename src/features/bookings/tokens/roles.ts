@@ -1,0 +1,113 @@
+import type { DateToken } from './dates';
+import type { TimeToken } from './times';
+import { findPhrases, type PhraseMatch, type PhraseTable } from '../text/phrases';
+import {
+  getTextAfter,
+  getTextBefore,
+  getTextBetween,
+  removeOverlaps,
+  sortSpans,
+  type SourceText,
+} from '../text/sourceText';
+
+/** Labels of dates and times that belong to the purchase, the customer or the terms. */
+export const UNRELATED_LABELS = `
+  issued, issue|booking|order|purchase|payment|invoice|transaction|print|birth date, printed, sent, dob, born,
+  date of issue|booking|purchase|birth, booked|reserved|purchased|ordered|paid|created|made|confirmed|charged on,
+  updated, generated, due, expires, expiry, expiration, cancel, cancelled, canceled, cancellation, cancellations,
+  refund, refundable, book|pay by|before, offer|sale ends, before|prior-to arrival|check-in|departure,
+  gebucht, buchungsdatum, bestelldatum, kaufdatum, rechnungsdatum, ausstellungsdatum, ausgestellt, geburtsdatum,
+  buchung|bestellung|buchungsbestätigung|reservierungsbestätigung vom, stornierbar, stornierung, stornieren,
+  émis, réservé|payé|acheté|effectuée|commandé le, date d-émission|d-achat, annulation, annuler, annulable,
+  date de la| réservation|commande|naissance, commande du,
+  emitido, fecha de la| compra|emisión|nacimiento, cancelación, cancelar, reservado|realizada el|em,
+  data da|de compra|emissão|nascimento, cancelamento,
+  emesso, prenotato|effettuata|acquistato il, data di|d| emissione|acquisto|nascita|ordine, cancellazione, cancellare`;
+
+export type WithRole<Token, Role> = Token & { role?: Role | 'unrelated' };
+type Label<Role> = PhraseMatch<Role | 'unrelated'>;
+type Value<Role> = WithRole<DateToken | TimeToken, Role>;
+
+export interface LabeledTokens<Role> {
+  labels: Label<Role>[];
+  dates: WithRole<DateToken, Role>[];
+  times: WithRole<TimeToken, Role>[];
+}
+
+/** Consecutive labels, and the values between them and the next label. */
+interface LabelGroup<Role> {
+  labels: Label<Role>[];
+  values: Value<Role>[];
+}
+
+const MAX_GAP_LENGTH = 45;
+const MAX_TABLE_LINES = 4;
+const SENTENCE_END = /[a-z]{4}[.!?]\s/;
+
+/** Returns the labels that head columns: those of the last line, or those stacked one per line. */
+function getHeader<Role>(source: SourceText, labels: Label<Role>[]): Label<Role>[] {
+  const header: Label<Role>[] = [];
+  let next: Label<Role> | undefined;
+  for (const label of [...labels].reverse()) {
+    const gap = next ? getTextBetween(source, label, next) : '';
+    if (SENTENCE_END.test(gap) || (gap.includes('\n') && /\w/.test(gap))) break;
+    // A bilingual caption such as `DU / FROM` heads one column.
+    if (label.value !== next?.value) header.push(label);
+    next = label;
+  }
+  return header.reverse();
+}
+
+/** Pairs the header's labels with the values below them. Returns false when the group is no table. */
+function assignColumnRoles<Role>(source: SourceText, { labels, values }: LabelGroup<Role>): boolean {
+  const header = getHeader(source, labels);
+  const headerLine = header.at(-1)?.line ?? 0;
+  if (header.length < 2 || values[0]?.line === headerLine) return false;
+  let isTable = false;
+  for (const kind of ['date', 'time']) {
+    const cells = values.filter((value) => value.kind === kind && value.line <= headerLine + MAX_TABLE_LINES);
+    const columns =
+      cells.length < header.length ? header.filter(({ value }) => value !== 'unrelated') : header;
+    if (cells.length < columns.length || columns.length === 0) continue;
+    cells.forEach((cell, index) => (cell.role = columns[index]?.value));
+    isTable = true;
+  }
+  return isTable || header[0]?.line === headerLine;
+}
+
+/** Gives the last label's role to the first date and the first time on the line of its value. */
+function assignLabelRole<Role>(source: SourceText, { labels, values }: LabelGroup<Role>): void {
+  const [label, first] = [labels.at(-1), values[0]];
+  if (!label || !first) return;
+  const gap = getTextBetween(source, label, first);
+  if (gap.length > MAX_GAP_LENGTH || SENTENCE_END.test(gap)) return;
+  if (first.line > label.line) {
+    const isCaption = /^[^\d.]{0,12}$/.test(getTextAfter(source, label));
+    const startsLine = getTextBefore(source, first).length <= MAX_GAP_LENGTH / 2;
+    if (!isCaption || !startsLine || first.line > label.line + 1) return;
+  }
+  first.role = label.value;
+  const second = values.find((value) => value.kind !== first.kind);
+  if (second?.line === first.line && second.start - first.end <= MAX_GAP_LENGTH) second.role = label.value;
+}
+
+/** Finds the labels of `vocabulary`, and sets the `role` of each date and time that one describes. */
+export function assignRoles<Role>(
+  source: SourceText,
+  vocabulary: PhraseTable<Role | 'unrelated'>,
+  { dates, times }: { dates: DateToken[]; times: TimeToken[] },
+): LabeledTokens<Role> {
+  const labels = removeOverlaps(source, findPhrases(source.words, vocabulary), [...dates, ...times]);
+
+  const groups: LabelGroup<Role>[] = [];
+  for (const token of sortSpans([...labels, ...dates, ...times])) {
+    const group = groups.at(-1);
+    if ('kind' in token) group?.values.push(token);
+    else if (group?.values.length === 0) group.labels.push(token);
+    else groups.push({ labels: [token], values: [] });
+  }
+  for (const group of groups) {
+    if (!assignColumnRoles(source, group)) assignLabelRole(source, group);
+  }
+  return { labels, dates, times };
+}

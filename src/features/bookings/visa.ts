@@ -1,0 +1,140 @@
+import { getCountryTable } from './airports/countries';
+import { createLazyValue } from './createLazyValue';
+import { readCode } from './fields/codes';
+import { findLabeledValue } from './fields/labeledValues';
+import { createVocabulary, findPhrases } from './text/phrases';
+import { createMask, getTextAfter, getTextBefore, sortSpans, type SourceText } from './text/sourceText';
+import { type DateToken, findDateRange, findDates } from './tokens/dates';
+import { resolveDates } from './tokens/resolveDates';
+import { assignRoles } from './tokens/roles';
+import type { ParseOptions, Visa } from './types';
+
+/** Words beside a country that make it the holder's, or the location of the consulate. */
+const HOLDER_WORD =
+  /\b(nationalit|citizen|passport|passeport|pasaporte|passaport|reisepass|birth|naissance|nacionalidad|nazionalita|cittadinanza|staatsangehorigkeit|residen|issued (in|at)|travel document)/;
+const PASSPORT_WORD = /\b(passport|passeport|pasaporte|passaport[eo]|reisepass|travel document)\b/;
+const VISA_WORD = /\b(e?visas?|visum|visado|visto|eta|esta|nzeta|authori[sz]ation|permit|entry clearance)\b/;
+/** The issuer's ISO 3166-1 alpha-3 code, in the machine-readable zone or beside the sticker's number. */
+const ISSUER_CODE = /^v[a-z<]([a-z<]{3})[a-z]*<|\b([a-z]{3}) {0,2}(\d{8,9})\b/gm;
+const STICKER_NUMBER = /(?:^| {2}|\b(?:visa|visum|visado|visto) (?:[a-z]{1,3} ?)?)(\d{9})(?: {2}|$)/m;
+const HEADING_LENGTH = 120;
+
+const getDateVocabulary = createLazyValue(() =>
+  createVocabulary({
+    issue: `issued, issue, issuance, grant, granted, approval, approved on, ausgestellt, ausstellungsdatum, am, délivré,
+      délivrance, le on, expedido, expedición, emisión, emitido, emissão, rilasciato, rilascio`,
+    validFrom: `valid|validity| from, start, starts, effective, not before, gültig ab, vom, von, du, à partir du|de, del, desde, de, dal`,
+    validTo: `until, till, valid to|through|thru, expiry, expiration, expires, expire, end date, enter|entry|use|utilized by|before,
+      must not arrive after, last date to arrive|enter, bis, ablaufdatum, au, al, hasta, vencimiento, caducidad,
+      expiración, até, validade, scadenza`,
+    unrelated: `birth, dob, born, application|payment|arrival|print date, date of application|arrival, applied, submitted, printed,
+      passport date-of| issue|issued|issuance|expiry|expiration|expires|valid-until, geburtsdatum, naissance,
+      nacimiento, nascimento, nascita`,
+  }),
+);
+
+const getNumberVocabulary = createLazyValue(() =>
+  createVocabulary({
+    visa: `visa|evisa|eta|esta|nzeta|permit|grant|authorization|authorisation|approval|sticker|vignette reference| number|no|nr|id|n,
+      visumnummer, visanummer, visum nr, numéro|número|n|no de|du|do|del|di| visa|visado|visto, visado|visto n|no|número`,
+    document:
+      'reference|ref|document|application|registration number|no|id, reference, visa, visum, visado, visto',
+    bare: 'number, no, nr, numéro, número',
+    unrelated: `passport|control|phone|receipt|id|transaction|transaction-reference|travel-document number|no|nr,
+      numéro|número|n|no de|do|di|del passeport|pasaporte|passaporte|passaporto, pass|reisepass nr`,
+  }),
+);
+
+const getHolderVocabulary = createLazyValue(() =>
+  createVocabulary({
+    holder: `nationality, citizenship, country|place of birth|citizenship|nationality|residence, passport country,
+      nationalité, nacionalidad, nacionalidade, nazionalità, cittadinanza, staatsangehörigkeit`,
+  }),
+);
+
+const getIssuerCodes = createLazyValue(() => {
+  const pairs = `aut:AT bel:BE bgr:BG bra:BR can:CA che:CH chn:CN cze:CZ d<<:DE deu:DE dnk:DK esp:ES est:EE fin:FI
+    fra:FR gbr:GB grc:GR hrv:HR hun:HU ind:IN irl:IE isl:IS ita:IT jpn:JP kor:KR ltu:LT lux:LU lva:LV mex:MX
+    mlt:MT nld:NL nor:NO pol:PL prt:PT rou:RO rus:RU svk:SK svn:SI swe:SE tha:TH tur:TR usa:US zaf:ZA`;
+  return new Map(pairs.split(/\s+/).map((pair) => [pair.slice(0, 3), pair.slice(4)]));
+});
+
+/** Names of issuers that the country table lacks. */
+const getIssuerNames = createLazyValue(() =>
+  createVocabulary({
+    AU: 'australian government',
+    GB: 'home office, ukvi',
+    US: 'esta application|authorization|status, electronic system for travel authorization, homeland security, u s customs|department',
+    VN: 'viet nam',
+    RU: 'russian federation',
+    TH: 'thai e-visa|evisa|embassy',
+    FR: 'république française',
+    IT: 'repubblica italiana',
+    PT: 'república portuguesa',
+  }),
+);
+
+function findIssuer(source: SourceText): string | undefined {
+  const printedCode = [...source.folded.matchAll(ISSUER_CODE)]
+    .filter((match) => match[1] || match.index < HEADING_LENGTH)
+    .map((match) => getIssuerCodes().get(match[1] ?? match[2] ?? ''))
+    .find(Boolean);
+  if (printedCode) return printedCode;
+
+  const holderCells = findPhrases(source.words, getHolderVocabulary()).flatMap(
+    (label) => findLabeledValue(source, label) ?? [],
+  );
+  const holderMask = createMask(source, holderCells);
+  const countries = sortSpans([
+    ...findPhrases(source.words, getCountryTable()),
+    ...findPhrases(source.words, getIssuerNames()),
+  ]);
+  const holderCountries = countries.filter(
+    (country) =>
+      holderMask[country.start] ||
+      HOLDER_WORD.test(getTextBefore(source, country)) ||
+      /^ (passport|citizen\b)/.test(getTextAfter(source, country)),
+  );
+  const holderCodes = new Set(holderCountries.map(({ value }) => value));
+  return countries.find(({ value }) => !holderCodes.has(value))?.value;
+}
+
+function findValidity(source: SourceText, allDates: DateToken[]): (DateToken | undefined)[] {
+  const dates = assignRoles(source, getDateVocabulary(), { dates: allDates, times: [] }).dates.filter(
+    (date) => {
+      const textBefore = getTextBefore(source, date);
+      return date.role !== 'unrelated' && (!PASSPORT_WORD.test(textBefore) || VISA_WORD.test(textBefore));
+    },
+  );
+  const findByRole = (role: string): DateToken | undefined => dates.find((date) => date.role === role);
+  return (
+    findDateRange(source, dates) ?? [findByRole('validFrom') ?? findByRole('issue'), findByRole('validTo')]
+  );
+}
+
+function findNumber(source: SourceText, dates: DateToken[]): string | undefined {
+  const labels = findPhrases(source.words, getNumberVocabulary());
+  const tokenMask = createMask(source, dates);
+  const findByRank = (rank: string): string | undefined =>
+    labels
+      .filter(
+        (label) =>
+          label.value === rank && (rank === 'visa' || !PASSPORT_WORD.test(getTextBefore(source, label))),
+      )
+      .map((label) => readCode(source, label, tokenMask))
+      .find((code) => code && /\d/.test(code) && code.length > 5);
+  const stickerNumber = STICKER_NUMBER.exec(source.folded.slice(0, HEADING_LENGTH))?.[1];
+  return findByRank('visa') ?? stickerNumber ?? findByRank('document') ?? findByRank('bare');
+}
+
+export function readVisa(source: SourceText, options: ParseOptions): Visa | null {
+  const dates = findDates(source, options.referenceDate);
+  const country = findIssuer(source);
+  // The issuer prints the dates in its own order, whatever the holder's device uses.
+  const locale = country ? `und-${country}` : options.locale;
+  const [validFrom, validTo] = resolveDates(findValidity(source, dates), dates, { ...options, locale });
+  const number = findNumber(source, dates);
+  if (!validTo && !(VISA_WORD.test(source.folded) && (validFrom || number))) return null;
+  const isReversed = validFrom && validTo && validTo < validFrom;
+  return isReversed ? { country, number } : { country, validFrom, validTo, number };
+}
