@@ -1,6 +1,9 @@
 """The object store for document files. Every key starts with its owner's id."""
 
 import logging
+import mmap
+import os
+import shutil
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager, suppress
 from datetime import timedelta
@@ -43,8 +46,12 @@ class FileStorage:
 
     def write_file(self, file_key: str, file: BinaryIO) -> None:
         """Store `file` from memory in one request, because an aborted multipart upload leaves parts."""
+        # A mapping returns to the OS when it is freed. malloc keeps a freed 15 MB block for each thread.
+        buffer = mmap.mmap(-1, file.seek(0, os.SEEK_END))
+        file.seek(0)
+        shutil.copyfileobj(file, buffer)
         with translate_storage_errors():
-            self._store.put(file_key, file.read(), use_multipart=False)
+            self._store.put(file_key, memoryview(buffer), use_multipart=False)
 
     def read_file(self, file_key: str) -> Iterator[bytes]:
         """Open the file at once, so that a failure precedes the response, and return its chunks."""
