@@ -1,22 +1,23 @@
 """The text of a PDF page in visual row order. A PDF often draws a table column by column."""
 
-from collections.abc import Iterable
+import math
+from collections import defaultdict
 from dataclasses import dataclass
 from itertools import pairwise
 
-from pypdfium2 import PdfPage  # type: ignore[import-untyped]
-from pypdfium2.raw import FPDFText_GetUnicode  # type: ignore[import-untyped]
+from pypdfium2 import PdfPage, raw  # type: ignore[import-untyped]
 
 CELL_SEPARATOR = "  "
 # PDFium reports a hyphen at the end of a line as this character.
 LINE_END_HYPHEN = "\x02"
-# A horizontal gap above this fraction of the text height separates two cells.
-CELL_GAP_RATIO = 0.8
+# A horizontal gap above these fractions of the text height separates two words or two cells.
+WORD_GAP_RATIO = 0.12
+CELL_GAP_RATIO = 0.7
 
 
 @dataclass(slots=True)
 class TextBox:
-    """Text on the displayed page. Coordinates grow rightwards and downwards."""
+    """Coordinates grow rightwards and downwards, with the page turned so that the text is upright."""
 
     text: str
     left: float
@@ -34,37 +35,62 @@ class TextBox:
 
 
 def extract_page_text(page: PdfPage, *, max_character_count: int) -> str:
-    words = group_words(read_characters(page, max_character_count))
-    text = "\n".join(format_row(row) for row in group_rows(words))
+    """Lay out each writing direction separately, the most frequent one first."""
+    directions = sorted(read_characters(page, max_character_count).values(), key=len, reverse=True)
+    rows = [row for characters in directions for row in group_rows(group_words(characters))]
+    text = "\n".join(format_row(row) for row in rows)
     # PDFium reports a character outside the Basic Multilingual Plane as two surrogates.
     return text.encode("utf-16", "surrogatepass").decode("utf-16", "ignore")
 
 
-def read_characters(page: PdfPage, max_character_count: int) -> Iterable[TextBox]:
+def read_characters(page: PdfPage, max_character_count: int) -> dict[int, list[TextBox]]:
+    """Return the characters by their clockwise angle in degrees, without diagonal watermarks."""
     text_page = page.get_textpage()
-    rotation = page.get_rotation()
+    characters_by_angle = defaultdict(list)
     for index in range(min(text_page.count_chars(), max_character_count)):
-        character = chr(FPDFText_GetUnicode(text_page, index)).replace(LINE_END_HYPHEN, "-")
+        angle = round(math.degrees(raw.FPDFText_GetCharAngle(text_page, index)) / 45) * 45 % 360
+        # The spaces that PDFium generates would split a letter-spaced confirmation code.
+        if angle % 90 or raw.FPDFText_IsGenerated(text_page, index):
+            continue
+        character = chr(raw.FPDFText_GetUnicode(text_page, index)).replace(LINE_END_HYPHEN, "-")
         # A loose box spans the font's height, so all characters of one line have the same top.
         left, bottom, right, top = text_page.get_charbox(index, loose=True)
         top, bottom = -top, -bottom
-        for _quarter_turn in range(rotation // 90):
-            left, top, right, bottom = -bottom, left, -top, right
-        yield TextBox(character, left, top, right, bottom)
+        for _quarter_turn in range(angle // 90):
+            left, top, right, bottom = top, -right, bottom, -left
+        characters_by_angle[angle].append(TextBox(character, left, top, right, bottom))
+    return characters_by_angle
 
 
-def group_words(characters: Iterable[TextBox]) -> list[TextBox]:
-    words: list[TextBox] = []
-    word: TextBox | None = None
+def group_words(characters: list[TextBox]) -> list[TextBox]:
+    """Split `characters` into runs at whitespace, cell gaps and line ends, and each run into words."""
+    runs: list[list[TextBox]] = []
+    previous: TextBox | None = None
     for character in characters:
         if character.text.isspace() or character.text < " ":
-            word = None
-        elif word and is_same_row(word, character) and is_same_cell(word, character):
+            previous = None
+            continue
+        if previous and is_same_row(previous, character) and is_same_cell(previous, character):
+            runs[-1].append(character)
+        else:
+            runs.append([character])
+        previous = character
+    return [word for run in runs for word in split_run(run)]
+
+
+def split_run(run: list[TextBox]) -> list[TextBox]:
+    """Split where a gap exceeds the run's letter spacing, because some PDFs draw no space characters."""
+    gaps = [measure_gap(first, second) for first, second in pairwise(run)]
+    # The lower quartile is affected by neither kerning nor the gaps between words.
+    letter_spacing = max(0, sorted(gaps)[len(gaps) // 4]) if gaps else 0
+    words = [run[0]]
+    for character, gap in zip(run[1:], gaps, strict=True):
+        word = words[-1]
+        if gap - letter_spacing > character.height * WORD_GAP_RATIO:
+            words.append(character)
+        else:
             word.text += character.text
             word.left, word.right = min(word.left, character.left), max(word.right, character.right)
-        else:
-            word = character
-            words.append(word)
     return words
 
 
@@ -93,5 +119,8 @@ def is_same_row(first: TextBox, second: TextBox) -> bool:
 
 
 def is_same_cell(first: TextBox, second: TextBox) -> bool:
-    horizontal_gap = max(first.left, second.left) - min(first.right, second.right)
-    return horizontal_gap <= min(first.height, second.height) * CELL_GAP_RATIO
+    return measure_gap(first, second) <= min(first.height, second.height) * CELL_GAP_RATIO
+
+
+def measure_gap(first: TextBox, second: TextBox) -> float:
+    return max(first.left, second.left) - min(first.right, second.right)
