@@ -3,11 +3,18 @@
 from collections.abc import Iterable
 from datetime import timedelta
 
-from icalendar import Calendar, Event
+from icalendar import Calendar, Event, vText
 
 from coincide.trips.schemas import OwnTrip
 
 CALENDAR_NAME = "Coincide trips"
+
+
+class LiteralText(vText):
+    """vText turns a backslash that precedes "N" into a line break. This class keeps every backslash."""
+
+    def to_ical(self) -> bytes:
+        return rb"\\".join(vText(part).to_ical() for part in self.split("\\"))
 
 
 def serialize_calendar(trips: Iterable[OwnTrip]) -> bytes:
@@ -26,7 +33,7 @@ def build_event(trip: OwnTrip) -> Event:
     event = Event()
     event.add("uid", str(trip.id))
     event.add("dtstamp", trip.updated_at)
-    event.add("summary", trip.title)
+    event.add("summary", LiteralText(trip.title))
     event.add("location", f"{trip.city.name}, {trip.city.country_name}")
     event.add("dtstart", trip.start_date)
     # DTEND is exclusive.
