@@ -1,6 +1,11 @@
-from pydantic import ConfigDict
+from typing import Annotated
 
-from coincide.schemas import Schema
+from pydantic import ConfigDict, Field
+
+from coincide.schemas import RequestSchema, Schema
+
+MAX_QUERY_LENGTH = 200
+MAX_LOCATION_COUNT = 1000
 
 
 class City(Schema):
@@ -14,3 +19,7 @@ class City(Schema):
     lat: float
     lng: float
     timezone: str
+
+
+class LocationBatch(RequestSchema):
+    locations: Annotated[list[str], Field(max_length=MAX_LOCATION_COUNT)]

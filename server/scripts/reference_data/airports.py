@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from scripts.reference_data.alternate_names import is_plain_name, join_alternate_names, select_tagged_names
+from scripts.reference_data.alternate_names import join_alternate_names, select_tagged_names
 from scripts.reference_data.localities import Locality, parse_elevation
 from scripts.reference_data.sources import get_page_rank, load_iata_locations, load_ourairports
 from scripts.reference_data.tables import OutputRow, SourceRow
@@ -60,7 +60,7 @@ def create_airport_rows(airports: dict[str, Airport], parents: dict[Locality, Lo
             "size": get_size(airport.source_row),
             "traffic_rank": traffic_ranks[code],
             "alternate_names": join_alternate_names(
-                filter(is_plain_name, select_tagged_names(airport.source_row)),
+                select_tagged_names(airport.source_row),
                 primary_name=airport.source_row["name"],
             ),
         }

@@ -54,14 +54,16 @@ def select_tagged_names(location: SourceRow) -> list[str]:
     return [
         name
         for language, name, flags in (entry for entry in entries if len(entry) == 3)
-        if language.split("-")[0] in languages and COLLOQUIAL_AND_HISTORIC_FLAGS.isdisjoint(flags)
+        if language.split("-")[0] in languages
+        and COLLOQUIAL_AND_HISTORIC_FLAGS.isdisjoint(flags)
+        and is_plain_name(name)
     ]
 
 
 def select_local_script_names(town: SourceRow) -> list[str]:
     """The GeoNames dump has no language tags, and most of its Latin names are machine transliterations."""
     prefixes = get_local_script_prefixes(town["country_code"])
-    names = filter(None, town["alternate_names"].split(","))
+    names = filter(is_plain_name, town["alternate_names"].split(","))
     local_names = [name for name in names if unicodedata.name(name[0], "").startswith(prefixes)]
     return local_names[:MAX_UNTAGGED_NAME_COUNT]
 

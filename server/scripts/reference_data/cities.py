@@ -38,10 +38,14 @@ def get_name_keys(city: Locality) -> set[str]:
 
 
 def group_districts(selection: Selection) -> dict[Locality, list[Locality]]:
-    """Return each city's districts, omitting those that repeat one of the city's own names."""
+    """Return each city's districts, omitting those named like the city itself or like a country."""
+    country_keys = {create_name_key(name) for name in load_country_names().values()}
     districts_by_city = defaultdict(list)
     for district, city in selection.parents_by_district.items():
-        if is_plain_name(district.name) and create_name_key(district.name) not in get_name_keys(city):
+        if (
+            is_plain_name(district.name)
+            and create_name_key(district.name) not in get_name_keys(city) | country_keys
+        ):
             districts_by_city[city].append(district)
     return districts_by_city
 
@@ -59,8 +63,13 @@ def create_district_rows(selection: Selection) -> list[OutputRow]:
     ]
 
 
+def is_best_known(district: Locality, *, namesakes: list[Locality]) -> bool:
+    """Return False for Venice in Los Angeles, which must not compete with the Italian city."""
+    return not any(city.is_destination or city.population >= district.population for city in namesakes)
+
+
 def create_city_row(city: Locality, district_names: list[str]) -> OutputRow:
-    alternate_names = [*filter(is_plain_name, city.alternate_names), *district_names]
+    alternate_names = [*city.alternate_names, *district_names]
     return {
         "id": city.id,
         "name": city.name,
@@ -81,11 +90,16 @@ def create_city_row(city: Locality, district_names: list[str]) -> OutputRow:
 def create_city_rows(selection: Selection, released_rows: list[SourceRow]) -> list[OutputRow]:
     """Return the selected cities, plus every released row that the sources no longer contain."""
     rows_by_id: dict[str, OutputRow] = {row["id"]: row for row in released_rows}
-    city_name_keys = {key for city in selection.cities for key in get_name_keys(city)}
+    cities_by_name_key = defaultdict(list)
+    for city in selection.cities:
+        for key in get_name_keys(city):
+            cities_by_name_key[key].append(city)
     districts_by_city = group_districts(selection)
     for city in selection.cities:
-        # Venice is a district of Los Angeles, but as an alternate name it would outrank the Italian city.
-        names = [district.name for district in districts_by_city.get(city, [])]
-        unambiguous_names = [name for name in names if create_name_key(name) not in city_name_keys]
-        rows_by_id[city.id] = create_city_row(city, unambiguous_names)
+        district_names = [
+            district.name
+            for district in districts_by_city.get(city, [])
+            if is_best_known(district, namesakes=cities_by_name_key[create_name_key(district.name)])
+        ]
+        rows_by_id[city.id] = create_city_row(city, district_names)
     return [rows_by_id[city_id] for city_id in sorted(rows_by_id)]

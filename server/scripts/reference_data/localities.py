@@ -3,6 +3,7 @@
 import re
 from collections import defaultdict
 from dataclasses import dataclass, field
+from statistics import mode
 
 from scripts.reference_data.alternate_names import select_local_script_names, select_tagged_names
 from scripts.reference_data.sources import get_page_rank, load_geonames_towns, load_iata_locations
@@ -92,14 +93,28 @@ def merge_code_candidates(candidates: list[Locality]) -> Locality:
     return locality
 
 
+def map_region_codes(iata_rows: dict[str, SourceRow]) -> dict[tuple[str, str], str]:
+    """Map the region codes of the older GeoNames dump to current ones, since Vietnam's were reassigned."""
+    current_codes = defaultdict(list)
+    for row in load_geonames_towns():
+        if iata_row := iata_rows.get(row["geoname_id"]):
+            current_codes[row["country_code"], row["adm1_code"]].append(iata_row["adm1_code"])
+    return {region: mode(codes) for region, codes in current_codes.items()}
+
+
 def list_localities() -> list[Locality]:
     """Return the localities of both sources, largest first."""
     localities = {locality.geoname_id or locality.id: locality for locality in list_iata_localities()}
     iata_rows = {row["geoname_id"]: row for row in load_iata_locations()}
+    region_codes = map_region_codes(iata_rows)
     for row in load_geonames_towns():
         geoname_id = row["geoname_id"]
         if geoname_id not in localities:
             names = select_tagged_names(iata_rows[geoname_id]) if geoname_id in iata_rows else []
             localities[geoname_id] = create_locality(row, locality_id=f"G{geoname_id}", alternate_names=names)
-        localities[geoname_id].alternate_names += select_local_script_names(row)
+            localities[geoname_id].region_code = region_codes.get((row["country_code"], row["adm1_code"]), "")
+        locality = localities[geoname_id]
+        locality.alternate_names += select_local_script_names(row)
+        # OpenTravelData gives some towns the position of their airport or of a distant station.
+        locality.lat, locality.lng = float(row["latitude"]), float(row["longitude"])
     return sorted(localities.values(), key=lambda locality: (-locality.population, locality.id))

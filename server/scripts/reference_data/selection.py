@@ -10,7 +10,8 @@ from coincide.cities.names import create_name_key
 from scripts.reference_data.localities import Locality
 
 MIN_CITY_POPULATION = 150_000
-MIN_EUROPEAN_CITY_POPULATION = 50_000
+MIN_MAIN_MARKET_CITY_POPULATION = 50_000
+MAIN_MARKETS_OUTSIDE_EUROPE = {"AU", "CA", "NZ", "US"}
 MIN_REGIONAL_CENTRE_POPULATION = 20_000
 MIN_DISTRICT_POPULATION = 20_000
 MIN_PARENT_POPULATION = 200_000
@@ -35,8 +36,14 @@ def is_large_town(locality: Locality) -> bool:
         return True
     if locality.iata_codes or locality.feature_code == "PPLA":
         return locality.population >= MIN_REGIONAL_CENTRE_POPULATION
-    is_european = locality.timezone.startswith("Europe/")
-    return locality.population >= (MIN_EUROPEAN_CITY_POPULATION if is_european else MIN_CITY_POPULATION)
+    is_main_market = (
+        locality.timezone.startswith("Europe/") or locality.country_code in MAIN_MARKETS_OUTSIDE_EUROPE
+    )
+    return locality.population >= (MIN_MAIN_MARKET_CITY_POPULATION if is_main_market else MIN_CITY_POPULATION)
+
+
+def compute_radius_km(city: Locality) -> float:
+    return max(MIN_RADIUS_KM, RADIUS_KM_AT_ONE_MILLION * sqrt(city.population / 1_000_000))
 
 
 def is_district_of(locality: Locality, city: Locality) -> bool:
@@ -46,8 +53,7 @@ def is_district_of(locality: Locality, city: Locality) -> bool:
     if create_name_key(locality.name) == create_name_key(city.name):
         return True
     min_population = max(MIN_PARENT_POPULATION, MIN_PARENT_POPULATION_RATIO * locality.population)
-    radius_km = max(MIN_RADIUS_KM, RADIUS_KM_AT_ONE_MILLION * sqrt(city.population / 1_000_000))
-    return city.is_town and city.population >= min_population and distance_km <= radius_km
+    return city.is_town and city.population >= min_population and distance_km <= compute_radius_km(city)
 
 
 def list_surrounding_cells(locality: Locality) -> list[GridCell]:
@@ -77,8 +83,8 @@ def select_cities(
             continue
         cell = (floor(locality.lat), floor(locality.lng))
         if parents := [city for city in nearby_cities[cell] if is_district_of(locality, city)]:
-            selection.parents_by_district[locality] = max(
-                parents, key=lambda city: (city.population, city.id)
+            selection.parents_by_district[locality] = min(
+                parents, key=lambda city: compute_distance_km(locality, city) / compute_radius_km(city)
             )
         elif is_eligible:
             add_city(locality)

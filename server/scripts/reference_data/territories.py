@@ -20,7 +20,9 @@ def load_country_names() -> dict[str, str]:
     """Prefer the shorter OpenTravelData names. CLDR supplies the countries that have no IATA location."""
     codes = {row["country_code"] for row in load_geonames_towns()}
     cldr_names = {code: Locale("en").territories[code] for code in codes}
-    return cldr_names | {row["country_code"]: row["country_name"].strip() for row in load_iata_locations()}
+    return cldr_names | {
+        row["country_code"]: row["country_name"].strip().removeprefix("The ") for row in load_iata_locations()
+    }
 
 
 @cache
