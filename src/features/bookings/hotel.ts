@@ -4,7 +4,7 @@ import { findBusinessName, type NameRules } from './fields/businessName';
 import { findConfirmationCandidates } from './fields/confirmation';
 import { findCoordinates } from './fields/coordinates';
 import { createVocabulary } from './text/phrases';
-import { createMask, getTextBefore, sortSpans, type SourceText } from './text/sourceText';
+import { createMask, getTextBefore, getTextBetween, sortSpans, type SourceText } from './text/sourceText';
 import { type DateToken, findDateRange, findDates } from './tokens/dates';
 import { resolveDates } from './tokens/resolveDates';
 import { assignRoles, type LabeledTokens, UNRELATED_LABELS } from './tokens/roles';
@@ -15,7 +15,7 @@ import { addDays } from '../../utils/dates';
 type StayRole = 'checkIn' | 'checkOut';
 type StayTokens = LabeledTokens<StayRole>;
 
-const MAX_DATE_TO_TIME_GAP = 30;
+const DATE_TO_TIME_GAP = /^\D{0,30}$/;
 const NIGHT_COUNT =
   /\b(\d\d?)[ -](?:nights?|nachte?|ubernachtung(?:en)?|nuits?|nuitees?|noches?|noites?|diarias?|nott[ei])\b|\b(?:nights|nachte|nuits|noches|noites|notti) ?: {0,2}(\d\d?)\b/;
 const LATEST_TIME_PREFIX =
@@ -24,9 +24,9 @@ const LATEST_TIME_PREFIX =
 const getVocabulary = createLazyValue(() =>
   createVocabulary({
     checkIn: `check|checking in, checkin, arrival, arrive, arrives, arriving, expecting you, anreise, anreisedatum, anreisetag,
-      ankunft, arrivée, entrada, llegada, chegada, arrivo`,
+      ankunft, arrivée, entrada, llegada, chegada, arrivo, available|ready from, bezugsfertig, disponible|disponível|disponibile a`,
     checkOut: `check|checking out, checkout, departure, depart, departs, departing, leaving, abreise, abreisedatum,
-      abreisetag, salida, saída, partida, partenza`,
+      abreisetag, salida, saída, partida, partenza, vacate, vacated, libérée, libérer`,
     unrelated: `${UNRELATED_LABELS}, early|late|online check-in|check-out|checkout|arrival, breakfast, reception,
       frühstück, rezeption, petit déjeuner, desayuno, recepción, pequeno almoço, café da manhã, colazione`,
   }),
@@ -53,19 +53,20 @@ function findStayDates(source: SourceText, tokens: StayTokens): (DateToken | und
   const checkIn = dates.find(({ role }) => role === 'checkIn');
   const checkOut = dates.find(({ role }) => role === 'checkOut');
   if (checkIn && checkOut) return [checkIn, checkOut];
-  const isOnlyPair = dates.length === 2 && dates[0] !== checkOut && dates[1] !== checkIn;
-  const isOnlyDate = dates.length === 1 && !checkOut && NIGHT_COUNT.test(source.folded);
-  return (
-    findDateRange(source, dates) ?? (isOnlyDate || (isOnlyPair && !checkIn) ? dates : [checkIn, checkOut])
-  );
+  const distinctDates = [...new Map(dates.map((date) => [`${date.month}-${date.day}`, date])).values()];
+  const isOnlyPair = distinctDates.length === 2 && !checkIn && dates[0] !== checkOut;
+  const isOnlyDate = distinctDates.length === 1 && !checkOut && NIGHT_COUNT.test(source.folded);
+  return findDateRange(source, dates) ?? (isOnlyPair || isOnlyDate ? distinctDates : [checkIn, checkOut]);
 }
 
-/** Gives a time without a label the role of the date before it. */
-function inheritTimeRoles({ dates, times }: StayTokens): void {
-  sortSpans([...dates, ...times]).forEach((token, index, tokens) => {
-    const previous = tokens[index - 1];
-    if (token.kind !== 'time' || token.role || previous?.kind !== 'date') return;
-    if (token.start - previous.end <= MAX_DATE_TO_TIME_GAP) token.role = previous.role;
+/** Shares the role between a date and the time that follows it, when only one of them has a label. */
+function shareRoles(source: SourceText, { dates, times }: StayTokens): void {
+  sortSpans([...dates, ...times]).forEach((time, index, tokens) => {
+    const date = tokens[index - 1];
+    if (time.kind !== 'time' || date?.kind !== 'date') return;
+    if (!DATE_TO_TIME_GAP.test(getTextBetween(source, date, time))) return;
+    time.role ??= date.role;
+    if (tokens[index - 2]?.line !== date.line && time.role !== 'unrelated') date.role ??= time.role;
   });
 }
 
@@ -73,7 +74,6 @@ function findStayTimes(
   source: SourceText,
   tokens: StayTokens,
 ): Pick<HotelBooking, 'checkInTime' | 'checkOutTime'> {
-  inheritTimeRoles(tokens);
   const checkIn = tokens.times.find(
     (time) => time.role === 'checkIn' && !LATEST_TIME_PREFIX.test(getTextBefore(source, time)),
   );
@@ -85,6 +85,7 @@ export function readHotelBooking(source: SourceText, options: ParseOptions): Hot
   const dates = findDates(source, options.referenceDate);
   const times = joinTimeWindows(source, findTimes(source, dates));
   const tokens = assignRoles(source, getVocabulary(), { dates, times });
+  shareRoles(source, tokens);
   const claimed = [...dates, ...times];
   const tokenMask = createMask(source, claimed);
 

@@ -27,7 +27,7 @@ const getNameRules = createLazyValue<NameRules>(() => ({
       'location, where, place, attraction, ort, wo, lieu, lugar, dónde, local, onde, luogo, dove, locale, sede',
   }),
   keywords:
-    /(museum|theater|halle|haus|stube|keller)\b|\b(restaurante?|ristorante|trattoria|osteria|pizzeria|bistrot?|brasserie|cafe|bar|grill|kitchen|taverna?|taberna|tasca|cervejaria|theatre|teatro|opera|oper|philharmonie|arena|stadium|stadion|estadio|hall|club|cinema|musee|museo|musei|museu|gallery|galleria|gallerie|spa)\b/,
+    /(museum|theater|halle|haus|stube|keller)\b|\b(restaurante?|ristorante|trattoria|osteria|pizzeria|bistrot?|brasserie|cafe|bar|grill|kitchen|taverna?|taberna|tasca|cervejaria|theatre|teatro|opera|oper|philharmonie|arena|stadium|stadion|estadio|hall|cent(er|re)|gardens?|auditori(um|o)|palace|palais|palacio|palau|palazzo|tower|club|cinema|musee|museo|musei|museu|gallery|galleria|gallerie|spa)\b/,
 }));
 
 export function readReservation(source: SourceText, options: ParseOptions): Reservation | null {

@@ -23,7 +23,7 @@ const getDateVocabulary = createLazyValue(() =>
   createVocabulary({
     issue: `issued, issue, issuance, grant, granted, approval, approved on, ausgestellt, ausstellungsdatum, am, délivré,
       délivrance, le on, expedido, expedición, emisión, emitido, emissão, rilasciato, rilascio`,
-    validFrom: `valid|validity| from, start, starts, effective, not before, gültig ab, vom, von, du, à partir du|de, del, desde, de, dal`,
+    validFrom: `valid|validity| from, start, starts, effective, not before, gültig ab, vom, von, du, à partir du|de, del, desde, dal`,
     validTo: `until, till, valid to|through|thru, expiry, expiration, expires, expire, end date, enter|entry|use|utilized by|before,
       must not arrive after, last date to arrive|enter, bis, ablaufdatum, au, al, hasta, vencimiento, caducidad,
       expiración, até, validade, scadenza`,

@@ -2,6 +2,11 @@ import index from './airportIndex.generated.json';
 import { createLazyValue } from '../createLazyValue';
 import { createPhraseTable, toPhraseKey } from '../text/phrases';
 
+export interface AirlineName {
+  iataCode: string;
+  isShortName: boolean;
+}
+
 const COMPANY_SUFFIX = / (international )?(airlines?|air lines|airways|air)$/;
 
 const getAirlines = createLazyValue(() =>
@@ -28,7 +33,7 @@ export const getAirlineTable = createLazyValue(() => {
   const shortNames = fullNames.map(
     ([key, airline]) => [key.replace(COMPANY_SUFFIX, ''), { ...airline, isShortName: true }] as const,
   );
-  return createPhraseTable<{ iataCode: string; isShortName: boolean }>([...shortNames, ...fullNames]);
+  return createPhraseTable<AirlineName>([...shortNames, ...fullNames]);
 });
 
 /** Returns the IATA code of the airline whose IATA or ICAO code is `code`. */

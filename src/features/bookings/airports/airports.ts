@@ -18,7 +18,7 @@ export interface IndexedAirport extends Airport {
 
 const EARTH_RADIUS_KM = 6371;
 /** Travellers know only a busy airport by its own name, without the city's. */
-const MAX_WELL_KNOWN_RANK = 1800;
+export const MAX_WELL_KNOWN_RANK = 1800;
 const DEPENDENT_NAME =
   /^(.{1,3}|city|north|south|east|west|nord|norte|central|county|field|national|capital|island|nuevo|neuer)$/;
 

@@ -16,13 +16,15 @@ const MAX_LINE_LENGTH = 160;
 const STREET_TYPE_AFTER_NAME =
   /\b\d+[a-z]?,? (?:[\w'.-]+ ){1,4}(street|st|road|rd|avenue|ave|boulevard|blvd|lane|ln|drive|dr|way|place|pl|square|sq|close|court|terrace|crescent|quay|gardens|highway|hwy|parkway|pkwy|row|hill|parade|walk|circle|wharf|mews|plaza|bridge)\b|\b\d+ broadway/;
 const STREET_TYPE_BEFORE_NAME =
-  /(^\W*|\d[a-z]?,? |, )(rue|avenue|av|avda|boulevard|bd|quai|place|chemin|route|allee|impasse|cours|calle|c(?=\/)|carrer|carrera|avenida|avinguda|paseo|passeig|plaza|placa|rambla|gran via|camino|rua|r(?=\.)|praca|largo|travessa|estrada|alameda|calcada|via|viale|piazza|piazzale|corso|vicolo|lungomare|lungarno|jalan|jl|soi)[./ ]/;
+  /(^\W*|\d[a-z]?,? |, )(rue|avenue|av|avda|boulevard|bd|quai|place|chemin|route|allee|impasse|cours|calle|c(?=\/)|carrer|carrera|avenida|avinguda|paseo|passeig|plaza|placa|rambla|gran via|camino|rua|r(?=\.)|praca|largo|travessa|estrada|alameda|calcada|platz|via|viale|strada|contrada|localita|loc|riva|fondamenta|carretera|ctra|ronda|blvd|rodovia|piazza|piazzale|corso|vicolo|lungomare|lungarno|jalan|jl|soi)[./ ]/;
 const STREET_TYPE_AS_SUFFIX =
   /(stras?se|str\.?|gasse|weg|platz|allee|damm|ufer|ring|markt|kai|straat|gracht|kade|plein|gade|gatan?|vej|utca) \d/;
 const POSTAL_CODE =
-  /\b\d{4,5}(-\d{3})?( [A-Z]{2})?,? (- )?\p{Lu}\p{L}|\p{L}{2},? \d{4,6}(-\d{3,4})?(,|$| \p{Lu})|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z][A-Z\d]\b|\b\d{3}-\d{4}\b(?<![-) \d]{2}\d{3}-\d{4})|\b\d{3} \d\d \p{Lu}|\b\d{5}-\d{3}\b/u;
+  /\b\d{4,5}(-\d{3})?( [A-Z]{2})?,? (- )?\p{Lu}\p{L}|\p{L}{2},? (?!20[23]\d\b)\d{4,6}(-\d{3,4})?(,|$| \p{Lu})|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z][A-Z\d]\b|\b\d{3}-\d{4}\b(?<![-) \d]{2}\d{3}-\d{4})|\b\d{3} \d\d \p{Lu}|\b\d{5}-\d{3}\b/u;
 const CONTACT_DETAILS =
   /\b(tel\w{0,6}|phone|ph|fon|fax|t|e-?mail)\b[.:]{0,2} ?[+(\d]|\+\d|\(\d{3}\) ?\d|\b\d{3}[-.]\d{3}[-.]\d{4}|\bwww\.|[\w.]+@|\b(get|show|view|see)( on)? (directions|map)/;
+const CAPTION_LEAD_IN = /^(location|address|adresse|lage|dirección|endereço|morada|indirizzo) /i;
+const NAME_LEAD_IN = /^[^\d,]{3,30} [^\d,]{2,30}?(,| [-·•]) (?=\d{1,3},? \D|\D{4,40} \d{1,3}\b)/;
 const OTHER_FIELD =
   /[:€£$]|\b(eur|usd|gbp|total|confirm\w*|booking|reserv\w*|number|ref|reference|order|itinerary|member|ending|nights?|guests?|adults?|minutes?|min|points)\b/;
 /** Marks the address of the guest or of the company that sent the confirmation. */
@@ -80,13 +82,24 @@ function startsAddress(source: SourceText, cell: Cell): boolean {
   if (STREET_TYPE_BEFORE_NAME.test(folded)) return /\d/.test(text) || hasPostalCodeBelow;
   if (STREET_TYPE_AFTER_NAME.test(folded) || STREET_TYPE_AS_SUFFIX.test(folded)) return true;
   if (/^\D{4,30} \d{1,3}[a-z]?$/.test(folded)) return hasPostalCodeBelow;
-  return /[,·•]/.test(text) && /\d/.test(text) && (POSTAL_CODE.test(text) || endsWithCountry(text));
+  return /[,·•]| - /.test(text) && /\d/.test(text) && (POSTAL_CODE.test(text) || endsWithCountry(text));
+}
+
+/** Removes what precedes the street in `Hotel Adler · Dorfplatz 3 · 6370 Kitzbühel` or `Location Via Roma 1`. */
+function removeLeadIn(cell: Cell): Cell {
+  const leadIn = CAPTION_LEAD_IN.exec(cell.text)?.[0] ?? NAME_LEAD_IN.exec(cell.text)?.[0] ?? '';
+  if (STREET_TYPE_BEFORE_NAME.test(foldText(leadIn))) return cell;
+  return { ...cell, start: cell.start + leadIn.length, text: cell.text.slice(leadIn.length) };
 }
 
 function belongsToOtherParty(source: SourceText, cell: Cell): boolean {
-  const previousCell = source.rows[cell.line]?.[cell.column - 1] ?? source.rows[cell.line - 1]?.[0];
-  return [cell, previousCell].some(
-    (span) => span && OTHER_PARTY.test(source.folded.slice(span.start, span.end)),
+  const fold = (span?: Cell): string =>
+    span ? source.folded.slice(span.start, span.end).slice(0, MAX_LINE_LENGTH) : '';
+  const [row, rowAbove, secondRowAbove] = [0, 1, 2].map((distance) => source.rows[cell.line - distance]);
+  const neighbors = [row?.[cell.column], row?.[cell.column - 1] ?? rowAbove?.[0]];
+  return (
+    neighbors.some((span) => OTHER_PARTY.test(fold(span))) ||
+    /^(herrn?|frau|familie)$/.test(fold(secondRowAbove?.[0]))
   );
 }
 
@@ -100,10 +113,7 @@ export function findAddresses(source: SourceText, tokenMask: Uint8Array): Addres
   });
   const unlabeledCells = source.rows
     .flat()
-    .map((cell) => ({
-      ...cell,
-      text: cell.text.replace(/^(location|address|adresse|lage|dirección|endereço|morada|indirizzo) /i, ''),
-    }))
+    .map(removeLeadIn)
     .filter((cell) => canHoldAddress(cell, tokenMask) && startsAddress(source, cell))
     .filter((cell) => !belongsToOtherParty(source, cell));
   return [...labeledCells, ...unlabeledCells].map((cell) => readAddress(source, cell, tokenMask));

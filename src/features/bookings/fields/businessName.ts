@@ -1,5 +1,7 @@
 import type { Address } from './address';
 import { findLabeledValue, trimSymbols } from './labeledValues';
+import { getAirportNameTable } from '../airports/airports';
+import { getCountryTable } from '../airports/countries';
 import { foldText } from '../text/foldText';
 import { isLabelText } from '../text/labelBlocks';
 import { findPhrases, type PhraseTable, toPhraseKey } from '../text/phrases';
@@ -30,11 +32,11 @@ const BOILERPLATE = new RegExp(
     String.raw`thanks?|danke?|merci|gracias|obrigad\w|grazie|dear|hi|hello|hallo|liebe|geehrte\w?|bonjour|hola|ola|ciao|gentile`,
     String.raw`regards|sincerely|gruss?en?|cordialement|saludos|saluti|mrs?|ms|team|subject|fwd|hosted|host`,
     String.raw`details?|detalles|detalhes|dettagli|informa\w+|summary|receipt|invoice|voucher|tickets?|billets?|bigliett\w|ingresso|entradas?`,
-    String.raw`itinerary|trips?|upcoming|done|back|view|manage|directions|reviews?|policy|cancel\w*|check.?(in|out)|total|price|order`,
-    String.raw`\d+ (nights?|guests?|adults?|people|person\w*|rooms?)|(double|twin|single|king|queen|standard|deluxe) (room|bed|suite)`,
+    String.raw`add to|calendar|share|modify|change|download|print|menu|map|wallet|help|contact|welcome|rated|itinerary|trips?|upcoming|done|back|view|manage|directions|reviews?|policy|cancel\w*|check.?(in|out)|total|price|order`,
+    String.raw`adults?|\d+ (nights?|guests?|people|person\w*|rooms?)|(double|twin|single|king|queen|standard|deluxe) (room|bed|suite)`,
     String.raw`airbnb|expedia|agoda|vrbo|hostelworld|opentable|resy|thefork|quandoo|tock|sevenrooms|ticketmaster|eventbrite|eventim`,
     String.raw`getyourguide|viator|klook|tiqets|tripadvisor|bonvoy|honors|rewards|hotels|www|\w+\.com`,
-  ].join('|')})\b|[:@€£$?#]|\d{4}`,
+  ].join('|')})\b|[:@€£$?#%]|\d{4}`,
 );
 const BOOKING_WORD =
   /\b(book|reserv|confirm|stay|table|room|welcom|see you|buchung|gebucht|aufenthalt|tisch|sejour|chambre|estancia|estadia|mesa|prenot|soggiorno|tavolo|esperamos|aspettiamo|attendons|thank|merci|gracias|grazie|obrigad|appointment|ticket|visit)/;
@@ -47,10 +49,28 @@ const PROPER_NAME = new RegExp(`^${NAME_WORD}(?: (?:${NAME_PARTICLE}){0,2}${NAME
 const GREETING_VERB =
   / (is expecting you|erwartet (sie|dich)|vous attend|te espera|ti aspetta|esta a sua espera|is confirmed)/;
 
+function isCityOrCountry(text: string): boolean {
+  return text
+    .split(',')
+    .map(toPhraseKey)
+    .every(
+      (key) =>
+        getAirportNameTable()
+          .get(key)
+          ?.some(({ cityNameKeys }) => cityNameKeys.includes(key)) ?? getCountryTable().get(key),
+    );
+}
+
+/** Removes the end of `Lyric Theatre, London` and of `United Center - Chicago, Illinois`. */
+function removeCitySuffix(text: string): string {
+  const suffix = /(?:,| [-·•](?=.*,)) ([^,]+)(,[^,]+)?$/.exec(text);
+  return suffix && isCityOrCountry(suffix[1] ?? '') ? text.slice(0, suffix.index) : text;
+}
+
 function isName(text: string): boolean {
   const hasNameShape =
-    /^[\p{Lu}\d]|^\S+ \p{Lu}/u.test(text) && /\p{L}{3}/u.test(text) && text.split(' ').length <= 11;
-  return hasNameShape && !BOILERPLATE.test(foldText(text)) && !isLabelText(text);
+    /^(\S+ ){0,2}\p{Lu}/u.test(text) && /\p{L}{3}/u.test(text) && text.split(' ').length <= 11;
+  return hasNameShape && !BOILERPLATE.test(foldText(text)) && !isLabelText(text) && !isCityOrCountry(text);
 }
 
 function findLabeledName(source: SourceText, rules: NameRules): NameCandidate | undefined {
@@ -59,7 +79,7 @@ function findLabeledName(source: SourceText, rules: NameRules): NameCandidate | 
     for (const label of labels.filter(({ value }) => value === rank)) {
       const cell = findLabeledValue(source, label);
       // A label's value may go on with the address: `Lyric Theatre, 29 Shaftesbury Avenue`.
-      const text = trimSymbols(cell?.text.replace(/(,| -) [^,]*(, )?\d.*/, '') ?? '');
+      const text = trimSymbols(removeCitySuffix(cell?.text.replace(/(,| -) [^,]*(, )?\d.*/, '') ?? ''));
       if (cell && isName(text)) return { text, line: cell.line, score: Infinity };
     }
   }
@@ -95,7 +115,8 @@ function readTitle(cell: Cell, tokenMask: Uint8Array): string | undefined {
   const text = cell.text.slice(0, GREETING_VERB.exec(foldText(cell.text))?.index);
   const hasToken = tokenMask.subarray(cell.start, cell.start + text.length).includes(1);
   if (hasToken || text.length > MAX_NAME_LENGTH || /[a-z]{3}[.!,]$/.test(text)) return undefined;
-  return [text, ...text.split(/ [-·•] /)]
+  const parts = text.split(/ [-·•] /).slice(0, BOOKING_WORD.test(foldText(text)) ? undefined : 1);
+  return [removeCitySuffix(text), ...parts]
     .map(trimSymbols)
     .find((part) => isName(part) && !text.endsWith(':'));
 }
@@ -109,7 +130,10 @@ function findTitles(source: SourceText, addresses: Address[], tokenMask: Uint8Ar
   const titles = source.rows.flat().flatMap((cell) => {
     const caption = source.rows[cell.line]?.[cell.column - 1] ?? source.rows[cell.line - 1]?.[cell.column];
     const isFieldValue = caption && isLabelText(caption.text) && !BOILERPLATE.test(toPhraseKey(caption.text));
-    const text = addressMask[cell.start] || isFieldValue ? undefined : readTitle(cell, tokenMask);
+    const addressOffset = addressMask.subarray(cell.start, cell.end).indexOf(1);
+    const title =
+      addressOffset < 0 ? cell : { ...cell, text: trimSymbols(cell.text.slice(0, addressOffset)) };
+    const text = isFieldValue ? undefined : readTitle(title, tokenMask);
     return text ? [{ text, line: cell.line }] : [];
   });
   return titles.map(({ text, line }, index) => {

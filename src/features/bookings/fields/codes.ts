@@ -1,16 +1,16 @@
 import { findCellBelow } from './labeledValues';
 import { isLabelText } from '../text/labelBlocks';
-import { getTextAfter, getTextBefore, type SourceText, type Span } from '../text/sourceText';
+import { findCell, getTextAfter, type SourceText, type Span } from '../text/sourceText';
 
 const LOOKAHEAD_LENGTH = 100;
 const CODE = String.raw`(\d{3,4}(?: \d{3,4}){1,3}|[a-z\d]+(?:[-./_][a-z\d]+)*)(?![\p{L}\d@]|,\d)`;
 const SEPARATOR = String.raw`[^\p{L}\d\n£$€+]*`;
-const LEADING_CODE = new RegExp(`^${SEPARATOR}${CODE}`, 'iu');
+const LEADING_CODE = new RegExp(String.raw`^(?: (?:n\.?o|nr|n|numero|número)\b)?${SEPARATOR}${CODE}`, 'iu');
 const CODE_AFTER_WORDS = new RegExp(
-  String.raw`^(?: ?[^\d\s.:!]){0,35}?(?: (?:is|ist|lautet|est|es|é|è)(?: le| el)?[:\s]\s?| ?[:#)])${SEPARATOR}${CODE}`,
+  String.raw`^(?: ?:)?(?: ?[^\d\s.:!]){0,35}?(?:\s(?:is|ist|lautet|est|es|é|è)(?: le| el)?[:\s]\s?| ?[:#)])${SEPARATOR}${CODE}`,
   'iu',
 );
-const TRAILING_CODE = new RegExp(String.raw`^[^\n]* ${CODE}(?=\n|$)`, 'iu');
+const CAPTION_END = /^( (is|ist|lautet|est|es|e|n|no|nr)| ?\([a-z ]*\))?\W{0,3}( {2}|$)/;
 const HEADING_WORD =
   /^(confirm|conferm|detail|detalle|dettagl|informa|summary|receipt|itinerar|complete|cancel|policy|pending|approved|please|thank|voucher|online|manage|outbound|return|economy|required|electronic|travel)/i;
 
@@ -32,21 +32,24 @@ export function readCode(source: SourceText, label: Span, tokenMask: Uint8Array)
     const end = offset + matchedText.length;
     const isToken = tokenMask[end - code.length] && tokenMask[end - 1];
     // In `BOOKING REFERENCE SHOWN BELOW`, the capitals do not set a code apart.
-    const continuesInCapitals = /^( [A-Z]{2,}(?![A-Z]*:)|:)/.test(text.slice(matchedText.length));
+    const continuesInCapitals = /^ [A-Z]{2,}(?![A-Z]*:)/.test(text.slice(matchedText.length));
     const isDelimited =
       /[:#]/.test(matchedText) || (!continuesInCapitals && (!isLabelUppercase || code.length === 6));
-    return !isToken && isCode(code, isDelimited) ? code : undefined;
+    return !isToken && isCode(code, isDelimited && source.text[end] !== ':') ? code : undefined;
   };
 
   const inlineCode = match(LEADING_CODE, label.end) ?? match(CODE_AFTER_WORDS, label.end);
-  const cellBelow = findCellBelow(source, label);
-  const endsCell = /^( (is|ist|lautet|est|es|e)| ?\([a-z ]*\))?\W{0,3}( {2}|$)/.test(
-    getTextAfter(source, label),
-  );
-  if (inlineCode || !cellBelow || !endsCell) return inlineCode;
-  const endsHeaderRow = isLabelText(getTextBefore(source, label)) && cellBelow.text.includes(' ');
-  return (
-    (endsHeaderRow ? match(TRAILING_CODE, cellBelow.start) : undefined) ??
-    match(LEADING_CODE, cellBelow.start)
-  );
+  const [cell, cellBelow] = [findCell(source, label), findCellBelow(source, label)];
+  if (inlineCode || !cell || !cellBelow) return inlineCode;
+
+  const hasOtherLabels =
+    cell.text.length > label.end - label.start + 2 && isLabelText(cell.text.replace(/:$/, ''));
+  if (hasOtherLabels) {
+    // A header row without column gaps: the code is the value that is too long to be a seat or a count.
+    const codes = [...cellBelow.text.slice(0, LOOKAHEAD_LENGTH).matchAll(/\S{5,}/g)].flatMap(
+      ({ index }) => match(LEADING_CODE, cellBelow.start + index) ?? [],
+    );
+    return label.start === cell.start ? codes[0] : codes.at(-1);
+  }
+  return CAPTION_END.test(getTextAfter(source, label)) ? match(LEADING_CODE, cellBelow.start) : undefined;
 }

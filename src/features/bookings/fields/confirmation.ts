@@ -15,8 +15,10 @@ const getVocabulary = createLazyValue(() =>
   createVocabulary({
     ticket: `ticket|voucher number|no|id|code, ticketnummer, code, código, codice, id`,
     bare: `booking, reservation, reference, ref, order, itinerary, buchung, reservierung, referenz, bestellung,
+      bestätigung, buchungsbestätigung, reservierungsbestätigung, conferma,
       réservation, référence, commande, dossier, reserva, referencia, pedido, prenotazione, riferimento, rif, ordine`,
-    order: `order|itinerary|trip number|no|id|reference|ref|code, bestellnummer, auftragsnummer, vorgangsnummer,
+    order: `agency record|booking| locator|reference|ref|confirmation,
+      order|itinerary|trip number|no|id|reference|ref|code, bestellnummer, auftragsnummer, vorgangsnummer,
       bestell|auftrags nr, reiseplannummer, numéro|n|no de commande|voyage, número|n|no de|do pedido|itinerario|encomenda,
       numero|n d|di|dell| ordine`,
     booking: `booking|reservation|reference|ref|res reference|ref| number|no|nr|code|id, booking|reservation reference|ref,

@@ -1,12 +1,14 @@
 import { isLabelText } from '../text/labelBlocks';
-import { type Cell, getTextAfter, getTextBefore, type SourceText, type Span } from '../text/sourceText';
+import {
+  type Cell,
+  findCell,
+  getTextAfter,
+  getTextBefore,
+  type SourceText,
+  type Span,
+} from '../text/sourceText';
 
 const MAX_VALUE_LENGTH = 200;
-const MAX_COLUMN_COUNT = 20;
-
-function findCell(source: SourceText, span: Span): Cell | undefined {
-  return source.rows[span.line]?.slice(0, MAX_COLUMN_COUNT).find((cell) => cell.end > span.start);
-}
 
 /** Returns the cell of the next line that is in the column of `span`. */
 export function findCellBelow(source: SourceText, span: Span): Cell | undefined {

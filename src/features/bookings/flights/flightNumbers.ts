@@ -1,7 +1,8 @@
-import { findAirlineCode, getAirlineTable } from '../airports/airlines';
-import { findPhrases } from '../text/phrases';
+import { type AirlineName, findAirlineCode, getAirlineTable } from '../airports/airlines';
+import { findPhrases, type PhraseMatch } from '../text/phrases';
 import {
   countProseNeighbors,
+  createMask,
   createSpan,
   getTextAfter,
   getTextBefore,
@@ -60,10 +61,7 @@ function findDesignators(source: SourceText, tokenMask: Uint8Array): FlightToken
 }
 
 /** Finds `Delta 1187`, and `Flight 1187` in a text that names its airline. */
-function findNamedFlights(source: SourceText, locationMask: Uint8Array): FlightToken[] {
-  const airlines = findPhrases(source.words, getAirlineTable()).filter(
-    ({ start, value }) => !value.isShortName || !locationMask[start],
-  );
+function findNamedFlights(source: SourceText, airlines: PhraseMatch<AirlineName>[]): FlightToken[] {
   const namedFlights = airlines.flatMap((airline) => {
     const match = /^ {1,2}(?:flight )?#?(\d{2,4}|\d$)\b(?![:.,/%-]\d| [a-z]{4})/.exec(
       getTextAfter(source, airline),
@@ -93,9 +91,17 @@ function findNamedFlights(source: SourceText, locationMask: Uint8Array): FlightT
   return [...namedFlights, ...bareFlights];
 }
 
-/** Finds the marketing carriers' flight numbers. `tokenMask` marks the words that are not prose. */
-export function findFlightNumbers(source: SourceText, tokenMask: Uint8Array, claimed: Span[]): FlightToken[] {
-  const candidates = [...findDesignators(source, tokenMask), ...findNamedFlights(source, tokenMask)];
+/** Finds the marketing carriers' flight numbers. `knownSpans` are the words that are not prose. */
+export function findFlightNumbers(source: SourceText, knownSpans: Span[], claimed: Span[]): FlightToken[] {
+  const knownMask = createMask(source, knownSpans);
+  // The short name of Singapore Airlines is a city.
+  const airlines = findPhrases(source.words, getAirlineTable()).filter(
+    ({ start, value }) => !value.isShortName || !knownMask[start],
+  );
+  const candidates = [
+    ...findDesignators(source, createMask(source, [...knownSpans, ...airlines])),
+    ...findNamedFlights(source, airlines),
+  ];
   const flights = removeOverlaps(
     source,
     candidates.filter(({ weight }) => weight >= 1),

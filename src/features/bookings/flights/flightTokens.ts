@@ -51,7 +51,7 @@ export function findFlightTokens(source: SourceText, referenceDate: string): Fli
   const labels = findPhrases(source.words, getLocationVocabulary());
   const mentions = findMentions(source, labels, claimed);
   const knownSpans = [...claimed, ...timeLabels, ...labels, ...mentions];
-  const flights = findFlightNumbers(source, createMask(source, knownSpans), claimed);
+  const flights = findFlightNumbers(source, knownSpans, claimed);
   const tokenMask = createMask(source, [...knownSpans, ...flights]);
   const locations = weighMentions(source, removeOverlaps(source, mentions, flights), {
     labels,

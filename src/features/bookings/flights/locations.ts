@@ -1,5 +1,10 @@
 import type { LocationRole } from './vocabulary';
-import { getAirportNameTable, type IndexedAirport, listAirportsForCode } from '../airports/airports';
+import {
+  getAirportNameTable,
+  type IndexedAirport,
+  listAirportsForCode,
+  MAX_WELL_KNOWN_RANK,
+} from '../airports/airports';
 import { AIRPORT_TYPE_WORDS, NAME_PARTICLES } from '../airports/airportWords';
 import { splitWords } from '../text/foldText';
 import { findPhrases, type PhraseMatch } from '../text/phrases';
@@ -28,6 +33,8 @@ export interface LocationToken extends Mention {
   weight: number;
   /** True when an arrow, a dash or `to` joins the previous location to this one. */
   followsConnector: boolean;
+  /** True when a time directly precedes or follows it. */
+  hasTime: boolean;
 }
 
 const CONNECTOR =
@@ -71,7 +78,7 @@ function extendName(source: SourceText, name: PhraseMatch<IndexedAirport[]>): Me
     const matchingAirports = AIRPORT_TYPE_WORDS.has(word)
       ? airports
       : airports.filter((airport) => hasNameWord(airport, word));
-    if (matchingAirports.length === 0) break;
+    if (matchingAirports.length === 0 || airports.some(({ code }) => code === word.toUpperCase())) break;
     airports = matchingAirports;
     end = name.end + index + word.length;
   }
@@ -126,17 +133,13 @@ export function findMentions(source: SourceText, labels: Span[], claimed: Span[]
   return mergeMentions(source, removeOverlaps(source, candidates, claimed));
 }
 
-function createToken(source: SourceText, mention: Mention, tokenMask: Uint8Array): LocationToken {
-  const isCertain = mention.hasCode && (mention.hasName || source.text[mention.end] === ')');
-  const isCurrency =
-    !mention.hasName && !tokenMask[mention.end + 1] && AMOUNT.test(getTextAfter(source, mention));
-  const penalty = countProseNeighbors(source, mention, tokenMask) + 2 * Number(isCurrency);
-  return {
-    ...mention,
-    kind: 'location',
-    weight: isCertain ? 3 : 1 + Number(mention.hasCode) / 2 - penalty,
-    followsConnector: false,
-  };
+function getBaseWeight(source: SourceText, mention: Mention, tokenMask: Uint8Array): number {
+  if (mention.hasCode && (mention.hasName || source.text[mention.end] === ')')) return 3;
+  const proseCount = countProseNeighbors(source, mention, tokenMask);
+  if (mention.hasName) return 1 - 0.75 * proseCount;
+  const isCurrency = !tokenMask[mention.end + 1] && AMOUNT.test(getTextAfter(source, mention));
+  const isMinorAirport = mention.airports.every(({ trafficRank }) => trafficRank > MAX_WELL_KNOWN_RANK);
+  return isCurrency ? 0 : (isMinorAirport ? 1 : 1.5) - proseCount;
 }
 
 /** Weighs each mention by its neighbours, and drops those that read as ordinary words or connections. */
@@ -145,7 +148,13 @@ export function weighMentions(
   mentions: Mention[],
   context: { labels: PhraseMatch<LocationRole>[]; times: TimeToken[]; tokenMask: Uint8Array },
 ): LocationToken[] {
-  const locations = mentions.map((mention) => createToken(source, mention, context.tokenMask));
+  const locations = mentions.map((mention): LocationToken => ({
+    ...mention,
+    kind: 'location',
+    weight: getBaseWeight(source, mention, context.tokenMask),
+    followsConnector: false,
+    hasTime: false,
+  }));
   const labels = removeOverlaps(source, context.labels, mentions);
 
   const spans = sortSpans([...locations, ...labels, ...context.times]);
@@ -159,12 +168,15 @@ export function weighMentions(
     if (previous && 'value' in previous && (previous.value !== 'connection' || previous.line === span.line))
       span.role = previous.value;
     if (span.role === 'origin' || span.role === 'destination') span.weight += 1;
-    if ([previous, next].some((neighbor) => neighbor && 'time' in neighbor)) span.weight += 1.5;
+    span.hasTime = [previous, next].some((neighbor) => neighbor && 'time' in neighbor);
+    if (span.hasTime) span.weight = Math.max(span.weight, 1);
   });
   locations.forEach((location, index) => {
     const previous = locations[index - 1];
     if (!previous || !CONNECTOR.test(getTextBetween(source, previous, location))) return;
     location.followsConnector = true;
+    // `to` was counted as a label, and counts as a connector from here on.
+    if (location.role === 'destination') location.weight -= 1;
     for (const end of [previous, location]) end.weight = Math.max(end.weight, 1);
   });
   return locations.filter(({ weight, role }) => weight > 0 && role !== 'connection');

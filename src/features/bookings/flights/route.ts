@@ -25,15 +25,24 @@ export function isSameCity(first: LocationToken, second: LocationToken): boolean
   return first.airports.some(({ cityId }) => second.airports.some((airport) => airport.cityId === cityId));
 }
 
+function weighRoute(first: LocationToken, second: LocationToken, skippedCount: number): number {
+  const isLabeled = first.role === 'origin' && second.role === 'destination';
+  const isJoined = isLabeled || (skippedCount === 0 && second.followsConnector);
+  const layoutWeight =
+    1.5 * Number(isJoined) + Number(first.line === second.line) + 2 * Number(first.hasTime && second.hasTime);
+  return first.weight + second.weight + layoutWeight - skippedCount;
+}
+
 /** Returns the two consecutive locations with the most evidence of being a flight's ends. */
 export function findRoute(locations: LocationToken[]): Route | undefined {
   let best: Route | undefined;
   locations.forEach((first, index) => {
     // One stray location may stand between the ends, such as a town in the airport's address.
     locations.slice(index + 1, index + 3).forEach((second, skippedCount) => {
-      const isJoined = skippedCount === 0 && second.followsConnector;
-      const weight =
-        first.weight + second.weight + Number(isJoined) + Number(first.line === second.line) - skippedCount;
+      // In two rows that both read `A  B`, the end of the first and the start of the second are no route.
+      const previous = locations[index - 1];
+      if (previous?.line === first.line && first.line < second.line && isSameCity(previous, second)) return;
+      const weight = weighRoute(first, second, skippedCount);
       if (weight <= (best?.weight ?? 0) || isSameCity(first, second)) return;
       const isReversed = first.role === 'destination' && second.role === 'origin';
       best = isReversed ? { from: second, to: first, weight } : { from: first, to: second, weight };

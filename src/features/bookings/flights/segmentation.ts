@@ -26,15 +26,24 @@ const MAX_RUN_FLIGHTS = 3;
 const MAX_ROUTE_WEIGHT = 10;
 
 /** `run` outweighs the best route, so printing the route twice never splits one flight in two. */
-const PENALTIES = { run: 3.1, unusedToken: 0.3, dividedLine: 1, line: 0.03, character: 0.002 };
+const PENALTIES = {
+  run: 3.4,
+  unusedToken: 0.3,
+  dividedLine: 1.5,
+  openingDetail: 0.5,
+  line: 0.03,
+  character: 0.002,
+};
 const REWARDS = {
   routeWeight: 0.3,
   depDate: 2.5,
   depTime: 2,
-  arrTime: 1.5,
+  arrTime: 2.5,
   boardingTime: 1.5,
   arrDate: 1,
   label: 0.5,
+  usedToken: 0.15,
+  flightWithTime: 2.5,
 };
 
 /** Compares without years, and accepts either order of an ambiguous day and month. */
@@ -105,7 +114,11 @@ function scoreFields(run: TokenRun): number {
     const token = run[field];
     if (token) score += REWARDS[field] + (token.role ? REWARDS.label : 0);
   }
-  return score - PENALTIES.unusedToken * run.tokens.filter((token) => !isUsed(run, token)).length;
+  if (run.flight && (run.depTime ?? run.boardingTime)) score += REWARDS.flightWithTime;
+  if ([run.boardingTime, run.arrTime, run.arrDate].some((token) => token === run.tokens[0]))
+    score -= PENALTIES.openingDetail;
+  for (const token of run.tokens) score += isUsed(run, token) ? REWARDS.usedToken : -PENALTIES.unusedToken;
+  return score;
 }
 
 /** Lists the runs that end just before `endIndex`, with their scores. */

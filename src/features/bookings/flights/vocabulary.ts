@@ -21,7 +21,7 @@ export const getTimeVocabulary = createLazyValue(() =>
       dauer, flugdauer, flugzeit, reisezeit, meldeschluss, annahmeschluss, gate schließt,
       durée, enregistrement, fin|fermeture de-l|d|de-la embarquement|porte, duración, facturación,
       cierre de|del puerta|puertas|embarque, duração, fim|fecho|encerramento do|da embarque|porta, durata, chiusura del| gate|imbarco`,
-    unrelated: `${UNRELATED_LABELS}, nvb, nva, not valid before|after, valid until`,
+    unrelated: `${UNRELATED_LABELS}, issue, émission, emisión, emissão, emissione, nvb, nva, not valid before|after, valid until`,
   }),
 );
 
@@ -31,7 +31,7 @@ export const getLocationVocabulary = createLazyValue(() =>
     destination: `${ARRIVAL_LABELS}, arrive|arrives|arriving|arrival|landing|lands|ankunft in|at, to, destination, nach, an, ziel, a, vers, destino, para, per`,
     connection: `via, stop|stops|stopover|layover|transfer|connection|change|change-planes in|at, layover, 1 stop, über,
       umstieg|umsteigen|zwischenstopp|aufenthalt in, escale|correspondance|escala|conexión|conexão|scalo a|en|em`,
-    caption: `flight, terminal, gate, seat, date, time, class, pnr, seq, row, adt, mrs, vat, tax, fee, nvb, nva, price, page, outbound, inbound, return, direct, nonstop, economy,
+    caption: `flight, terminal, gate, seat, date, time, class, pnr, pin, ltd, non stop, seq, row, adt, mrs, vat, tax, fee, nvb, nva, price, page, outbound, inbound, return, direct, nonstop, economy,
       business, confirmed, boarding, at, on, flug, hinflug, rückflug, am, um, vol, aller, retour, le, vuelo, ida, vuelta, el, voo,
       volta, volo, andata, ritorno, ore, alle, il`,
   }),

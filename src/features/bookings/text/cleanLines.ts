@@ -4,6 +4,7 @@ const MAIL_ENVELOPE_HEADER =
   /^(from|to|cc|reply-to|date|sent|von|an|datum|gesendet|de|à|envoyé|para|fecha|enviad[oa]( el| em)?|data|da|a|inviato) ?:/i;
 const MAIL_HEADER_BLOCK_LENGTH = 4;
 const REPLY_HEADER = /\b(wrote|schrieb.{0,80}|a écrit|escribió|escreveu|ha scritto) ?:$/i;
+const STAR_RATING = /^([^*]+) [1-5]\*$/;
 /** A clock followed only by what a recogniser makes of the signal and battery icons. */
 const STATUS_BAR = /^\d{1,2}[:.]\d\d( ?[ap]m)?( +(\S{1,3}|\S{1,4}%|wi-?fi|volte)){0,7}$/i;
 
@@ -19,6 +20,7 @@ function removeMarkup(line: string): string {
   return line
     .replace(/^[>\s]+/, '')
     .replace(/<?https?:\/\/\S+/gi, '')
+    .replace(STAR_RATING, '$1')
     .replace(/\*+|^#+ /g, '')
     .replace(/\t|\||[-=_.]{4,}/g, '  ')
     .replace(/ {3,}/g, '  ')

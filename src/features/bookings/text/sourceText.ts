@@ -1,9 +1,11 @@
+import { joinCalendarTiles } from './calendarTiles';
 import { cleanLines } from './cleanLines';
 import { foldText } from './foldText';
 import { pairLabelBlocks } from './labelBlocks';
 
 /** Bounds every look-around, which keeps the parser linear on a text without line breaks. */
 const CONTEXT_LENGTH = 60;
+const MAX_COLUMN_COUNT = 20;
 
 /** Offsets into `SourceText.text`, with the index of the line that holds `start`. */
 export interface Span {
@@ -43,7 +45,7 @@ function repairRecognitionErrors(folded: string): string {
 }
 
 export function createSourceText(rawText: string): SourceText {
-  const lines = pairLabelBlocks(cleanLines(rawText));
+  const lines = pairLabelBlocks(joinCalendarTiles(cleanLines(rawText)));
   const text = lines.join('\n');
   const folded = repairRecognitionErrors(foldText(text));
   const lineByOffset = new Uint32Array(text.length + 1);
@@ -69,6 +71,10 @@ export function createSourceText(rawText: string): SourceText {
 
 export function createSpan(source: SourceText, start: number, length: number): Span {
   return { start, end: start + length, line: source.lineByOffset[start] ?? 0 };
+}
+
+export function findCell(source: SourceText, span: Span): Cell | undefined {
+  return source.rows[span.line]?.slice(0, MAX_COLUMN_COUNT).find((cell) => cell.end > span.start);
 }
 
 /** Returns the folded text that precedes `span` on its line. */
@@ -115,9 +121,7 @@ export function removeOverlaps<Item extends Span>(
 
 /** Counts the sides of `span` (0 to 2) that touch a word outside every token of `tokenMask`. */
 export function countProseNeighbors(source: SourceText, span: Span, tokenMask: Uint8Array): number {
-  const isProse = (spaceOffset: number, letterOffset: number): boolean =>
-    source.folded[spaceOffset] === ' ' &&
-    /[a-z]/.test(source.folded[letterOffset] ?? '') &&
-    !tokenMask[letterOffset];
-  return Number(isProse(span.start - 1, span.start - 2)) + Number(isProse(span.end, span.end + 1));
+  const isProseBefore = /\b[a-z]{2,} $/.test(getTextBefore(source, span)) && !tokenMask[span.start - 2];
+  const isProseAfter = /^ [a-z]{2,}\b/.test(getTextAfter(source, span)) && !tokenMask[span.end + 1];
+  return Number(isProseBefore) + Number(isProseAfter);
 }

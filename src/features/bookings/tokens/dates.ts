@@ -1,5 +1,13 @@
 import { MONTH_BY_NAME, WEEKDAY_BY_NAME } from './calendarNames';
-import { createSpan, getTextBetween, removeOverlaps, type SourceText, type Span } from '../text/sourceText';
+import {
+  createSpan,
+  getTextAfter,
+  getTextBefore,
+  getTextBetween,
+  removeOverlaps,
+  type SourceText,
+  type Span,
+} from '../text/sourceText';
 
 export interface DateToken extends Span {
   kind: 'date';
@@ -21,7 +29,7 @@ function joinNames(names: Map<string, number>): string {
 
 const RANGE_WORDS = 'to|until|till|through|bis(?: zum)?|au|al|a|ate|hasta(?: el)?';
 const RANGE = String.raw`(?: ?- ?| (?:${RANGE_WORDS}) )`;
-const RANGE_GAP = new RegExp(String.raw`^[.,)]?\s*(?:-|~|-?>|→|${RANGE_WORDS})\s*$`);
+const RANGE_GAP = new RegExp(String.raw`^[.,)]?\s*(?:-|~|-?>|→|${RANGE_WORDS}):?\s*$`);
 const WEEKDAY_NAMES = joinNames(WEEKDAY_BY_NAME);
 const START = String.raw`(?<![a-z\d]|\d[:.,/])(?:(?<weekday>${WEEKDAY_NAMES})(?:-feira)?[.,]{0,2}(?: [-·•])?\s{0,2}(?:the |den |dia )?)?`;
 const ORDINAL = String.raw`(?:st|nd|rd|th|er|o|°|\.)?`;
@@ -79,6 +87,15 @@ function isPlausible(date: DateToken, matchedText: string, referenceYear: number
   return Math.min(day, month) >= 1 && Math.max(day, month) <= 31 && lowestMonth <= 12;
 }
 
+/** Tells `19/02` from a page number such as `1/2` and from a house number such as `Via Roma 10/12`. */
+function isDayAndMonth(source: SourceText, span: Span): boolean {
+  const isIntroduced =
+    /(^|[-:·•] | {2}|\d |\b(on|date|in|out|to|for|para|per|pour|am|le|du|au|el|del|al|dia|em|il|dal) )$/.test(
+      getTextBefore(source, span),
+    );
+  return span.end - span.start >= 5 && (isIntroduced || /^.{1,8}\d[:h]\d\d/.test(getTextAfter(source, span)));
+}
+
 /** Finds the dates of `source`. `3 - 6 Jun 2027` gives two adjacent tokens. */
 export function findDates(source: SourceText, referenceDate: string): DateToken[] {
   const referenceYear = Number(referenceDate.slice(0, 4));
@@ -89,17 +106,13 @@ export function findDates(source: SourceText, referenceDate: string): DateToken[
       const date = readDate(span, groups, referenceYear);
       const endDay = groups.endDay ? Number(groups.endDay) : undefined;
       const isValidRange = endDay === undefined || (endDay > date.day && endDay <= 31);
-      const isFraction = Boolean(groups.separator) && !groups.year && !groups.weekday;
+      const isBarePair = Boolean(groups.separator) && !groups.year && !groups.weekday;
+      if (isBarePair && !isDayAndMonth(source, span)) return [];
       const isValid = isValidRange && isPlausible(date, match[0], referenceYear);
-      return isValid ? [{ ...span, date, endDay, isFraction }] : [];
+      return isValid ? [{ ...span, date, endDay }] : [];
     },
   );
-  // `1/2` is a page number, and `09/28` may be a card's expiry: it counts only without a better date.
-  const certainMatches = candidates.filter(({ isFraction }) => !isFraction);
-  const matches = certainMatches.length
-    ? certainMatches
-    : candidates.filter((match) => match.end - match.start >= 5);
-  return removeOverlaps(source, matches).flatMap(({ date, endDay }) => {
+  return removeOverlaps(source, candidates).flatMap(({ date, endDay }) => {
     if (endDay === undefined) return [date];
     const boundary = date.end - 1;
     return [

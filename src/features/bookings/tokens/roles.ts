@@ -2,6 +2,7 @@ import type { DateToken } from './dates';
 import type { TimeToken } from './times';
 import { findPhrases, type PhraseMatch, type PhraseTable } from '../text/phrases';
 import {
+  findCell,
   getTextAfter,
   getTextBefore,
   getTextBetween,
@@ -14,6 +15,7 @@ import {
 export const UNRELATED_LABELS = `
   issued, issue|booking|order|purchase|payment|invoice|transaction|print|birth date, printed, sent, dob, born,
   date of issue|booking|purchase|birth, booked|reserved|purchased|ordered|paid|created|made|confirmed|charged on,
+  payment, paid, zahlung, bestellt, paiement, pago, pagamento, confirmation date,
   updated, generated, due, expires, expiry, expiration, cancel, cancelled, canceled, cancellation, cancellations,
   refund, refundable, book|pay by|before, offer|sale ends, before|prior-to arrival|check-in|departure,
   gebucht, buchungsdatum, bestelldatum, kaufdatum, rechnungsdatum, ausstellungsdatum, ausgestellt, geburtsdatum,
@@ -42,6 +44,7 @@ interface LabelGroup<Role> {
 
 const MAX_GAP_LENGTH = 45;
 const MAX_TABLE_LINES = 4;
+const CLAUSE = /^( [a-z']+){2,12} ?$/;
 const SENTENCE_END = /[a-z]{4}[.!?]\s/;
 
 /** Returns the labels that head columns: those of the last line, or those stacked one per line. */
@@ -86,9 +89,31 @@ function assignLabelRole<Role>(source: SourceText, { labels, values }: LabelGrou
     const startsLine = getTextBefore(source, first).length <= MAX_GAP_LENGTH / 2;
     if (!isCaption || !startsLine || first.line > label.line + 1) return;
   }
-  first.role = label.value;
+  // In `cancel free of charge until the day of arrival, 18:00`, the first label decides.
+  const previous = labels.at(-2);
+  const isInTerms = previous?.value === 'unrelated' && CLAUSE.test(getTextBetween(source, previous, label));
+  first.role = isInTerms ? 'unrelated' : label.value;
   const second = values.find((value) => value.kind !== first.kind);
-  if (second?.line === first.line && second.start - first.end <= MAX_GAP_LENGTH) second.role = label.value;
+  if (second?.line === first.line && second.start - first.end <= MAX_GAP_LENGTH) second.role = first.role;
+}
+
+/** Gives a value the role of the label above it, where column gaps align both rows cell by cell. */
+function assignAlignedRoles<Role>(source: SourceText, labels: Label<Role>[], values: Value<Role>[]): void {
+  const labelByCell = new Map(labels.map((label) => [findCell(source, label), label]));
+  const valueLines = new Set(values.map(({ line }) => line));
+  for (const value of values) {
+    const cell = findCell(source, value);
+    const row = source.rows[value.line] ?? [];
+    if (!cell || row.length < 2 || labelByCell.has(cell)) continue;
+    for (let line = value.line - 1; line >= value.line - MAX_TABLE_LINES; line -= 1) {
+      const header = source.rows[line];
+      if (header?.length !== row.length) break;
+      const label = labelByCell.get(header[cell.column]);
+      if (!label) continue;
+      if (!valueLines.has(line)) value.role = label.value;
+      break;
+    }
+  }
 }
 
 /** Finds the labels of `vocabulary`, and sets the `role` of each date and time that one describes. */
@@ -109,5 +134,6 @@ export function assignRoles<Role>(
   for (const group of groups) {
     if (!assignColumnRoles(source, group)) assignLabelRole(source, group);
   }
+  assignAlignedRoles<Role>(source, labels, [...dates, ...times]);
   return { labels, dates, times };
 }

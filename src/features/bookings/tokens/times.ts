@@ -60,7 +60,7 @@ const TIME_FORMATS: TimeFormat[] = [
       String.raw`(?<hour>\d\d?) ?(?:h|hs|horas|heures)\b(?! ?\d| (?:before|avant|antes|prima|vor))`,
     ),
     context: {
-      before: /\b(a|as|das|de|des|ate|avant|apres|las|heure|hora|horario|in|out) ?:? $/,
+      before: /\b(a|as|das|de|des|ate|avant|apres|las|heure|hora|horario|in|out) ?:? $|20\d\d\W{1,3}$/,
       after: /^ ?- ?\d\d?h/,
     },
   },
@@ -72,7 +72,7 @@ const TIME_FORMATS: TimeFormat[] = [
     ),
     context: {
       before:
-        /(\b(hk\d|dep|departs?|departure|arr|arrives?|arrival|boarding|time)[.:]?|\b\d\d ?[a-z]{3}( ?\d\d)?|(^|[^\d] )\d{4} ?-?) {0,2}$/,
+        /(\b(hk\d|dep|departs?|departure|arr|arrives?|arrival|boarding|time)[.:]?|\b\d\d ?[a-z]{3}( ?\d\d)?|(^|\D |hk\d {1,2})\d{4} ?-?) {0,2}$/,
       after: /^( ?(hrs?|h)\b|( ?- ?| {1,2})([01]\d|2[0-3])[0-5]\d\b(?![- ]\d{3}))/,
     },
   },
