@@ -27,7 +27,8 @@ const getVocabulary = createLazyValue(() =>
       ankunft, arrivée, entrada, llegada, chegada, arrivo, available|ready from, bezugsfertig, disponible|disponível|disponibile a`,
     checkOut: `check|checking out, checkout, departure, depart, departs, departing, leaving, abreise, abreisedatum,
       abreisetag, salida, saída, partida, partenza, vacate, vacated, libérée, libérer`,
-    unrelated: `${UNRELATED_LABELS}, early|late|online check-in|check-out|checkout|arrival, breakfast, reception,
+    unrelated: `${UNRELATED_LABELS}, early|late|online check-in|check-out|checkout|arrival, estimated|expected time-of| arrival,
+      breakfast, reception,
       frühstück, rezeption, petit déjeuner, desayuno, recepción, pequeno almoço, café da manhã, colazione`,
   }),
 );
@@ -39,7 +40,7 @@ const getNameRules = createLazyValue<NameRules>(() => ({
     secondary: `hotel|property|accommodation details|information`,
   }),
   keywords:
-    /hotel\b|\b(hostel|hostal|inn|resort|lodge|motel|suites|apartments?|apartamentos?|appartements?|guest ?house|house|b&b|residence|residenza|villas?|casa|riad|ryokan|pension|gasthof|gasthaus|ferienwohnung|auberge|maison|albergo|locanda|agriturismo|palazzo|pousada|posada|parador|quinta|marriott|hilton|hyatt|sheraton|westin|radisson|ibis|mercure|sofitel|scandic|melia)\b/,
+    /hotel\b|\b(hostel|hostal|inn|resort|lodge|motel|suites|apartments?|apartamentos?|appartements?|guest ?house|house|b&b|residenc[ey]|camping|residenza|villas?|casa|riad|ryokan|pension|gasthof|gasthaus|ferienwohnung|auberge|maison|albergo|locanda|agriturismo|palazzo|pousada|posada|parador|quinta|marriott|hilton|hyatt|sheraton|westin|radisson|ibis|mercure|sofitel|scandic|melia)\b/,
 }));
 
 /** Prefers a check-in date that its check-out date follows directly: the terms mention single ones. */

@@ -16,15 +16,16 @@ const PASSPORT_WORD = /\b(passport|passeport|pasaporte|passaport[eo]|reisepass|t
 const VISA_WORD = /\b(e?visas?|visum|visado|visto|eta|esta|nzeta|authori[sz]ation|permit|entry clearance)\b/;
 /** The issuer's ISO 3166-1 alpha-3 code, in the machine-readable zone or beside the sticker's number. */
 const ISSUER_CODE = /^v[a-z<]([a-z<]{3})[a-z]*<|\b([a-z]{3}) {0,2}(\d{8,9})\b/gm;
-const STICKER_NUMBER = /(?:^| {2}|\b(?:visa|visum|visado|visto) (?:[a-z]{1,3} ?)?)(\d{9})(?: {2}|$)/m;
+const STICKER_NUMBER = /(?:^| {2}|\b(?:visa|visum|visado|visto) {1,2}(?:[a-z]{1,3} ?)?)(\d{9})(?: {2}|$)/m;
 const HEADING_LENGTH = 120;
+const BLOCK_LENGTH = 150;
 
 const getDateVocabulary = createLazyValue(() =>
   createVocabulary({
     issue: `issued, issue, issuance, grant, granted, approval, approved on, ausgestellt, ausstellungsdatum, am, délivré,
       délivrance, le on, expedido, expedición, emisión, emitido, emissão, rilasciato, rilascio`,
     validFrom: `valid|validity| from, start, starts, effective, not before, gültig ab, vom, von, du, à partir du|de, del, desde, dal`,
-    validTo: `until, till, valid to|through|thru, expiry, expiration, expires, expire, end date, enter|entry|use|utilized by|before,
+    validTo: `until, till, valid to|through|thru, expiry, expiration, expires, expire, end date, enter|entry|use|used|utilized by, before,
       must not arrive after, last date to arrive|enter, bis, ablaufdatum, au, al, hasta, vencimiento, caducidad,
       expiración, até, validade, scadenza`,
     unrelated: `birth, dob, born, application|payment|arrival|print date, date of application|arrival, applied, submitted, printed,
@@ -63,6 +64,9 @@ const getIssuerCodes = createLazyValue(() => {
 const getIssuerNames = createLazyValue(() =>
   createVocabulary({
     AU: 'australian government',
+    CN: 'chinese visa',
+    IN: 'indian visa|e-visa',
+    KR: 'k-eta',
     GB: 'home office, ukvi',
     US: 'esta application|authorization|status, electronic system for travel authorization, homeland security, u s customs|department',
     VN: 'viet nam',
@@ -99,6 +103,11 @@ function findIssuer(source: SourceText): string | undefined {
   return countries.find(({ value }) => !holderCodes.has(value))?.value;
 }
 
+function isInPassportBlock(source: SourceText, { start }: DateToken): boolean {
+  const textBefore = source.folded.slice(Math.max(0, start - BLOCK_LENGTH), start);
+  return PASSPORT_WORD.test(textBefore.split(VISA_WORD).at(-1) ?? '');
+}
+
 function findValidity(source: SourceText, allDates: DateToken[]): (DateToken | undefined)[] {
   const dates = assignRoles(source, getDateVocabulary(), { dates: allDates, times: [] }).dates.filter(
     (date) => {
@@ -106,7 +115,11 @@ function findValidity(source: SourceText, allDates: DateToken[]): (DateToken | u
       return date.role !== 'unrelated' && (!PASSPORT_WORD.test(textBefore) || VISA_WORD.test(textBefore));
     },
   );
-  const findByRole = (role: string): DateToken | undefined => dates.find((date) => date.role === role);
+  // A block about the passport has its own dates of issue and expiry, so the visa's block comes first.
+  const rankedDates = [...dates].sort(
+    (a, b) => Number(isInPassportBlock(source, a)) - Number(isInPassportBlock(source, b)),
+  );
+  const findByRole = (role: string): DateToken | undefined => rankedDates.find((date) => date.role === role);
   return (
     findDateRange(source, dates) ?? [findByRole('validFrom') ?? findByRole('issue'), findByRole('validTo')]
   );

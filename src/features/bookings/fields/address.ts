@@ -1,4 +1,4 @@
-import { findCellBelow, findLabeledValue, trimSymbols } from './labeledValues';
+import { findCellBelow, findLabeledValue, listSentences, trimSymbols } from './labeledValues';
 import { getCountryTable } from '../airports/countries';
 import { createLazyValue } from '../createLazyValue';
 import { foldText } from '../text/foldText';
@@ -13,23 +13,41 @@ export interface Address {
 const MAX_LINE_COUNT = 4;
 const MAX_LINE_LENGTH = 160;
 
-const STREET_TYPE_AFTER_NAME =
-  /\b\d+[a-z]?,? (?:[\w'.-]+ ){1,4}(street|st|road|rd|avenue|ave|boulevard|blvd|lane|ln|drive|dr|way|place|pl|square|sq|close|court|terrace|crescent|quay|gardens|highway|hwy|parkway|pkwy|row|hill|parade|walk|circle|wharf|mews|plaza|bridge)\b|\b\d+ broadway/;
-const STREET_TYPE_BEFORE_NAME =
-  /(^\W*|\d[a-z]?,? |, )(rue|avenue|av|avda|boulevard|bd|quai|place|chemin|route|allee|impasse|cours|calle|c(?=\/)|carrer|carrera|avenida|avinguda|paseo|passeig|plaza|placa|rambla|gran via|camino|rua|r(?=\.)|praca|largo|travessa|estrada|alameda|calcada|platz|via|viale|strada|contrada|localita|loc|riva|fondamenta|carretera|ctra|ronda|blvd|rodovia|piazza|piazzale|corso|vicolo|lungomare|lungarno|jalan|jl|soi)[./ ]/;
-const STREET_TYPE_AS_SUFFIX =
+const ENGLISH_STREET_TYPE = [
+  'street|st|road|rd|avenue|ave|boulevard|blvd|lane|ln|drive|dr|way|place|pl|square|sq|close|court|terrace',
+  'crescent|quay|gardens|highway|hwy|parkway|pkwy|row|hill|parade|walk|circle|wharf|mews|plaza|broadway',
+].join('|');
+const LEADING_STREET_TYPE = [
+  'rue|avenue|av|avda|boulevard|blvd|bd|quai|place|chemin|route|allee|impasse|cours|promenade|platz',
+  'calle|c(?=/)|carrer|carrera|carretera|ctra|avenida|avinguda|paseo|passeig|plaza|placa|rambla|ronda|gran via',
+  'camino|rua|r(?=\\.)|praca|largo|travessa|estrada|rodovia|alameda|calcada|caminho|jalan|jl|soi',
+  'via|viale|strada|contrada|localita|loc|riva|fondamenta|piazza|piazzale|corso|vicolo|lungomare|lungarno',
+].join('|');
+
+const NUMBERED_STREET = new RegExp(String.raw`\b\d+[a-z]?,? (?:[\w'.-]+ ){0,4}(${ENGLISH_STREET_TYPE})\b`);
+const UNNUMBERED_STREET = /[a-z] (street|road|avenue|lane|drive|square|way|quay|parade)(,|$)/;
+const STREET_TYPE_FIRST = new RegExp(String.raw`(^\W*|\d[a-z]?,? |, )(${LEADING_STREET_TYPE})[./ ]`);
+const STREET_TYPE_SUFFIX =
   /(stras?se|str\.?|gasse|weg|platz|allee|damm|ufer|ring|markt|kai|straat|gracht|kade|plein|gade|gatan?|vej|utca) \d/;
-const POSTAL_CODE =
-  /\b\d{4,5}(-\d{3})?( [A-Z]{2})?,? (- )?\p{Lu}\p{L}|\p{L}{2},? (?!20[23]\d\b)\d{4,6}(-\d{3,4})?(,|$| \p{Lu})|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z][A-Z\d]\b|\b\d{3}-\d{4}\b(?<![-) \d]{2}\d{3}-\d{4})|\b\d{3} \d\d \p{Lu}|\b\d{5}-\d{3}\b/u;
+const POSTAL_CODE = new RegExp(
+  [
+    String.raw`\b(\d{4,5}(-\d{3})?( [A-Z]{2})?|\d{3} \d\d|\d\d-\d{3}),? (- )?\p{Lu}\p{L}`,
+    String.raw`(\p{L}{2},? (?!20[23]\d\b)|NSW )(\d{4,6}(-\d{3,4})?|\d{3}-\d{4})(,|$| \p{Lu})`,
+    String.raw`\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z][A-Z\d]\b|\b\d{5}-\d{3}\b`,
+  ].join('|'),
+  'u',
+);
 const CONTACT_DETAILS =
   /\b(tel\w{0,6}|phone|ph|fon|fax|t|e-?mail)\b[.:]{0,2} ?[+(\d]|\+\d|\(\d{3}\) ?\d|\b\d{3}[-.]\d{3}[-.]\d{4}|\bwww\.|[\w.]+@|\b(get|show|view|see)( on)? (directions|map)/;
-const CAPTION_LEAD_IN = /^(location|address|adresse|lage|dirección|endereço|morada|indirizzo) /i;
+const CAPTION_LEAD_IN =
+  /^(.{0,40} (located at|address is)|location|address|adresse|lage|dirección|endereço|morada|indirizzo) ?:? /i;
 const NAME_LEAD_IN = /^[^\d,]{3,30} [^\d,]{2,30}?(,| [-·•]) (?=\d{1,3},? \D|\D{4,40} \d{1,3}\b)/;
 const OTHER_FIELD =
-  /[:€£$]|\b(eur|usd|gbp|total|confirm\w*|booking|reserv\w*|number|ref|reference|order|itinerary|member|ending|nights?|guests?|adults?|minutes?|min|points)\b/;
+  /[:€£$]|\b(eur|usd|gbp|total|confirm\w*|booking|reserv\w*|number|ref|reference|id|order|itinerary|member|ending|nights?|guests?|adults?|minutes?|min|points)\b/;
 /** Marks the address of the guest or of the company that sent the confirmation. */
 const OTHER_PARTY =
-  /^(mr|mrs|ms|miss|herrn?|frau|mme|monsieur|madame|sra?|sig)\b|\b(ltd|limited|inc|llc|plc|gmbh|b\.v|s\.a|s\.l|sas|s\.?r\.?l|uc|registered|copyright|billing|bill to|rechnungsadresse|facturation|unsubscribe)\b|© ?\d{4}/;
+  /^(mr|mrs|ms|miss|herrn?|frau|m(?=\.)|mme|monsieur|madame|sra?|sig)\b|\b(ltd|limited|inc|llc|plc|gmbh|b\.v|s\.a|s\.l|sas|s\.?r\.?l|uc|registered|copyright|billing|bill to|rechnungsadresse|facturation|unsubscribe)\b|© ?\d{4}/;
+const SALUTATION_LINE = /^(herrn?|frau|familie)$/;
 
 const getVocabulary = createLazyValue(() =>
   createVocabulary({
@@ -39,67 +57,78 @@ const getVocabulary = createLazyValue(() =>
   }),
 );
 
-function endsWithCountry(text: string): boolean {
-  return Boolean(getCountryTable().get(toPhraseKey(text.split(/,| - /).at(-1) ?? '')));
+/** Returns the offset at which a country that forms one of the separated parts of `text` ends. */
+function findCountryEnd(text: string): number | undefined {
+  const parts = [...text.matchAll(/(?:(?! - )[^,·•])+/g)];
+  const country = parts.filter(([part]) => getCountryTable().get(toPhraseKey(part))).at(-1);
+  return country && country.index + country[0].length;
 }
 
-function readAddressText({ text }: Cell): string {
-  return text.slice(0, CONTACT_DETAILS.exec(foldText(text))?.index);
+/** Returns the text of `cell` without the phone number or the link that may follow an address. */
+function readAddressText(cell: Cell): string {
+  const text = cell.text.slice(0, CONTACT_DETAILS.exec(foldText(cell.text))?.index);
+  const countryEnd = findCountryEnd(text) ?? text.length;
+  return /\d/.test(text.slice(countryEnd)) ? text : text.slice(0, countryEnd);
 }
 
 function canHoldAddress(cell: Cell, tokenMask: Uint8Array): boolean {
   if (cell.text.length > MAX_LINE_LENGTH || tokenMask.subarray(cell.start, cell.end).includes(1))
     return false;
-  return !OTHER_FIELD.test(foldText(readAddressText(cell)));
+  return !OTHER_FIELD.test(foldText(readAddressText(cell))) && !OTHER_PARTY.test(foldText(cell.text));
 }
 
 /** Appends the lines below `first` that hold a district, a postal code or a country. */
 function readAddress(source: SourceText, first: Cell, tokenMask: Uint8Array): Address {
   const cells = [first];
+  const lines = [trimSymbols(readAddressText(first))];
   let lineCount = 1;
-  for (let cell = first; cells.length < MAX_LINE_COUNT && !endsWithCountry(cell.text);) {
+  for (let cell = first; cells.length < MAX_LINE_COUNT && !findCountryEnd(cell.text);) {
     const next = findCellBelow(source, cell);
     if (!next || !canHoldAddress(next, tokenMask)) break;
     const text = trimSymbols(readAddressText(next));
+    const hasPostalCode = POSTAL_CODE.test(text);
+    if (hasPostalCode && lines.some((line) => POSTAL_CODE.test(line.replace(/^\d+/, '')))) break;
     cells.push(next);
-    if (cell.text.endsWith(',') || POSTAL_CODE.test(text) || endsWithCountry(text)) lineCount = cells.length;
+    lines.push(text);
+    if (cell.text.endsWith(',') || hasPostalCode || findCountryEnd(text)) lineCount = cells.length;
     else if (!text || text.split(' ').length > 3) break;
     cell = next;
   }
-  const addressCells = cells.slice(0, lineCount);
-  return {
-    text: addressCells.map((cell) => trimSymbols(readAddressText(cell))).join(', '),
-    cells: addressCells,
-  };
+  return { text: lines.slice(0, lineCount).join(', '), cells: cells.slice(0, lineCount) };
+}
+
+function hasStreet(folded: string): boolean {
+  return [NUMBERED_STREET, STREET_TYPE_FIRST, STREET_TYPE_SUFFIX].some((pattern) => pattern.test(folded));
 }
 
 function startsAddress(source: SourceText, cell: Cell): boolean {
   const text = readAddressText(cell);
   const folded = foldText(text);
-  const hasPostalCodeBelow = POSTAL_CODE.test(
-    findCellBelow(source, cell)?.text.slice(0, MAX_LINE_LENGTH) ?? '',
-  );
-  if (STREET_TYPE_BEFORE_NAME.test(folded)) return /\d/.test(text) || hasPostalCodeBelow;
-  if (STREET_TYPE_AFTER_NAME.test(folded) || STREET_TYPE_AS_SUFFIX.test(folded)) return true;
-  if (/^\D{4,30} \d{1,3}[a-z]?$/.test(folded)) return hasPostalCodeBelow;
-  return /[,·•]| - /.test(text) && /\d/.test(text) && (POSTAL_CODE.test(text) || endsWithCountry(text));
+  const hasLocality = /[,·•]| - /.test(text) && (POSTAL_CODE.test(text) || Boolean(findCountryEnd(text)));
+  if (/\d/.test(text) && (hasLocality || hasStreet(folded))) return true;
+
+  const textBelow = findCellBelow(source, cell)?.text.slice(0, MAX_LINE_LENGTH) ?? '';
+  const hasLocalityBelow = POSTAL_CODE.test(textBelow) && !hasStreet(foldText(textBelow));
+  const canBeStreet =
+    hasStreet(folded) ||
+    UNNUMBERED_STREET.test(folded) ||
+    /^\D{4,30} \d{1,3}[a-z]?$|^\d[\d-]{0,7} \D{4,40}$/.test(folded);
+  return canBeStreet && (hasLocality || hasLocalityBelow);
 }
 
 /** Removes what precedes the street in `Hotel Adler · Dorfplatz 3 · 6370 Kitzbühel` or `Location Via Roma 1`. */
 function removeLeadIn(cell: Cell): Cell {
   const leadIn = CAPTION_LEAD_IN.exec(cell.text)?.[0] ?? NAME_LEAD_IN.exec(cell.text)?.[0] ?? '';
-  if (STREET_TYPE_BEFORE_NAME.test(foldText(leadIn))) return cell;
+  if (STREET_TYPE_FIRST.test(foldText(leadIn))) return cell;
   return { ...cell, start: cell.start + leadIn.length, text: cell.text.slice(leadIn.length) };
 }
 
 function belongsToOtherParty(source: SourceText, cell: Cell): boolean {
-  const fold = (span?: Cell): string =>
-    span ? source.folded.slice(span.start, span.end).slice(0, MAX_LINE_LENGTH) : '';
+  const fold = (span?: Cell): string => foldText(span?.text.slice(0, MAX_LINE_LENGTH) ?? '');
   const [row, rowAbove, secondRowAbove] = [0, 1, 2].map((distance) => source.rows[cell.line - distance]);
   const neighbors = [row?.[cell.column], row?.[cell.column - 1] ?? rowAbove?.[0]];
   return (
-    neighbors.some((span) => OTHER_PARTY.test(fold(span))) ||
-    /^(herrn?|frau|familie)$/.test(fold(secondRowAbove?.[0]))
+    neighbors.some((span) => OTHER_PARTY.test(fold(span))) || SALUTATION_LINE.test(fold(secondRowAbove?.[0]))
   );
 }
 
@@ -107,12 +136,11 @@ function belongsToOtherParty(source: SourceText, cell: Cell): boolean {
 export function findAddresses(source: SourceText, tokenMask: Uint8Array): Address[] {
   const labeledCells = findPhrases(source.words, getVocabulary()).flatMap((label) => {
     const cell = findLabeledValue(source, label);
-    return cell && (label.value === 'address' ? /[\d,]/.test(cell.text) : startsAddress(source, cell))
-      ? [cell]
-      : [];
+    const isAddress =
+      cell && (label.value === 'address' ? /[\d,]/.test(cell.text) : startsAddress(source, cell));
+    return isAddress ? [cell] : [];
   });
-  const unlabeledCells = source.rows
-    .flat()
+  const unlabeledCells = listSentences(source)
     .map(removeLeadIn)
     .filter((cell) => canHoldAddress(cell, tokenMask) && startsAddress(source, cell))
     .filter((cell) => !belongsToOtherParty(source, cell));

@@ -1,5 +1,5 @@
 import type { Address } from './address';
-import { findLabeledValue, trimSymbols } from './labeledValues';
+import { findLabeledValue, listSentences, trimSymbols } from './labeledValues';
 import { getAirportNameTable } from '../airports/airports';
 import { getCountryTable } from '../airports/countries';
 import { foldText } from '../text/foldText';
@@ -23,7 +23,7 @@ interface NameCandidate {
 const MAX_NAME_LENGTH = 80;
 const MAX_CANDIDATE_COUNT = 200;
 const HEADING_LINE_COUNT = 5;
-const SCORES = { inSentence: 3, aboveAddress: 3, keyword: 2, heading: 2, repeated: 1, minimum: 2 };
+const SCORES = { inSentence: 3.5, aboveAddress: 3, keyword: 2, heading: 2, repeated: 1, minimum: 2 };
 
 const BOILERPLATE = new RegExp(
   String.raw`\b(${[
@@ -115,7 +115,9 @@ function readTitle(cell: Cell, tokenMask: Uint8Array): string | undefined {
   const text = cell.text.slice(0, GREETING_VERB.exec(foldText(cell.text))?.index);
   const hasToken = tokenMask.subarray(cell.start, cell.start + text.length).includes(1);
   if (hasToken || text.length > MAX_NAME_LENGTH || /[a-z]{3}[.!,]$/.test(text)) return undefined;
-  const parts = text.split(/ [-·•] /).slice(0, BOOKING_WORD.test(foldText(text)) ? undefined : 1);
+  const parts = text
+    .split(/ [-·•] /)
+    .slice(0, /conf[ie]rm|book|reserv|buchung|prenot/i.test(text) ? undefined : 1);
   return [removeCitySuffix(text), ...parts]
     .map(trimSymbols)
     .find((part) => isName(part) && !text.endsWith(':'));
@@ -127,7 +129,7 @@ function findTitles(source: SourceText, addresses: Address[], tokenMask: Uint8Ar
     addresses.flatMap(({ cells }) => cells),
   );
   const addressLines = new Set(addresses.map(({ cells }) => cells[0]?.line));
-  const titles = source.rows.flat().flatMap((cell) => {
+  const titles = listSentences(source).flatMap((cell) => {
     const caption = source.rows[cell.line]?.[cell.column - 1] ?? source.rows[cell.line - 1]?.[cell.column];
     const isFieldValue = caption && isLabelText(caption.text) && !BOILERPLATE.test(toPhraseKey(caption.text));
     const addressOffset = addressMask.subarray(cell.start, cell.end).indexOf(1);

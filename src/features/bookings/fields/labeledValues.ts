@@ -9,6 +9,8 @@ import {
 } from '../text/sourceText';
 
 const MAX_VALUE_LENGTH = 200;
+/** A full stop after a short word, as in `Avda. Diagonal`, ends an abbreviation. */
+const SENTENCE_BOUNDARY = / (?<=(?:[\p{L}\d]{5}\.|!) )(?=\p{Lu})/u;
 
 /** Returns the cell of the next line that is in the column of `span`. */
 export function findCellBelow(source: SourceText, span: Span): Cell | undefined {
@@ -37,6 +39,18 @@ export function findLabeledValue(source: SourceText, label: Span): Cell | undefi
   return [nextCell, findCellBelow(source, cell)].find(
     (value) => value && !isLabelText(value.text) && value.text.length <= MAX_VALUE_LENGTH,
   );
+}
+
+/** Returns the cells, divided further where one holds several sentences, as a text message does. */
+export function listSentences(source: SourceText): Cell[] {
+  return source.rows.flat().flatMap((cell) => {
+    let end = cell.start - 1;
+    return cell.text.split(SENTENCE_BOUNDARY).map((text) => {
+      const start = end + 1;
+      end = start + text.length;
+      return { ...cell, start, end, text };
+    });
+  });
 }
 
 /** Removes the icons, stars and punctuation that surround a name or an address. */

@@ -17,12 +17,19 @@ interface FlightTokens {
   dates: DateToken[];
 }
 
-/** In a text that writes clock times as `14:30`, an unlabelled `2h30` is a duration. */
+const HOUR_SUFFIX = /^\d+ ?h/;
+const MERIDIEM = /[ap]/;
+
+/** Removes `Duration 02:30`, and an unlabelled `2h30` from a text that writes clock times as `14:30`. */
 function removeDurations(source: SourceText, times: FlightTime[]): FlightTime[] {
-  const isDurationFormat = ({ start, end }: FlightTime): boolean =>
-    /\d ?h ?\d/.test(source.folded.slice(start, end));
-  const clockTimes = times.filter((time) => time.role !== undefined || !isDurationFormat(time));
-  return times.filter((time) => !isDurationFormat(time)).length * 2 > times.length ? clockTimes : times;
+  const matches = (pattern: RegExp, { start, end }: FlightTime): boolean =>
+    pattern.test(source.folded.slice(start, end));
+  const usesColons = times.filter((time) => !matches(HOUR_SUFFIX, time)).length * 2 > times.length;
+  return times
+    .map((time) =>
+      time.role === 'duration' && matches(MERIDIEM, time) ? { ...time, role: undefined } : time,
+    )
+    .filter((time) => (time.role ? time.role !== 'duration' : !(usesColons && matches(HOUR_SUFFIX, time))));
 }
 
 /** Reorders a table that has one column per flight, where each kind of token repeats once per column. */

@@ -31,6 +31,7 @@ const PENALTIES = {
   unusedToken: 0.3,
   dividedLine: 1.5,
   openingDetail: 0.5,
+  oppositeRoute: 3,
   line: 0.03,
   character: 0.002,
 };
@@ -108,6 +109,15 @@ function isUsed(run: TokenRun, token: Token): boolean {
   }
 }
 
+/** Returns whether another line of the run prints the opposite route, which is the next flight's. */
+function hasOppositeRoute({ locations, route }: TokenRun): boolean {
+  const others = locations.filter(({ line }) => line !== route.from.line && line !== route.to.line);
+  return others.some((first, index) => {
+    const second = others[index + 1];
+    return second?.line === first.line && isSameCity(first, route.to) && isSameCity(second, route.from);
+  });
+}
+
 function scoreFields(run: TokenRun): number {
   let score = REWARDS.routeWeight * Math.min(run.route.weight, MAX_ROUTE_WEIGHT) + (run.flight?.weight ?? 0);
   for (const field of ['depDate', 'arrDate', 'depTime', 'arrTime', 'boardingTime'] as const) {
@@ -117,6 +127,7 @@ function scoreFields(run: TokenRun): number {
   if (run.flight && (run.depTime ?? run.boardingTime)) score += REWARDS.flightWithTime;
   if ([run.boardingTime, run.arrTime, run.arrDate].some((token) => token === run.tokens[0]))
     score -= PENALTIES.openingDetail;
+  if (hasOppositeRoute(run)) score -= PENALTIES.oppositeRoute;
   for (const token of run.tokens) score += isUsed(run, token) ? REWARDS.usedToken : -PENALTIES.unusedToken;
   return score;
 }

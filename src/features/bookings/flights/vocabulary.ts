@@ -2,7 +2,7 @@ import { createLazyValue } from '../createLazyValue';
 import { createVocabulary } from '../text/phrases';
 import { UNRELATED_LABELS } from '../tokens/roles';
 
-export type TimeRole = 'departure' | 'arrival' | 'boarding' | 'deadline';
+export type TimeRole = 'departure' | 'arrival' | 'boarding' | 'deadline' | 'duration';
 export type LocationRole = 'origin' | 'destination' | 'connection' | 'caption';
 
 const DEPARTURE_LABELS = `departure, departures, depart, departs, departing, dep, std, etd, leave, leaves, leaving, take off, takeoff,
@@ -15,12 +15,13 @@ export const getTimeVocabulary = createLazyValue(() =>
     departure: DEPARTURE_LABELS,
     arrival: ARRIVAL_LABELS,
     boarding:
-      'boarding, boards, board, einstieg, einsteigen, einsteigezeit, boardingzeit, embarquement, embarque, imbarco',
-    deadline: `boarding|gate|gates|door|doors|check-in|bag-drop closes|close|closing|closure|ends|opens, last|latest| check in, bag drop,
-      duration, flight|travel|flying|journey|connection|elapsed time, layover, stopover,
-      dauer, flugdauer, flugzeit, reisezeit, meldeschluss, annahmeschluss, gate schließt,
-      durée, enregistrement, fin|fermeture de-l|d|de-la embarquement|porte, duración, facturación,
-      cierre de|del puerta|puertas|embarque, duração, fim|fecho|encerramento do|da embarque|porta, durata, chiusura del| gate|imbarco`,
+      'boarding, boards, board, einstieg, einsteigen, einsteigezeit, boardingzeit, embarquement, embarque, abordaje, imbarco',
+    deadline: `boarding|gate|gates|door|doors|check-in|bag-drop closes|close|closing|closure|ends|opens,
+      last|latest| check in, bag drop, gate by, meldeschluss, annahmeschluss, gate schließt, enregistrement,
+      fin|fermeture de-l|d|de-la embarquement|porte, facturación, cierre de|del puerta|puertas|embarque,
+      fim|fecho|encerramento do|da embarque|porta, chiusura del| gate|imbarco`,
+    duration: `duration, flight|travel|flying|journey|connection|elapsed time, layover, stopover, dauer, flugdauer,
+      flugzeit, reisezeit, durée, duración, duração, durata`,
     unrelated: `${UNRELATED_LABELS}, issue, émission, emisión, emissão, emissione, nvb, nva, not valid before|after, valid until`,
   }),
 );

@@ -11,6 +11,7 @@ const STATUS_BAR = /^\d{1,2}[:.]\d\d( ?[ap]m)?( +(\S{1,3}|\S{1,4}%|wi-?fi|volte)
 function normalizeCharacters(text: string): string {
   return text
     .replace(/[™®℠\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe0f\ufeff]/g, '')
+    .replace(/\.º/g, 'º')
     .normalize('NFKC')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[‘’`]/g, "'");

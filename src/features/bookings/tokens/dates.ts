@@ -80,6 +80,8 @@ function readDate(span: Span, groups: Groups, referenceYear: number): DateToken 
 
 function isPlausible(date: DateToken, matchedText: string, referenceYear: number): boolean {
   const { day, month, year = referenceYear } = date;
+  // Japanese addresses begin with a block number such as `1-4-18`.
+  if (/^\d-\d\d?-\d\d$/.test(matchedText)) return false;
   // The last number of `14JUL 2030` is a time, and that of `14 Jul 12` may be anything.
   const isYearDoubtful = /\d[a-z]{3} \d{4}$|[a-z][.,]? \d\d$/.test(matchedText);
   if (isYearDoubtful && Math.abs(year - referenceYear) > MAX_YEAR_DISTANCE) return false;

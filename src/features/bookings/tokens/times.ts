@@ -60,7 +60,8 @@ const TIME_FORMATS: TimeFormat[] = [
       String.raw`(?<hour>\d\d?) ?(?:h|hs|horas|heures)\b(?! ?\d| (?:before|avant|antes|prima|vor))`,
     ),
     context: {
-      before: /\b(a|as|das|de|des|ate|avant|apres|las|heure|hora|horario|in|out) ?:? $|20\d\d\W{1,3}$/,
+      before:
+        /\b(a|as|das|de|des|entre|et|e|y|ate|avant|apres|las|heure|hora|horario|in|out) ?:? $|20\d\d\W{1,3}$/,
       after: /^ ?- ?\d\d?h/,
     },
   },
@@ -105,7 +106,11 @@ export function findTimes(source: SourceText, claimed: Span[]): TimeToken[] {
         : [];
     }),
   );
-  return removeOverlaps(source, candidates, claimed);
+  // `8:20pm / 20:20` is one time.
+  return removeOverlaps(source, candidates, claimed).filter((token, index, times) => {
+    const previous = times[index - 1];
+    return previous?.time !== token.time || !/^ ?[/(] ?$/.test(getTextBetween(source, previous, token));
+  });
 }
 
 /** Merges the two times of each window, such as `15:00 - 23:00`, into one token. */
