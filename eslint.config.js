@@ -34,6 +34,7 @@ module.exports = defineConfig([
       'import/default': 'off',
       'import/export': 'off',
       'import/namespace': 'off',
+      'import/no-unresolved': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },

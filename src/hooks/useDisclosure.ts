@@ -1,0 +1,14 @@
+import { useMemo, useState } from 'react';
+
+interface Disclosure {
+  isOpen: boolean;
+  open: () => void;
+  close: () => void;
+}
+
+/** Holds the open state of a sheet or picker. */
+export function useDisclosure(): Disclosure {
+  const [isOpen, setIsOpen] = useState(false);
+  const actions = useMemo(() => ({ open: () => setIsOpen(true), close: () => setIsOpen(false) }), []);
+  return { isOpen, ...actions };
+}

@@ -1,0 +1,21 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import { darkTheme, lightTheme } from './theme';
+import { fontAssets } from './typography';
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
+  if (!areFontsLoaded && !fontError) return null;
+  return (
+    <PaperProvider theme={theme}>
+      <StatusBar style="auto" />
+      {children}
+    </PaperProvider>
+  );
+}

@@ -1,0 +1,9 @@
+/** An error whose `code` selects the user's text in the `errors` namespace. */
+export class CodedError extends Error {
+  readonly code: string;
+
+  constructor(code: string, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.code = code;
+  }
+}
