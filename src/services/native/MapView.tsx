@@ -1,0 +1,3 @@
+export function MapView(): null {
+  return null;
+}

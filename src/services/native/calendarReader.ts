@@ -1,0 +1,3 @@
+import { type CalendarReader } from '../calendarReader';
+
+export const calendarReader = {} as CalendarReader;

@@ -1,0 +1,3 @@
+import { type ContactReader } from '../contactReader';
+
+export const contactReader = {} as ContactReader;

@@ -1,0 +1,30 @@
+import { type DeviceServices } from '../DeviceServices';
+import { calendarReader } from './calendarReader';
+import { contactReader } from './contactReader';
+import { DateTimePicker } from './DateTimePicker';
+import { filePicker } from './filePicker';
+import { fileStore } from './fileStore';
+import { googleSignIn } from './googleSignIn';
+import { MapView } from './MapView';
+import { PdfViewer } from './PdfViewer';
+import { pushNotifications } from './pushNotifications';
+import { secureStore } from './secureStore';
+import { system } from './system';
+import { textRecognizer } from './textRecognizer';
+
+export function createNativeServices(): DeviceServices {
+  return {
+    calendarReader,
+    contactReader,
+    DateTimePicker,
+    filePicker,
+    fileStore,
+    googleSignIn,
+    MapView,
+    PdfViewer,
+    pushNotifications,
+    secureStore,
+    system,
+    textRecognizer,
+  };
+}

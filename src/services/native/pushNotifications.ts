@@ -1,0 +1,3 @@
+import { type PushNotifications } from '../pushNotifications';
+
+export const pushNotifications = {} as PushNotifications;

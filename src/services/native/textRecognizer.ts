@@ -1,0 +1,3 @@
+import { type TextRecognizer } from '../textRecognizer';
+
+export const textRecognizer = {} as TextRecognizer;

@@ -1,0 +1,5 @@
+/** The viewer fills its parent. */
+export interface PdfViewerProps {
+  uri: string;
+  onError: () => void;
+}

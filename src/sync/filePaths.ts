@@ -1,0 +1,11 @@
+import { type TripDocument } from '../api/types';
+
+/** Everything under this directory is deleted at sign-out. */
+export function getAccountDirectory(userId: string): string {
+  return `accounts/${userId}`;
+}
+
+export function getDocumentFilePath(userId: string, document: TripDocument): string {
+  const [, extension] = document.mimeType.split('/');
+  return `${getAccountDirectory(userId)}/documents/${document.id}.${extension}`;
+}
