@@ -12,6 +12,8 @@ const TRANSFORMED_PACKAGES = [
   'supercluster',
 ];
 
+process.env.EXPO_PUBLIC_API_URL = 'https://coincide.example';
+
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src'],

@@ -1,0 +1,89 @@
+// Lets this file import TypeScript modules.
+import 'tsx/cjs';
+import { type ExpoConfig } from 'expo/config';
+
+import { darkColors, lightColors } from './src/theme/colors';
+
+const bundleId = process.env.APP_BUNDLE_ID ?? 'app.coincide';
+const iosUrlScheme = process.env.GOOGLE_IOS_URL_SCHEME;
+
+// Invite links are served by the API, and only an HTTPS host can be associated with the app.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).host] : [];
+
+const googleSignInPlugins: ExpoConfig['plugins'] = iosUrlScheme
+  ? [['@react-native-google-signin/google-signin', { iosUrlScheme }]]
+  : [];
+
+const config: ExpoConfig = {
+  name: 'Coincide',
+  slug: 'coincide',
+  scheme: 'coincide',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: bundleId,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: bundleId,
+    // Cached bookings and passports must not be copied to a cloud backup.
+    allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark-monochrome.png',
+      backgroundColor: darkColors.background,
+    },
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/i/' },
+    })),
+    blockedPermissions: [
+      'android.permission.WRITE_CONTACTS',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+    ],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 220, backgroundColor: darkColors.background },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: lightColors.accent }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Coincide looks for events with a location so you can turn them into trips.',
+        remindersPermission: false,
+      },
+    ],
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Coincide checks which of your contacts are members. Your contacts are never stored.',
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Coincide reads the booking screenshots and photos that you choose.',
+        cameraPermission: 'Coincide uses the camera to photograph tickets, visas and bookings.',
+        microphonePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
+    '@react-native-community/datetimepicker',
+    ...googleSignInPlugins,
+  ],
+};
+
+export default config;

@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { App } from './src/App';
+import { createNativeServices } from './src/services/native/createNativeServices';
+
+void preventAutoHideAsync();
+
+const services = createNativeServices();
+
+registerRootComponent(() => createElement(App, { services }));

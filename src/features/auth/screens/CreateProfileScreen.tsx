@@ -1,0 +1,3 @@
+export function CreateProfileScreen(): null {
+  return null;
+}

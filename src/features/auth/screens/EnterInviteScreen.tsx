@@ -1,0 +1,3 @@
+export function EnterInviteScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NoAccountScreen(): null {
+  return null;
+}

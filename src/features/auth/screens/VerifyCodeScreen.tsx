@@ -1,0 +1,3 @@
+export function VerifyCodeScreen(): null {
+  return null;
+}

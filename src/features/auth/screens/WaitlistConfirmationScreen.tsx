@@ -1,0 +1,3 @@
+export function WaitlistConfirmationScreen(): null {
+  return null;
+}

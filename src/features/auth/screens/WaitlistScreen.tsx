@@ -1,0 +1,3 @@
+export function WaitlistScreen(): null {
+  return null;
+}

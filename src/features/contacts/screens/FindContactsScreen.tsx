@@ -1,0 +1,3 @@
+export function FindContactsScreen(): null {
+  return null;
+}

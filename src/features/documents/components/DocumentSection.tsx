@@ -1,0 +1,3 @@
+export function DocumentSection(_props: { trip: object }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AddDocumentScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CorrectDocumentScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditDocumentScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CircleScreen(): null {
+  return null;
+}

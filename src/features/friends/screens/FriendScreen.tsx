@@ -1,0 +1,3 @@
+export function FriendScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FriendsScreen(): null {
+  return null;
+}

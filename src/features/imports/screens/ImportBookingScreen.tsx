@@ -1,0 +1,3 @@
+export function ImportBookingScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ImportCalendarScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PushPermissionPrompt(): null {
+  return null;
+}

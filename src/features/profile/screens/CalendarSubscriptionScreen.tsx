@@ -1,0 +1,3 @@
+export function CalendarSubscriptionScreen(): null {
+  return null;
+}

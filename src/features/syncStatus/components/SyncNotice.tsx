@@ -1,0 +1,3 @@
+export function SyncNotice(_props: { isFloating?: boolean; style?: object }): null {
+  return null;
+}

@@ -1,0 +1,137 @@
+import { useFormik } from 'formik';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { DateTimeField } from '../../../components/DateTimeField';
+import { playConfirmationHaptic, showError } from '../../../components/messages';
+import { StackScreen } from '../../../components/StackScreen';
+import { TextField } from '../../../components/TextField';
+import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import { useToday } from '../../../hooks/useToday';
+import { countCharacters } from '../../../utils/text';
+import { CityField } from '../../cities/components/CityField';
+import { PresenceNotice } from '../../overlaps/components/PresenceNotice';
+import { useKnownCities } from '../hooks/useKnownCities';
+import {
+  applyCity,
+  MAX_TITLE_LENGTH,
+  parseFormValues,
+  type TripFields,
+  tripFormSchema,
+  type TripFormValues,
+} from '../tripForm';
+import { VisibilityField } from './VisibilityField';
+
+interface TripFormProps {
+  title: string;
+  initialValues: TripFormValues;
+  /** May navigate away without a discard prompt. If it rejects, the form shows the error and keeps its values. */
+  onSubmit: (fields: TripFields) => Promise<void>;
+  submitLabel?: string;
+  /** Content above the fields. */
+  header?: ReactNode;
+  /** Content below the submit button. */
+  footer?: ReactNode;
+}
+
+/** A whole screen: header, trip fields and the submit button. */
+export function TripForm({
+  title,
+  initialValues,
+  onSubmit,
+  submitLabel,
+  header,
+  footer,
+}: TripFormProps): ReactNode {
+  const { t } = useTranslation('trips', { keyPrefix: 'form' });
+  const today = useToday();
+  const knownCities = useKnownCities();
+  const form = useFormik({
+    initialValues,
+    validationSchema: tripFormSchema,
+    onSubmit: (values) => onSubmit(parseFormValues(values)).then(playConfirmationHaptic, showError),
+  });
+  useDiscardPrompt(form.dirty && !form.isSubmitting);
+  const { values } = form;
+
+  /** An empty field reports its error only after a submit attempt. */
+  function getFieldError(name: keyof TripFormValues): string | undefined {
+    return form.submitCount > 0 || values[name] ? form.errors[name] : undefined;
+  }
+
+  return (
+    <StackScreen
+      variant="close"
+      title={title}
+      footer={
+        <>
+          <Button
+            label={submitLabel ?? t('save')}
+            isLoading={form.isSubmitting}
+            onPress={form.handleSubmit}
+          />
+          {footer}
+        </>
+      }
+    >
+      {header}
+      <CityField
+        label={t('destination')}
+        value={values.city}
+        knownCities={knownCities}
+        error={getFieldError('city')}
+        onChange={(city) => form.setValues(applyCity(values, city))}
+      />
+      <View style={styles.dateRow}>
+        {(['startDate', 'endDate'] as const).map((name) => (
+          <DateTimeField
+            key={name}
+            mode="date"
+            label={t(name)}
+            placeholder={t('chooseDate')}
+            value={values[name]}
+            defaultValue={values.startDate ?? values.endDate ?? today}
+            error={getFieldError(name)}
+            onChange={(date) => form.setFieldValue(name, date)}
+            style={styles.dateField}
+          />
+        ))}
+      </View>
+      <PresenceNotice cityId={values.city?.id} startDate={values.startDate} endDate={values.endDate} />
+      <TextField
+        label={t('title')}
+        placeholder={t('titlePlaceholder')}
+        value={values.title}
+        error={getFieldError('title')}
+        onChangeText={form.handleChange('title')}
+        enterKeyHint="done"
+        trailing={
+          <AppText variant="chip" weight="regular" color="textSecondary">
+            {countCharacters(values.title)}/{MAX_TITLE_LENGTH}
+          </AppText>
+        }
+      />
+      <VisibilityField
+        value={values}
+        error={form.errors.circleId}
+        onChange={(audience) => form.setValues({ ...values, ...audience })}
+      />
+      <TextField
+        multiline
+        label={t('notes')}
+        placeholder={t('notesPlaceholder')}
+        value={values.notes}
+        error={getFieldError('notes')}
+        onChangeText={form.handleChange('notes')}
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  dateRow: { flexDirection: 'row', gap: 10 },
+  dateField: { flex: 1 },
+});

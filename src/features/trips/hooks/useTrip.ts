@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { hasStatus } from '../../../api/ApiError';
+import { api, unwrapResponse } from '../../../api/client';
+import { usePendingMutations } from '../../../sync/useQueueEntries';
+import { type Trip } from '../localTrips';
+import { useFriendTrips, useOwnTrips } from './useTrips';
+
+export type TripResult =
+  | { status: 'found'; trip: Trip }
+  | { status: 'loading' | 'unavailable' }
+  | { status: 'error'; error: Error; refetch: () => void };
+
+/** Reads the cached lists, and asks the server only for a trip outside them, such as a friend's past trip. */
+export function useTrip(tripId: string): TripResult {
+  const ownTrips = useOwnTrips().trips;
+  const friendTrips = useFriendTrips().trips;
+  const isDeleted = usePendingMutations().some(
+    (mutation) => mutation.kind === 'deleteTrip' && mutation.tripId === tripId,
+  );
+  const cachedTrip = ownTrips.find(({ id }) => id === tripId) ?? friendTrips.find(({ id }) => id === tripId);
+  const query = useQuery({
+    // The flag keeps an earlier response from reappearing after the trip has left the cached lists.
+    queryKey: ['trips', 'detail', tripId, { isCached: Boolean(cachedTrip) }],
+    queryFn: () => unwrapResponse(api.GET('/trips/{trip_id}', { params: { path: { trip_id: tripId } } })),
+    enabled: !cachedTrip && !isDeleted,
+    gcTime: 0,
+  });
+
+  if (cachedTrip) return { status: 'found', trip: cachedTrip };
+  if (isDeleted || hasStatus(query.error, 404) || hasStatus(query.error, 422))
+    return { status: 'unavailable' };
+  if (query.data) return { status: 'found', trip: query.data };
+  if (query.error) return { status: 'error', error: query.error, refetch: () => void query.refetch() };
+  return { status: 'loading' };
+}
