@@ -1,8 +1,6 @@
 """Each pytest process migrates its own database and uses its own Redis key prefix."""
 
 import secrets
-from pathlib import Path
-from urllib.parse import urlsplit
 
 import pytest
 from fastapi.testclient import TestClient
@@ -10,31 +8,23 @@ from redis import Redis
 
 from coincide.app import create_app
 from coincide.celery_app import JOB_HANDLERS
-from coincide.config import Settings
 from coincide.context import AppContext
 from coincide.migrations.runner import migrate_database
 from coincide.outbox.runner import list_due_job_ids, run_job
 from dev.adapters import create_dev_adapters
-from dev.databases import create_database_if_missing, drop_database, replace_database_name
+from dev.databases import create_database_if_missing, drop_database
+from dev.isolated_settings import create_isolated_settings
 from dev.message_log import MemoryMessageLog
 from tests.factory import Factory
-
-SERVER_DIRECTORY = Path(__file__).parents[1]
-TEST_REDIS_INDEX = 1
 
 
 @pytest.fixture(scope="session")
 def session_settings(tmp_path_factory):
-    run_name = f"coincide_test_{secrets.token_hex(4)}"
-    settings = Settings(
-        _env_file=[SERVER_DIRECTORY / ".env.example", SERVER_DIRECTORY / ".env"],
-        secret_key=secrets.token_hex(32),
-        redis_key_prefix=f"{run_name}:",
+    settings = create_isolated_settings(
+        name=f"coincide_test_{secrets.token_hex(4)}",
         public_url="https://coincide.example",
-        storage_url=str(tmp_path_factory.mktemp("storage")),
+        storage_directory=tmp_path_factory.mktemp("storage"),
     )
-    settings.database_url = replace_database_name(settings.database_url, run_name)
-    settings.redis_url = urlsplit(settings.redis_url)._replace(path=f"/{TEST_REDIS_INDEX}").geturl()
     create_database_if_missing(settings.database_url)
     migrate_database(settings.database_url)
     yield settings

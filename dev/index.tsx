@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import { type ReactNode } from 'react';
+
+import { DevMenu } from './DevMenu';
+import { App } from '../src/App';
+import { createPreviewServices } from './services/createPreviewServices';
+
+const services = createPreviewServices();
+
+function Preview(): ReactNode {
+  return (
+    <>
+      <App services={services} />
+      <DevMenu />
+    </>
+  );
+}
+
+registerRootComponent(Preview);

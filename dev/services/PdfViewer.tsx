@@ -1,0 +1,3 @@
+export function PdfViewer(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { type CalendarReader } from '../../src/services/calendarReader';
+
+export const calendarReader = {} as CalendarReader;

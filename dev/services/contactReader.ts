@@ -1,0 +1,3 @@
+import { type ContactReader } from '../../src/services/contactReader';
+
+export const contactReader = {} as ContactReader;

@@ -1,0 +1,3 @@
+import { type FilePicker } from '../../src/services/filePicker';
+
+export const filePicker = {} as FilePicker;

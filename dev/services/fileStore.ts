@@ -1,0 +1,49 @@
+import { del, delMany, get, keys, set } from 'idb-keyval';
+
+import { type FileStore } from '../../src/services/fileStore';
+
+async function fetchBlob(url: string, headers?: Record<string, string>): Promise<Blob> {
+  const response = await fetch(url, { headers });
+  if (!response.ok) throw new Error(`GET ${url} answered status ${response.status}`);
+  return response.blob();
+}
+
+async function listPaths(directoryPath: string): Promise<string[]> {
+  return (await keys<string>()).filter((path) => path.startsWith(`${directoryPath}/`));
+}
+
+/** Keeps files in IndexedDB, keyed by path. */
+export const fileStore: FileStore = {
+  copyFile: async (sourceUri, path) => set(path, await fetchBlob(sourceUri)),
+
+  async findFileUri(path) {
+    const blob = await get<Blob>(path);
+    return blob ? URL.createObjectURL(blob) : null;
+  },
+
+  async listFileNames(directoryPath) {
+    return (await listPaths(directoryPath)).map((path) => path.slice(directoryPath.length + 1));
+  },
+
+  deleteFile: (path) => del(path),
+
+  deleteDirectory: async (path) => delMany(await listPaths(path)),
+
+  downloadFile: async ({ url, headers }, path) => set(path, await fetchBlob(url, headers)),
+
+  async uploadFile(file, { url, headers = {}, parameters = {}, onProgress }) {
+    const body = new FormData();
+    Object.entries(parameters).forEach(([name, value]) => body.append(name, value));
+    body.append('file', await fetchBlob(file.uri));
+    // fetch does not report upload progress.
+    return new Promise((resolve, reject) => {
+      const request = new XMLHttpRequest();
+      request.open('POST', url);
+      Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
+      request.upload.onprogress = (event) => onProgress?.(event.loaded / event.total);
+      request.onload = () => resolve({ status: request.status, body: request.responseText });
+      request.onerror = () => reject(new Error(`POST ${url} received no response`));
+      request.send(body);
+    });
+  },
+};

@@ -1,0 +1,3 @@
+import { type GoogleSignIn } from '../../src/services/googleSignIn';
+
+export const googleSignIn = {} as GoogleSignIn;

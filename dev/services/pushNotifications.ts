@@ -1,0 +1,3 @@
+import { type PushNotifications } from '../../src/services/pushNotifications';
+
+export const pushNotifications = {} as PushNotifications;

@@ -1,0 +1,7 @@
+import { type SecureStore } from '../../src/services/secureStore';
+
+export const secureStore: SecureStore = {
+  getItem: async (key) => localStorage.getItem(`secure/${key}`),
+  setItem: async (key, value) => localStorage.setItem(`secure/${key}`, value),
+  deleteItem: async (key) => localStorage.removeItem(`secure/${key}`),
+};

@@ -1,0 +1,3 @@
+import { type TextRecognizer } from '../../src/services/textRecognizer';
+
+export const textRecognizer = {} as TextRecognizer;
