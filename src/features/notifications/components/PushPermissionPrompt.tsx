@@ -1,3 +1,3 @@
-export function PushPermissionPrompt(): null {
+export function PushPermissionPrompt(_props: { placement?: 'trip' | 'profile' }): null {
   return null;
 }
