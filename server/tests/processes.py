@@ -85,7 +85,8 @@ def run_process(command, environment=None):
 def run_api(settings):
     port = find_free_port()
     command = [sys.executable, "-m", "uvicorn", "dev.main:app", f"--host={HOST}", f"--port={port}"]
-    with run_process([*command, "--log-level=warning"], build_environment(settings)) as process:
+    options = ["--log-level=warning", "--ws-per-message-deflate=false"]
+    with run_process([*command, *options], build_environment(settings)) as process:
         wait_for_port(process, port)
         yield Server(process, f"http://{HOST}:{port}")
 
@@ -93,7 +94,13 @@ def run_api(settings):
 @contextmanager
 def run_worker(settings):
     """Start a worker without waiting for it. Jobs stay in the outbox until it is ready."""
-    options = ["--pool=threads", "--concurrency=4", "--without-mingle", f"--hostname={uuid4().hex}"]
+    options = [
+        "--pool=threads",
+        "--concurrency=4",
+        "--without-mingle",
+        "--without-gossip",
+        f"--hostname={uuid4().hex}",
+    ]
     with run_process([*CELERY_COMMAND, "worker", *options], build_environment(settings)) as process:
         yield process
 

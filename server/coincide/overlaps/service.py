@@ -44,47 +44,49 @@ class Match:
         return self.own_trip_id is None
 
 
-def record_new_matches(session: Session, *, user_id: UUID) -> dict[UUID, Match]:
-    """Record the new and changed matches in which the user is the recipient or the friend.
+def get_unnotified_recipient_ids(session: Session, *, user_id: UUID) -> set[UUID]:
+    """Return the recipients of the unrecorded matches in which the user is the recipient or the friend."""
+    return {
+        match.recipient_id
+        for column in (MATCHES.c.recipient_id, MATCHES.c.friend_id)
+        for match in list_upcoming_matches(session, column == user_id)
+        if not match.is_recorded
+    }
 
-    Return those that need a notification, by record id. A visit needs none if its recipient also has
-    an overlap with the same trip.
+
+def record_new_matches(session: Session, *, recipient_id: UUID) -> dict[UUID, Match]:
+    """Record the recipient's new and changed matches, and return those to notify of, by record id.
+
+    A visit needs no notification if the recipient also has an overlap with the same trip.
     """
-    friend_matches = list_upcoming_matches(session, MATCHES.c.friend_id == user_id)
-    recipient_ids = {user_id} | {match.recipient_id for match in friend_matches if not match.is_recorded}
-    # Taking all matches of a recipient keeps queued jobs of two friends from splitting one change's push.
-    matches = lock_matches(session, recipient_ids=recipient_ids)
+    matches = lock_matches(session, recipient_id=recipient_id)
     new_matches = {uuid4(): match for match in matches if not match.is_recorded}
-    if not new_matches:
-        return {}
     delete_records(session, [match.record_id for match in new_matches.values() if match.record_id])
     session.add_all(build_record(record_id, match) for record_id, match in new_matches.items())
     session.flush()
 
-    overlap_keys = {(match.recipient_id, match.friend_trip_id) for match in matches if not match.is_visit}
+    overlapping_trip_ids = {match.friend_trip_id for match in matches if not match.is_visit}
     return {
         record_id: match
         for record_id, match in new_matches.items()
-        if not (match.is_visit and (match.recipient_id, match.friend_trip_id) in overlap_keys)
+        if not (match.is_visit and match.friend_trip_id in overlapping_trip_ids)
     }
 
 
-def lock_matches(session: Session, *, recipient_ids: set[UUID]) -> list[Match]:
-    """Lock both users of each unrecorded match of `recipient_ids`, and return the matches among them.
+def lock_matches(session: Session, *, recipient_id: UUID) -> list[Match]:
+    """Lock the recipient and each friend with an unrecorded match, and return the matches between them.
 
     The locks exclude other workers and every write that could change those matches. A match with any
-    other user that appears meanwhile is left to the job of the write that caused it.
+    other friend that appears meanwhile is left to the job of the write that caused it.
     """
-    condition = MATCHES.c.recipient_id.in_(recipient_ids)
-    locked_ids: set[UUID] = set()
-    for match in list_upcoming_matches(session, condition):
-        if not match.is_recorded:
-            locked_ids |= {match.recipient_id, match.friend_id}
-    if not locked_ids:
+    condition = MATCHES.c.recipient_id == recipient_id
+    friend_ids = {
+        match.friend_id for match in list_upcoming_matches(session, condition) if not match.is_recorded
+    }
+    if not friend_ids:
         return []
-    lock_users(session, *locked_ids)
-    matches = list_upcoming_matches(session, condition)
-    return [match for match in matches if {match.recipient_id, match.friend_id} <= locked_ids]
+    lock_users(session, recipient_id, *friend_ids)
+    return [match for match in list_upcoming_matches(session, condition) if match.friend_id in friend_ids]
 
 
 def list_upcoming_matches(session: Session, condition: ColumnElement[bool]) -> list[Match]:

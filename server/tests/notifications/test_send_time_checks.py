@@ -80,3 +80,12 @@ def test_expired_push_is_dropped(adapters, context, failed_push, retry_jobs):
     retry_jobs()
 
     assert adapters.push_sender.list_pushes(ana.id) == []
+
+
+def test_trip_is_deleted_while_its_push_is_being_sent(adapters, failed_push, retry_jobs, monkeypatch):
+    _ana, ben, trip_id = failed_push
+    monkeypatch.setattr(adapters.push_sender, "send", lambda *_arguments: ben.delete_trip(trip_id))
+
+    retry_jobs()
+
+    assert ben.get_json("/trips") == []
