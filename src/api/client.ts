@@ -26,10 +26,14 @@ api.use({
   },
 });
 
+export function formatAuthorization(token: string): string {
+  return `Bearer ${token}`;
+}
+
 /** Returns the value of the Authorization header for the current session. */
 export function getAuthorization(): string | null {
   const { session } = useAuthStore.getState();
-  return session && `Bearer ${session.token}`;
+  return session && formatAuthorization(session.token);
 }
 
 /** Ignores a late 401 for a token that a new sign-in has replaced. */

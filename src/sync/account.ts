@@ -1,11 +1,13 @@
 import { focusManager, onlineManager, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { AccountStorage } from './AccountStorage';
+import { LiveConnection } from './LiveConnection';
 import { MutationQueue } from './MutationQueue';
 import { applyToDocuments, applyToTrips, type QueueEntry } from './mutations';
 import { createQueryClient } from './queryClient';
 import { DOCUMENTS_KEY, OWN_TRIPS_KEY } from './queryKeys';
 import { persistQuery, restoreQueries, subscribeToPersistedQueries } from './queryPersistence';
+import { RefetchScheduler } from './RefetchScheduler';
 import { sendEntry } from './sendEntry';
 import { type OwnTrip, type TripDocument } from '../api/types';
 import { type FileStore } from '../services/fileStore';
@@ -58,8 +60,14 @@ export async function openAccount(
     useAuthStore.subscribe(({ isExpired }) => isExpired || void queue.sendEntries()),
   ];
   void queue.sendEntries();
+  const scheduler = new RefetchScheduler(queryClient);
+  const connection = new LiveConnection(scheduler);
+  const { session } = useAuthStore.getState();
+  if (session) connection.connect(session.token);
 
   function closeAccount(): void {
+    connection.disconnect();
+    scheduler.stopRefetching();
     queue.stopSending();
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     queryClient.clear();

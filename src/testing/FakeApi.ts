@@ -45,6 +45,7 @@ export class FakeApi {
   isReachable = true;
   private readonly requests: FakeRequest[] = [];
   private readonly handlers: Partial<Record<Route, Handler>> = {
+    'DELETE /auth/session': () => undefined,
     'GET /me': () => this.data.profile,
     'GET /trips': () => this.data.ownTrips,
     'GET /map': () => [...this.data.ownTrips, ...this.data.friendTrips],

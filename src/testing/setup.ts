@@ -1,3 +1,5 @@
+import { FakeWebSocket } from './FakeWebSocket';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -27,3 +29,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+globalThis.WebSocket = FakeWebSocket;
+beforeEach(() => {
+  FakeWebSocket.instances = [];
+});
