@@ -1,4 +1,4 @@
-"""Operator commands. They connect only to PostgreSQL; the worker sends their e-mails."""
+"""Operator commands. All but `serve` connect only to PostgreSQL; the worker sends their e-mails."""
 
 import sys
 from collections.abc import Iterator
@@ -12,10 +12,12 @@ from sqlalchemy.orm import Session
 
 from coincide.config import Settings, load_settings
 from coincide.database import create_database_engine
+from coincide.http_server import serve_app
 from coincide.invites.codes import build_invite_url
 from coincide.invites.service import insert_invite
 from coincide.invites.waitlist import admit_waitlist_entries
 from coincide.migrations import runner
+from coincide.production import create_production_adapters
 
 cli = typer.Typer(
     help="Operate a Coincide server.",
@@ -23,6 +25,19 @@ cli = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+
+
+@cli.command("serve")
+def serve_api(
+    host: Annotated[str, typer.Option(help="Address to listen on.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=1, max=65535)] = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="Number of API processes.")] = 1,
+) -> None:
+    """Serve the HTTP and WebSocket API."""
+    settings = load_settings(Settings)
+    # Exit here on a missing setting, because uvicorn restarts a worker process that exits.
+    create_production_adapters(settings)
+    serve_app("coincide.main:app", settings, host=host, port=port, worker_count=workers)
 
 
 @cli.command()

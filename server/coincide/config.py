@@ -3,7 +3,7 @@
 import sys
 from typing import Annotated, TypeVar
 
-from pydantic import AfterValidator, Field, SecretStr, ValidationError
+from pydantic import AfterValidator, Field, IPvAnyNetwork, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 BaseUrl = Annotated[str, Field(pattern=r"^https?://[^/]"), AfterValidator(lambda url: url.rstrip("/"))]
@@ -21,6 +21,7 @@ class Settings(EnvironmentSettings):
     storage_url: str
     public_url: BaseUrl
     cors_origins: list[str] = []
+    trusted_proxies: list[IPvAnyNetwork] = []
     google_client_ids: list[str] = []
     push_gateway_url: BaseUrl | None = None
     forecast_api_url: BaseUrl | None = None

@@ -3,10 +3,7 @@
 Usage: python -m dev.end_to_end_server API_PORT PREVIEW_ORIGIN
 """
 
-import json
-import os
 import signal
-import subprocess
 import sys
 from contextlib import ExitStack, suppress
 from pathlib import Path
@@ -14,7 +11,8 @@ from tempfile import TemporaryDirectory
 
 from coincide.migrations.runner import migrate_database
 from dev.databases import create_database_if_missing, drop_database
-from dev.isolated_settings import build_environment, create_isolated_settings
+from dev.isolated_settings import create_isolated_settings
+from dev.processes import run_api, run_beat, run_worker
 
 
 def run_servers(*, port: int, preview_origin: str, temporary_directory: Path) -> None:
@@ -23,22 +21,15 @@ def run_servers(*, port: int, preview_origin: str, temporary_directory: Path) ->
         public_url=f"http://127.0.0.1:{port}",
         storage_directory=temporary_directory / "storage",
     )
-    environment = {**os.environ, **build_environment(settings), "CORS_ORIGINS": json.dumps([preview_origin])}
-    celery = ["celery", "--quiet", "--app=dev.worker"]
-    commands = [
-        [*celery, "worker", "--pool=threads"],
-        [*celery, "beat", f"--schedule={temporary_directory / 'schedule'}"],
-        ["uvicorn", "dev.main:app", f"--port={port}", "--log-level=warning"],
-    ]
+    settings.cors_origins = [preview_origin]
     drop_database(settings.database_url)
     create_database_if_missing(settings.database_url)
     with ExitStack() as stack:
         stack.callback(drop_database, settings.database_url)
         migrate_database(settings.database_url)
-        for command in commands:
-            process = stack.enter_context(subprocess.Popen([sys.executable, "-m", *command], env=environment))
-            stack.callback(process.terminate)
-        process.wait()
+        stack.enter_context(run_worker(settings))
+        stack.enter_context(run_beat(settings))
+        stack.enter_context(run_api(settings, port=port)).process.wait()
 
 
 if __name__ == "__main__":

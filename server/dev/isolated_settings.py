@@ -23,8 +23,8 @@ def read_development_setting(name: str) -> str:
 def create_isolated_settings(*, name: str, public_url: str, storage_directory: Path) -> Settings:
     """Return settings whose database name and Redis key prefix are `name`."""
     redis_url = urlsplit(read_development_setting("REDIS_URL"))._replace(path=f"/{ISOLATED_REDIS_INDEX}")
-    return Settings(
-        _env_file=None,
+    # Settings() would read the optional fields from the developer's environment and `.env` file.
+    return Settings.model_construct(
         database_url=replace_database_name(read_development_setting("DATABASE_URL"), name),
         redis_url=redis_url.geturl(),
         redis_key_prefix=f"{name}:",
@@ -32,15 +32,3 @@ def create_isolated_settings(*, name: str, public_url: str, storage_directory: P
         public_url=public_url,
         storage_url=str(storage_directory),
     )
-
-
-def build_environment(settings: Settings) -> dict[str, str]:
-    """Return the environment variables that give a child process the same settings."""
-    return {
-        "DATABASE_URL": settings.database_url,
-        "REDIS_URL": settings.redis_url,
-        "REDIS_KEY_PREFIX": settings.redis_key_prefix,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "STORAGE_URL": settings.storage_url,
-        "PUBLIC_URL": settings.public_url,
-    }

@@ -5,7 +5,7 @@ import pytest
 from coincide.friends.requests import send_friend_request
 from coincide.outbox.service import enqueue_job
 from tests.api_user import ApiUser
-from tests.processes import count_jobs
+from tests.outbox.helpers import count_jobs
 
 
 @pytest.fixture

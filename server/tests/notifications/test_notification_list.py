@@ -6,7 +6,7 @@ import pytest
 
 from tests.api_user import build_dates, create_api_friends
 from tests.factory import get_future_date
-from tests.processes import count_jobs
+from tests.outbox.helpers import count_jobs
 
 
 @pytest.fixture

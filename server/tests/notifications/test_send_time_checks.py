@@ -7,7 +7,7 @@ from coincide.notifications.models import NotificationRecord
 from coincide.notifications.pushes import MAX_PUSH_AGE
 from coincide.outbox.models import OutboxJob
 from tests.api_user import create_api_friends
-from tests.processes import count_jobs
+from tests.outbox.helpers import count_jobs
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ from coincide.celery_app import JOB_HANDLERS
 from coincide.outbox.runner import list_due_job_ids, run_job
 from coincide.outbox.service import enqueue_job
 from tests.api_user import add_api_friend, build_dates, create_api_friends
-from tests.processes import count_jobs
+from tests.outbox.helpers import count_jobs
 
 
 @pytest.fixture

@@ -7,8 +7,8 @@ import pytest
 from websockets.exceptions import ConnectionClosedError
 from websockets.sync.client import connect
 
+from dev.processes import TIMEOUT_SECONDS, find_free_port, run_api, run_redis
 from tests.api_user import create_api_friends
-from tests.processes import TIMEOUT_SECONDS, find_free_port, run_api, run_redis
 
 
 def receive_message(socket):
