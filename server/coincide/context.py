@@ -31,7 +31,16 @@ class AppContext:
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
             retry=Retry(NoBackoff(), retries=1),
         )
+        self._autocommit_engine = create_database_engine(settings.database_url, is_autocommit=True)
         self._session_factory = sessionmaker(self.engine, expire_on_commit=False)
+
+    def open_read_session(self) -> Session:
+        """Return a session that commits each statement by itself, which saves BEGIN and COMMIT.
+
+        Under READ COMMITTED a transaction gives reads no further guarantee. Locks, events and outbox
+        jobs need `begin_transaction`.
+        """
+        return Session(self._autocommit_engine)
 
     @contextmanager
     def begin_transaction(self) -> Iterator[Session]:
@@ -43,6 +52,7 @@ class AppContext:
 
     def close(self) -> None:
         self.engine.dispose()
+        self._autocommit_engine.dispose()
         self.celery.close()
         self.redis.close()
 

@@ -33,11 +33,14 @@ class Base(DeclarativeBase):
     )
 
 
-def create_database_engine(database_url: str) -> Engine:
+def create_database_engine(database_url: str, *, is_autocommit: bool = False) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
         max_overflow=0,
+        pool_pre_ping=True,
+        isolation_level="AUTOCOMMIT" if is_autocommit else "READ COMMITTED",
+        skip_autocommit_rollback=True,
         # Statement parameters hold e-mail addresses and notes, which must not reach the logs.
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},

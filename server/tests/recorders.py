@@ -3,7 +3,7 @@
 from collections import defaultdict
 from contextlib import contextmanager
 
-from sqlalchemy import event, select
+from sqlalchemy import Engine, event, select
 
 from coincide.outbox.models import OutboxJob
 from coincide.realtime.events import ChangeEvent, get_event_channel
@@ -26,16 +26,16 @@ def record_events(context):
 
 
 @contextmanager
-def record_statements(context):
+def record_statements():
     """Yield a list that receives the text of each SQL statement."""
     statements = []
 
     def append_statement(_connection, _cursor, statement, *_arguments):
         statements.append(statement)
 
-    event.listen(context.engine, "before_cursor_execute", append_statement)
+    event.listen(Engine, "before_cursor_execute", append_statement)
     yield statements
-    event.remove(context.engine, "before_cursor_execute", append_statement)
+    event.remove(Engine, "before_cursor_execute", append_statement)
 
 
 @contextmanager

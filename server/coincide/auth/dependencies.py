@@ -13,7 +13,7 @@ BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPB
 def authenticate_request(context: Context, credentials: BearerCredentials) -> Principal:
     if credentials is None:
         raise UnauthorizedError("The Authorization header has no bearer token")
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         return authenticate_token(session, settings=context.settings, token=credentials.credentials)
 
 

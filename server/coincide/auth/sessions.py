@@ -41,7 +41,7 @@ def authenticate_token(session: Session, *, settings: Settings, token: str) -> P
     if claims is None:
         raise UnauthorizedError("The bearer token is not a valid session token")
     auth_session_id = UUID(claims["sid"])
-    row = session.execute(AUTH_SESSION_STATEMENT, {"auth_session_id": auth_session_id}).first()
+    row = session.connection().execute(AUTH_SESSION_STATEMENT, {"auth_session_id": auth_session_id}).first()
     if row is None:
         raise UnauthorizedError("The auth session was revoked")
     idle_time = datetime.now(UTC) - row.last_used_at

@@ -18,13 +18,13 @@ def list_visits(context: Context, caller: Caller) -> list[SharedTrip]:
 
     A trip is omitted if the caller's own trips to other cities cover all of its days.
     """
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         return queries.list_visits(session, viewer_id=caller.user_id)
 
 
 @router.get("/trips/{trip_id}/nearby")
 def list_nearby_trips(context: Context, caller: Caller, trip_id: UUID) -> list[NearbyTrip]:
     """List friends' trips to the same city within 2 days, or within 100 km on shared dates."""
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         own_trip = get_own_trip(session, owner_id=caller.user_id, trip_id=trip_id)
         return queries.list_nearby_trips(session, own_trip=own_trip)

@@ -16,7 +16,7 @@ def list_overlaps(
     context: Context, caller: Caller, from_date: Annotated[LocalDate | None, Query(alias="from")] = None
 ) -> list[Overlap]:
     """List the overlaps that end on or after `from`, which defaults to today at each destination."""
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         if from_date is None:
             return queries.list_upcoming_overlaps(session, viewer_id=caller.user_id)
         return queries.list_overlaps(session, viewer_id=caller.user_id, min_date=from_date)

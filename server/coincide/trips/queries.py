@@ -3,13 +3,18 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from coincide.errors import NotFoundError
 from coincide.trips.models import Trip
+from coincide.trips.rows import build_shared_trips, select_shared_columns
 from coincide.trips.schemas import OwnTrip, SharedTrip
 from coincide.trips.visibility import select_visible_trips
+
+VISIBLE_TRIPS_IN_RANGE = select_shared_columns(select_visible_trips(bindparam("viewer_id"))).where(
+    Trip.end_date >= bindparam("from_date"), Trip.start_date <= bindparam("to_date")
+)
 
 
 class TripNotFoundError(NotFoundError):
@@ -39,9 +44,5 @@ def list_own_trips(session: Session, *, owner_id: UUID) -> list[OwnTrip]:
 def list_visible_trips(
     session: Session, *, viewer_id: UUID, from_date: date, to_date: date
 ) -> list[SharedTrip]:
-    statement = (
-        select_visible_trips(viewer_id)
-        .where(Trip.end_date >= from_date, Trip.start_date <= to_date)
-        .order_by(Trip.start_date, Trip.id)
-    )
-    return [SharedTrip.model_validate(trip) for trip in session.scalars(statement)]
+    parameters = {"viewer_id": viewer_id, "from_date": from_date, "to_date": to_date}
+    return build_shared_trips(session.connection().execute(VISIBLE_TRIPS_IN_RANGE, parameters).all())

@@ -26,7 +26,7 @@ def list_visible_trips(
     """List every trip that the caller may see and that has a day in the range, ends included."""
     if to_date < from_date:
         raise InvalidInputError("end_before_start", f"to={to_date} precedes from={from_date}")
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         return queries.list_visible_trips(
             session, viewer_id=caller.user_id, from_date=from_date, to_date=to_date
         )
@@ -34,13 +34,13 @@ def list_visible_trips(
 
 @router.get("/trips")
 def list_own_trips(context: Context, caller: Caller) -> list[OwnTrip]:
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         return queries.list_own_trips(session, owner_id=caller.user_id)
 
 
 @router.get("/trips/{trip_id}")
 def get_trip(context: Context, caller: Caller, trip_id: UUID) -> OwnTrip | SharedTrip:
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         trip = queries.get_visible_trip(session, viewer_id=caller.user_id, trip_id=trip_id)
         schema = OwnTrip if trip.owner_id == caller.user_id else SharedTrip
         return schema.model_validate(trip)

@@ -75,7 +75,7 @@ def test_removed_friend_is_not_counted_as_mutual(client, factory, caller):
 
 
 def test_hashes_are_not_stored_or_logged(client, context, caplog):
-    with caplog.at_level(logging.DEBUG), record_statements(context) as statements:
+    with caplog.at_level(logging.DEBUG), record_statements() as statements:
         match_contacts(client, emails=[EMAIL])
 
     assert {statement.split()[0] for statement in statements} == {"SELECT"}
