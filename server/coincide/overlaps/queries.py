@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, joinedload
 
 from coincide.overlaps.matches import (
     OVERLAP_FROM_DATE,
@@ -21,6 +21,7 @@ def list_overlaps(session: Session, *, viewer_id: UUID, min_date: date) -> list[
     statement = (
         OVERLAPPING_TRIPS.add_columns(ViewerTrip.id, OVERLAP_FROM_DATE, OVERLAP_TO_DATE)
         .where(ViewerTrip.owner_id == viewer_id, ViewerTrip.end_date >= min_date, Trip.end_date >= min_date)
+        .options(joinedload(Trip.owner, innerjoin=True))
         .order_by(OVERLAP_FROM_DATE, Trip.id, ViewerTrip.id)
     )
     return [

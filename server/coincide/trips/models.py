@@ -38,7 +38,7 @@ class Trip(Base):
     created_at: Mapped[CreatedAt]
     updated_at: Mapped[datetime] = mapped_column(server_default=func.now(), onupdate=func.now())
 
-    owner: Mapped[User] = relationship(lazy="selectin")
+    owner: Mapped[User] = relationship()
 
     @property
     def owner_name(self) -> str:
