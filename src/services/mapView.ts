@@ -2,6 +2,8 @@ import { type ReactElement } from 'react';
 
 import { type Coordinates } from '../utils/mercator';
 
+export const CAMERA_ANIMATION_MS = 400;
+
 /** The centre of the view and its Web Mercator zoom level. */
 export interface MapCamera extends Coordinates {
   zoom: number;
@@ -19,12 +21,17 @@ export interface MapMarker extends Coordinates {
 
 /** The view fills its parent. */
 export interface MapViewProps {
-  /** The view animates to each new `camera` object, so callers memoize it. */
+  /**
+   * The view animates to each new `camera` object, so callers memoize it. Passing back the object that
+   * `onCameraChange` last reported starts no animation.
+   */
   camera: MapCamera;
   markers: MapMarker[];
   /** Drawn as a dotted line. */
   route?: Coordinates[];
   isInteractive: boolean;
+  /** The height of the controls over the bottom edge. The map provider's logo must stay visible above them. */
+  attributionInset?: number;
   /** Called when the camera comes to rest. */
   onCameraChange?: (camera: MapCamera) => void;
 }

@@ -1,0 +1,69 @@
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { FilterChip } from './FilterChip';
+import { type Circle } from '../../../api/types';
+import { IconTile } from '../../../components/IconTile';
+import { OptionRow } from '../../../components/OptionRow';
+import { Sheet } from '../../../components/Sheet';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useCircles } from '../../friends/hooks/useCircles';
+
+/** On a narrower screen, the date chip and the bell leave room for an icon only. */
+const MIN_WIDTH_FOR_LABEL = 360;
+
+interface CircleFilterChipProps {
+  circle: Circle | undefined;
+  onSelect: (circleId: string | null) => void;
+}
+
+export function CircleFilterChip({ circle, onSelect }: CircleFilterChipProps): ReactNode {
+  const { t } = useTranslation('map', { keyPrefix: 'circles' });
+  const { width, fontScale } = useWindowDimensions();
+  const { data: circles = [] } = useCircles();
+  const sheet = useDisclosure();
+  if (circles.length === 0) return null;
+
+  const label = circle?.name ?? t('everyone');
+  const hasRoomForLabel = width / fontScale >= MIN_WIDTH_FOR_LABEL;
+
+  function selectCircle(circleId: string | null): void {
+    sheet.close();
+    onSelect(circleId);
+  }
+
+  return (
+    <>
+      <FilterChip
+        isActive={circle !== undefined}
+        icon={hasRoomForLabel ? undefined : 'people-outline'}
+        label={hasRoomForLabel ? label : undefined}
+        accessibilityLabel={t('chip', { value: label })}
+        onPress={sheet.open}
+      />
+      <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={t('title')} subtitle={t('subtitle')}>
+        <View role="radiogroup" aria-label={t('title')}>
+          <OptionRow
+            role="radio"
+            leading={<IconTile icon="people" />}
+            title={t('everyone')}
+            isSelected={circle === undefined}
+            onPress={() => selectCircle(null)}
+          />
+          {circles.map(({ id, name, memberIds }) => (
+            <OptionRow
+              key={id}
+              role="radio"
+              leading={<IconTile icon="people-circle" tone="violet" />}
+              title={name}
+              subtitle={t('memberCount', { count: memberIds.length })}
+              isSelected={circle?.id === id}
+              onPress={() => selectCircle(id)}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CustomRangeForm } from './CustomRangeForm';
+import { FilterChip } from './FilterChip';
+import { OptionRow } from '../../../components/OptionRow';
+import { Sheet } from '../../../components/Sheet';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useToday } from '../../../hooks/useToday';
+import { formatDateRange } from '../../../utils/dateFormats';
+import { DATE_PRESETS, type DateFilter, getBoundedRange, getFilterRange } from '../dateFilter';
+
+interface DateFilterChipProps {
+  filter: DateFilter;
+  onSelect: (filter: DateFilter) => void;
+}
+
+export function DateFilterChip({ filter, onSelect }: DateFilterChipProps): ReactNode {
+  const { t } = useTranslation('map', { keyPrefix: 'dates' });
+  const today = useToday();
+  const sheet = useDisclosure();
+  const [isEditingRange, setIsEditingRange] = useState(false);
+  const label = filter.kind === 'custom' ? formatDateRange(filter.range) : t(filter.kind);
+
+  function openSheet(): void {
+    setIsEditingRange(false);
+    sheet.open();
+  }
+
+  function selectFilter(selectedFilter: DateFilter): void {
+    sheet.close();
+    onSelect(selectedFilter);
+  }
+
+  return (
+    <>
+      <FilterChip
+        isActive
+        icon="calendar-outline"
+        label={label}
+        accessibilityLabel={t('chip', { value: label })}
+        onPress={openSheet}
+      />
+      <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={t(isEditingRange ? 'custom' : 'title')}>
+        {isEditingRange ? (
+          <CustomRangeForm
+            initialRange={getBoundedRange(filter, today)}
+            onSubmit={(range) => selectFilter({ kind: 'custom', range })}
+          />
+        ) : (
+          <View role="radiogroup" aria-label={t('title')}>
+            {DATE_PRESETS.map((kind) => (
+              <OptionRow
+                key={kind}
+                role="radio"
+                title={t(kind)}
+                subtitle={
+                  kind === 'allUpcoming' ? undefined : formatDateRange(getFilterRange({ kind }, today))
+                }
+                isSelected={filter.kind === kind}
+                onPress={() => selectFilter({ kind })}
+              />
+            ))}
+            <OptionRow
+              role="radio"
+              title={t('custom')}
+              subtitle={filter.kind === 'custom' ? label : undefined}
+              isSelected={filter.kind === 'custom'}
+              onPress={() => setIsEditingRange(true)}
+            />
+          </View>
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useMemo, useState } from 'react';
+
+import { type MapCamera } from '../../../services/mapView';
+import { useProfile } from '../../profile/hooks/useProfile';
+import { centerCamera, CITY_ZOOM, fitCamera, isSameCamera, type MapFrame } from '../camera';
+import { type CityGroup } from '../cityGroups';
+
+const EMPTY_MAP_ZOOM = 3.4;
+const DEFAULT_CENTER = { lat: 48, lng: 10 };
+
+interface MapCameraControls {
+  camera: MapCamera;
+  isFitted: boolean;
+  setCamera: (camera: MapCamera) => void;
+  resetCamera: () => void;
+}
+
+/** Keeps the camera fitted to `groups` until the user moves it, and fits it again when `resetKey` changes. */
+export function useMapCamera(groups: CityGroup[], frame: MapFrame, resetKey: string): MapCameraControls {
+  const homeCity = useProfile().data?.homeCity;
+  const fittedCamera = useMemo(
+    () =>
+      fitCamera(groups, frame, CITY_ZOOM) ?? centerCamera(homeCity ?? DEFAULT_CENTER, EMPTY_MAP_ZOOM, frame),
+    [groups, frame, homeCity],
+  );
+  const [override, setOverride] = useState<{ camera: MapCamera; resetKey: string } | null>(null);
+  if (override && override.resetKey !== resetKey) setOverride(null);
+
+  return {
+    camera: override?.camera ?? fittedCamera,
+    isFitted: override === null,
+    setCamera: (camera) => setOverride(isSameCamera(camera, fittedCamera) ? null : { camera, resetKey }),
+    resetCamera: () => setOverride(null),
+  };
+}
