@@ -1,3 +1,9 @@
-export function WaitlistScreen(): null {
-  return null;
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WaitlistForm } from '../components/WaitlistForm';
+
+export function WaitlistScreen(): ReactNode {
+  const { t } = useTranslation('auth', { keyPrefix: 'waitlist' });
+  return <WaitlistForm autoFocus title={t('title')} message={t('message')} />;
 }

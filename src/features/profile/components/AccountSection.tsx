@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { Group } from '../../../components/Group';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow, type ListRowProps } from '../../../components/ListRow';
+import { Section } from '../../../components/Section';
+import { useAppTheme } from '../../../theme/theme';
+import { type AccountAction, useDeleteAccount, useExportData, useSignOut } from '../hooks/useAccountActions';
+
+export function AccountSection(): ReactNode {
+  const { t } = useTranslation('profile');
+  const navigation = useNavigation();
+  const exportData = useExportData();
+  const signOut = useSignOut();
+  const deleteAccount = useDeleteAccount();
+  return (
+    <Section title={t('account.title')}>
+      <Group>
+        <ActionRow
+          action={exportData}
+          leading={<IconTile icon="download-outline" />}
+          title={t('export.title')}
+          subtitle={exportData.isPending ? t('export.preparing') : undefined}
+        />
+        <ListRow
+          leading={<IconTile icon="information-circle-outline" />}
+          title={t('about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </Group>
+      <Group>
+        <ActionRow
+          action={signOut}
+          leading={<IconTile icon="log-out-outline" tone="neutral" />}
+          title={t('signOut.action')}
+        />
+        <ActionRow
+          action={deleteAccount}
+          leading={<IconTile icon="trash-outline" tone="error" />}
+          title={t('deleteAccount.action')}
+          titleColor="error"
+        />
+      </Group>
+    </Section>
+  );
+}
+
+function ActionRow({ action, ...rowProps }: ListRowProps & { action: AccountAction }): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <ListRow
+      disabled={action.isPending}
+      trailing={action.isPending ? <ActivityIndicator aria-hidden color={colors.link} /> : undefined}
+      onPress={action.mutate}
+      {...rowProps}
+    />
+  );
+}

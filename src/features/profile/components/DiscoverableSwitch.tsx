@@ -1,0 +1,19 @@
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Group } from '../../../components/Group';
+import { SwitchRow } from '../../../components/SwitchRow';
+
+interface DiscoverableSwitchProps {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function DiscoverableSwitch(props: DiscoverableSwitchProps): ReactNode {
+  const { t } = useTranslation('profile', { keyPrefix: 'discoverable' });
+  return (
+    <Group>
+      <SwitchRow title={t('title')} subtitle={t('subtitle')} {...props} />
+    </Group>
+  );
+}
