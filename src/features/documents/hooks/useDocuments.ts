@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { api, unwrapResponse } from '../../../api/client';
@@ -7,18 +7,34 @@ import { applyToDocuments } from '../../../sync/mutations';
 import { PERSISTED_QUERY } from '../../../sync/queryClient';
 import { DOCUMENTS_KEY } from '../../../sync/queryKeys';
 import { usePendingMutations } from '../../../sync/useQueueEntries';
+import { compareDocuments } from '../documentSummaries';
 
-/** Returns the documents of `tripId`, with the pending mutations applied. */
-export function useTripDocuments(tripId: string): { documents: TripDocument[] } {
-  const { data } = useQuery({
+interface DocumentList {
+  documents: TripDocument[];
+  query: UseQueryResult<TripDocument[]>;
+}
+
+/** Returns the documents of all trips, with the pending mutations applied. */
+export function useDocuments(): DocumentList {
+  const query = useQuery({
     queryKey: DOCUMENTS_KEY,
     queryFn: () => unwrapResponse(api.GET('/documents')),
     ...PERSISTED_QUERY,
   });
   const mutations = usePendingMutations();
   const documents = useMemo(
-    () => mutations.reduce(applyToDocuments, data ?? []).filter((document) => document.tripId === tripId),
-    [data, mutations, tripId],
+    () => mutations.reduce(applyToDocuments, query.data ?? []),
+    [query.data, mutations],
   );
-  return { documents };
+  return { documents, query };
+}
+
+/** Returns the documents of `tripId` in display order. */
+export function useTripDocuments(tripId: string): DocumentList {
+  const { documents, query } = useDocuments();
+  const tripDocuments = useMemo(
+    () => documents.filter((document) => document.tripId === tripId).sort(compareDocuments),
+    [documents, tripId],
+  );
+  return { documents: tripDocuments, query };
 }
