@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/Sheet';
+import { StatusMessage } from '../../../components/StatusMessage';
+import { formatDay } from '../../../utils/dateFormats';
+import { type OverlapIndex } from '../../overlaps/overlapIndex';
+import { TripCard } from '../../trips/components/TripCard';
+import { type Trip } from '../../trips/localTrips';
+import { formatTripCounts } from '../calendarTexts';
+import { type DayLayout } from '../monthLayout';
+
+// A sheet's content is not virtualized.
+const PAGE_SIZE = 8;
+
+interface DaySheetProps {
+  day: DayLayout;
+  overlapIndex: OverlapIndex;
+  /** False while a filter, a pending request or a failed one may leave trips out. */
+  hasAllTrips: boolean;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function DaySheet({ day, overlapIndex, hasAllTrips, isOpen, onClose }: DaySheetProps): ReactNode {
+  const { t } = useTranslation('calendar', { keyPrefix: 'day' });
+  const navigation = useNavigation();
+  const range = { startDate: day.date, endDate: day.date };
+  const isEmpty = day.trips.length === 0;
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={formatDay(day.date)}
+      subtitle={isEmpty ? undefined : formatTripCounts(day.trips, overlapIndex, range)}
+      footer={
+        <Button
+          icon="add"
+          label={t('addTrip')}
+          onPress={() => navigation.navigate('AddTrip', { prefill: range })}
+        />
+      }
+    >
+      {isEmpty ? (
+        <StatusMessage
+          icon="sunny"
+          title={t('emptyTitle')}
+          message={t(hasAllTrips ? 'empty' : 'emptyPartial')}
+        />
+      ) : (
+        <DayTrips trips={day.trips} overlapIndex={overlapIndex} />
+      )}
+    </Sheet>
+  );
+}
+
+function DayTrips({ trips, overlapIndex }: { trips: Trip[]; overlapIndex: OverlapIndex }): ReactNode {
+  const { t } = useTranslation('calendar', { keyPrefix: 'day' });
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  return (
+    <>
+      {trips.slice(0, visibleCount).map((trip) => (
+        <TripCard key={trip.id} trip={trip} overlapIndex={overlapIndex} />
+      ))}
+      {trips.length > visibleCount && (
+        <Button
+          variant="text"
+          label={t('showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
