@@ -2,8 +2,8 @@ import { del, delMany, get, keys, set } from 'idb-keyval';
 
 import { type FileStore } from '../../src/services/fileStore';
 
-async function fetchBlob(url: string, headers?: Record<string, string>): Promise<Blob> {
-  const response = await fetch(url, { headers });
+async function fetchBlob(url: string, init?: RequestInit): Promise<Blob> {
+  const response = await fetch(url, init);
   if (!response.ok) throw new Error(`GET ${url} answered status ${response.status}`);
   return response.blob();
 }
@@ -29,20 +29,30 @@ export const fileStore: FileStore = {
 
   deleteDirectory: async (path) => delMany(await listPaths(path)),
 
-  downloadFile: async ({ url, headers }, path) => set(path, await fetchBlob(url, headers)),
+  async downloadFile({ url, headers, signal, expectedByteCount }, path) {
+    const blob = await fetchBlob(url, { headers, signal });
+    if (expectedByteCount !== undefined && blob.size !== expectedByteCount) {
+      throw new Error(`Received ${blob.size} bytes for expectedByteCount=${expectedByteCount}`);
+    }
+    await set(path, blob);
+  },
 
-  async uploadFile(file, { url, headers = {}, parameters = {}, onProgress }) {
+  async uploadFile(file, { url, headers = {}, signal, parameters = {}, onProgress }) {
     const body = new FormData();
     Object.entries(parameters).forEach(([name, value]) => body.append(name, value));
-    body.append('file', await fetchBlob(file.uri));
+    body.append('file', await fetchBlob(file.uri, { signal }));
     // fetch does not report upload progress.
     return new Promise((resolve, reject) => {
       const request = new XMLHttpRequest();
       request.open('POST', url);
       Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
       request.upload.onprogress = (event) => onProgress?.(event.loaded / event.total);
-      request.onload = () => resolve({ status: request.status, body: request.responseText });
-      request.onerror = () => reject(new Error(`POST ${url} received no response`));
+      request.onloadend = () => {
+        const { status, responseText } = request;
+        if (status === 0) reject(new Error(`POST ${url} received no response`));
+        else resolve({ status, body: responseText, retryAfter: request.getResponseHeader('Retry-After') });
+      };
+      signal?.addEventListener('abort', () => request.abort());
       request.send(body);
     });
   },

@@ -18,11 +18,15 @@ export const api = createClient<paths>({
 api.use({
   onRequest({ request }) {
     const authorization = getAuthorization();
-    if (authorization) request.headers.set('Authorization', authorization);
+    if (authorization && !request.headers.has('Authorization')) {
+      request.headers.set('Authorization', authorization);
+    }
   },
   // expo/fetch responses fail openapi-fetch's `instanceof Response` check, so this returns nothing.
   onResponse({ request, response }) {
-    if (response.status === 401) markSessionExpired(request.headers.get('Authorization'));
+    const isJson = response.headers.get('Content-Type')?.startsWith('application/json');
+    // A 401 page from a proxy says nothing about the token.
+    if (response.status === 401 && isJson) markSessionExpired(request.headers.get('Authorization'));
   },
 });
 
@@ -51,5 +55,6 @@ export async function unwrapResponse<Data>(
     throw createNetworkError(cause);
   });
   if (!response.ok) throw createResponseError(response.status, error, response.headers.get('Retry-After'));
+  if (response.status === 200 && data === undefined) throw createNetworkError('status 200 has no body');
   return data as Data;
 }

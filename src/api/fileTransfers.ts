@@ -1,34 +1,49 @@
 import { createNetworkError, createResponseError } from './ApiError';
 import { API_URL, getAuthorization, markSessionExpired } from './client';
-import { type FileStore, type LocalFile, type UploadRequest } from '../services/fileStore';
+import {
+  type DownloadRequest,
+  type FileStore,
+  type LocalFile,
+  type UploadRequest,
+} from '../services/fileStore';
+import { CodedError } from '../utils/CodedError';
 
 /** Posts `file` as the multipart part "file". Resolves to the JSON response, or rejects with an ApiError. */
 export async function uploadFile<Data>(
   fileStore: FileStore,
   path: string,
   file: LocalFile,
-  options: Pick<UploadRequest, 'parameters' | 'headers' | 'onProgress'> = {},
+  options: Pick<UploadRequest, 'parameters' | 'headers' | 'onProgress' | 'signal'> = {},
 ): Promise<Data> {
-  const authorization = getAuthorization() ?? '';
-  const headers = { ...options.headers, Authorization: authorization };
+  const headers = { Authorization: getAuthorization() ?? '', ...options.headers };
   const response = await fileStore
     .uploadFile(file, { ...options, url: API_URL + path, headers })
     .catch((cause: unknown) => {
       throw createNetworkError(cause);
     });
-  if (response.status === 401) markSessionExpired(authorization);
   const body = parseJson(response.body);
-  if (response.status >= 400) throw createResponseError(response.status, body);
+  if (response.status >= 300) {
+    const error = createResponseError(response.status, body, response.retryAfter);
+    if (error.status === 401) markSessionExpired(headers.Authorization);
+    throw error;
+  }
   if (body === null) throw createNetworkError(`status ${response.status} has no JSON body`);
   return body as Data;
 }
 
-/** Stores the response of `path` at `filePath` in the file store, or rejects with an ApiError. */
-export async function downloadFile(fileStore: FileStore, path: string, filePath: string): Promise<void> {
+/** Stores the response of `path` at `filePath`. Rejects with an ApiError, or a CodedError for a full disk. */
+export async function downloadFile(
+  fileStore: FileStore,
+  path: string,
+  filePath: string,
+  options: Pick<DownloadRequest, 'expectedByteCount' | 'signal'> = {},
+): Promise<void> {
   const headers = { Authorization: getAuthorization() ?? '' };
-  await fileStore.downloadFile({ url: API_URL + path, headers }, filePath).catch((cause: unknown) => {
-    throw createNetworkError(cause);
-  });
+  await fileStore
+    .downloadFile({ ...options, url: API_URL + path, headers }, filePath)
+    .catch((cause: unknown) => {
+      throw cause instanceof CodedError ? cause : createNetworkError(cause);
+    });
 }
 
 /** Returns null for the HTML page of a proxy or a captive portal. */

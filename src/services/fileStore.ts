@@ -4,12 +4,24 @@ export interface LocalFile {
   byteCount: number;
 }
 
-export interface DownloadRequest {
+interface TransferRequest {
   url: string;
   headers?: Record<string, string>;
+  signal?: AbortSignal;
 }
 
-export interface UploadRequest extends DownloadRequest {
+export interface DownloadRequest extends TransferRequest {
+  /** A body of any other size, such as the page of a captive portal, is rejected. */
+  expectedByteCount?: number;
+}
+
+interface UploadResponse {
+  status: number;
+  body: string;
+  retryAfter?: string | null;
+}
+
+export interface UploadRequest extends TransferRequest {
   /** Text parts of the multipart body. */
   parameters?: Record<string, string>;
   /** Receives the sent fraction, from 0 to 1. */
@@ -24,8 +36,8 @@ export interface FileStore {
   listFileNames(directoryPath: string): Promise<string[]>;
   deleteFile(path: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
-  /** Rejects on any status but 2xx and never leaves a partial file at `path`. */
+  /** Rejects on any status but 2xx, and writes `path` only after a whole download that was not aborted. */
   downloadFile(request: DownloadRequest, path: string): Promise<void>;
   /** Rejects only when no response arrives. */
-  uploadFile(file: LocalFile, request: UploadRequest): Promise<{ status: number; body: string }>;
+  uploadFile(file: LocalFile, request: UploadRequest): Promise<UploadResponse>;
 }

@@ -7,7 +7,7 @@ export interface SessionControls {
   /** Null while signed out. */
   account: Account | null;
   signIn: (signedIn: Schemas['SignedIn']) => Promise<void>;
-  /** Deletes the token and the account's cache, queue and files from the device. */
+  /** Deletes the account's cache, queue and files from the device, and revokes the token once online. */
   signOut: () => Promise<void>;
 }
 

@@ -5,7 +5,11 @@ export function getAccountDirectory(userId: string): string {
   return `accounts/${userId}`;
 }
 
+export function getDocumentDirectory(userId: string): string {
+  return `${getAccountDirectory(userId)}/documents`;
+}
+
 export function getDocumentFilePath(userId: string, document: TripDocument): string {
   const [, extension] = document.mimeType.split('/');
-  return `${getAccountDirectory(userId)}/documents/${document.id}.${extension}`;
+  return `${getDocumentDirectory(userId)}/${document.id}.${extension}`;
 }

@@ -15,11 +15,15 @@ export type Mutation = { tripId: string } & (
 export interface QueueEntry {
   /** Sent as the Idempotency-Key header. */
   id: string;
+  /** Orders the queue and names the entry in storage. */
+  sequence: number;
   /** The trip's title or the document's name, for the list of unsynced changes. */
   label: string;
   mutation: Mutation;
   /** The error code of a 4xx response. The entry is then a draft to correct or discard. */
   rejectionCode?: string;
+  /** The response was 403 or 404, so the entry cannot be corrected. It is listed until dismissed. */
+  isDropped?: boolean;
 }
 
 export function upsertById<Item extends { id: string }>(items: Item[], item: Item): Item[] {

@@ -1,6 +1,7 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { shallow } from 'zustand/shallow';
 
-import { ApiError } from '../api/ApiError';
+import { isTransientError } from '../api/ApiError';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -8,8 +9,22 @@ declare module '@tanstack/react-query' {
   }
 }
 
+/** Keeps the identity of each unchanged item. The default compares by index, so an insertion renews the rest. */
+function shareItemsById(previousData: unknown, data: unknown): unknown {
+  if (!Array.isArray(previousData) || !Array.isArray(data) || !data[0]?.id) {
+    return replaceEqualDeep(previousData, data);
+  }
+  const previousItems = new Map(previousData.map((item) => [item.id, item]));
+  const items = data.map((item) => replaceEqualDeep(previousItems.get(item.id), item));
+  return shallow(previousData, items) ? previousData : items;
+}
+
 /** Spread into the options of a query that must be readable offline. Its key must be constant. */
-export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: Infinity };
+export const PERSISTED_QUERY = {
+  meta: { isPersisted: true },
+  gcTime: Infinity,
+  structuralSharing: shareItemsById,
+};
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -20,7 +35,7 @@ export function createQueryClient(): QueryClient {
         refetchOnReconnect: 'always',
         staleTime: 60_000,
         retry: (failureCount, error) =>
-          failureCount < 1 && onlineManager.isOnline() && error instanceof ApiError && error.isTransient,
+          failureCount < 1 && onlineManager.isOnline() && isTransientError(error),
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },

@@ -1,21 +1,38 @@
 import { getDocumentFilePath } from './filePaths';
 import { type Mutation, type QueueEntry } from './mutations';
+import { isDeletion } from './queueRules';
+import { ApiError } from '../api/ApiError';
 import { api, unwrapResponse } from '../api/client';
 import { uploadFile } from '../api/fileTransfers';
 import { type OwnTrip, type TripDocument } from '../api/types';
 import { type FileStore } from '../services/fileStore';
 import { CodedError } from '../utils/CodedError';
 
+const TARGET_NOT_FOUND_CODES = ['trip_not_found', 'document_not_found'];
+
 interface SendOptions {
   userId: string;
+  /** Fixed before the first await, because another user can sign in before the request leaves. */
+  authorization: string;
   fileStore: FileStore;
+  signal: AbortSignal;
   onUploadProgress: (fraction: number) => void;
 }
 
 /** Sends one entry. Resolves to the mutation that brings the cache to the server's resulting state. */
-export async function sendEntry({ id, mutation }: QueueEntry, options: SendOptions): Promise<Mutation> {
+export async function sendEntry(entry: QueueEntry, options: SendOptions): Promise<Mutation> {
+  try {
+    return await sendRequest(entry, options);
+  } catch (error) {
+    const isTargetMissing = error instanceof ApiError && TARGET_NOT_FOUND_CODES.includes(error.code);
+    if (isTargetMissing && isDeletion(entry.mutation)) return entry.mutation;
+    throw error;
+  }
+}
+
+async function sendRequest({ id, mutation }: QueueEntry, options: SendOptions): Promise<Mutation> {
   const { tripId } = mutation;
-  const header = { 'Idempotency-Key': id };
+  const header = { 'Idempotency-Key': id, Authorization: options.authorization };
   const tripParams = { header, path: { trip_id: tripId } };
   const confirmTrip = (trip: OwnTrip): Mutation => ({ kind: 'createTrip', tripId, trip });
   const confirmDocument = (document: TripDocument): Mutation => ({
@@ -46,6 +63,7 @@ export async function sendEntry({ id, mutation }: QueueEntry, options: SendOptio
       return confirmDocument(
         await uploadFile(options.fileStore, `/trips/${tripId}/documents`, file, {
           headers: header,
+          signal: options.signal,
           parameters: {
             id: document.id,
             type: document.type,

@@ -11,6 +11,17 @@ export type TripResult =
   | { status: 'loading' | 'unavailable' }
   | { status: 'error'; error: Error; refetch: () => void };
 
+/** Resolves to null for a deleted or hidden trip, which replaces an earlier response in the cache. */
+async function fetchTrip(tripId: string): Promise<Trip | null> {
+  try {
+    return await unwrapResponse(api.GET('/trips/{trip_id}', { params: { path: { trip_id: tripId } } }));
+  } catch (error) {
+    // 422 answers a link whose tripId is not a UUID.
+    if (hasStatus(error, 404) || hasStatus(error, 422)) return null;
+    throw error;
+  }
+}
+
 /** Reads the cached lists, and asks the server only for a trip outside them, such as a friend's past trip. */
 export function useTrip(tripId: string): TripResult {
   const ownTrips = useOwnTrips().trips;
@@ -22,14 +33,13 @@ export function useTrip(tripId: string): TripResult {
   const query = useQuery({
     // The flag keeps an earlier response from reappearing after the trip has left the cached lists.
     queryKey: ['trips', 'detail', tripId, { isCached: Boolean(cachedTrip) }],
-    queryFn: () => unwrapResponse(api.GET('/trips/{trip_id}', { params: { path: { trip_id: tripId } } })),
+    queryFn: () => fetchTrip(tripId),
     enabled: !cachedTrip && !isDeleted,
     gcTime: 0,
   });
 
   if (cachedTrip) return { status: 'found', trip: cachedTrip };
-  if (isDeleted || hasStatus(query.error, 404) || hasStatus(query.error, 422))
-    return { status: 'unavailable' };
+  if (isDeleted || query.data === null) return { status: 'unavailable' };
   if (query.data) return { status: 'found', trip: query.data };
   if (query.error) return { status: 'error', error: query.error, refetch: () => void query.refetch() };
   return { status: 'loading' };

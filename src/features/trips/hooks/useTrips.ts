@@ -1,14 +1,15 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { api, unwrapResponse } from '../../../api/client';
-import { type SharedTrip } from '../../../api/types';
+import { type OwnTrip, type SharedTrip } from '../../../api/types';
 import { useAccount } from '../../../sync/AccountContext';
-import { PERSISTED_QUERY } from '../../../sync/queryClient';
-import { OWN_TRIPS_KEY } from '../../../sync/queryKeys';
+import { type Mutation } from '../../../sync/mutations';
+import { getFriendTripsQuery, offlineQueries } from '../../../sync/offlineQueries';
 import { usePendingMutations } from '../../../sync/useQueueEntries';
-import { addDays, compareStartDates, getMonthStart, getToday } from '../../../utils/dates';
+import { compareStartDates } from '../../../utils/dates';
 import { getLocalTrips, type LocalTrip, type Trip } from '../localTrips';
+
+export { fetchFriendTrips, getFriendTripsStartDate } from '../../../sync/offlineQueries';
 
 export interface TripsResult<Item> {
   /** Sorted by start date. */
@@ -19,17 +20,16 @@ export interface TripsResult<Item> {
   refetch: () => void;
 }
 
-/** Returns the first date of the cached friends' trips, which covers the current month's grid. */
-export function getFriendTripsStartDate(today: string): string {
-  return addDays(getMonthStart(today), -7);
-}
+const NO_TRIPS: OwnTrip[] = [];
+const localTripsCache = new WeakMap<Mutation[], { serverTrips: OwnTrip[]; trips: LocalTrip[] }>();
 
-export async function fetchFriendTrips(
-  userId: string,
-  query: { from?: string; to?: string },
-): Promise<SharedTrip[]> {
-  const trips = await unwrapResponse(api.GET('/map', { params: { query } }));
-  return trips.filter((trip) => trip.ownerId !== userId);
+/** Computes the list once per change, however many mounted screens read it. */
+function getMemoizedLocalTrips(serverTrips: OwnTrip[], mutations: Mutation[]): LocalTrip[] {
+  const cached = localTripsCache.get(mutations);
+  if (cached?.serverTrips === serverTrips) return cached.trips;
+  const trips = getLocalTrips(serverTrips, mutations);
+  localTripsCache.set(mutations, { serverTrips, trips });
+  return trips;
 }
 
 function createTripsResult<Item>(query: UseQueryResult, trips: Item[]): TripsResult<Item> {
@@ -39,26 +39,15 @@ function createTripsResult<Item>(query: UseQueryResult, trips: Item[]): TripsRes
 
 /** Returns all of the user's trips, with the pending mutations applied. */
 export function useOwnTrips(): TripsResult<LocalTrip> {
-  const query = useQuery({
-    queryKey: OWN_TRIPS_KEY,
-    queryFn: () => unwrapResponse(api.GET('/trips')),
-    ...PERSISTED_QUERY,
-  });
+  const query = useQuery(offlineQueries.ownTrips);
   const mutations = usePendingMutations();
-  const trips = useMemo(() => getLocalTrips(query.data ?? [], mutations), [query.data, mutations]);
-  return createTripsResult(query, trips);
+  return createTripsResult(query, getMemoizedLocalTrips(query.data ?? NO_TRIPS, mutations));
 }
 
 /** Returns friends' trips from `getFriendTripsStartDate` on. Screens filter this one list on the device. */
 export function useFriendTrips(): TripsResult<SharedTrip> {
-  const { userId } = useAccount();
-  const query = useQuery({
-    queryKey: ['trips', 'friends'],
-    queryFn: () => fetchFriendTrips(userId, { from: getFriendTripsStartDate(getToday()) }),
-    ...PERSISTED_QUERY,
-  });
-  const trips = useMemo(() => query.data ?? [], [query.data]);
-  return createTripsResult(query, trips);
+  const query = useQuery(getFriendTripsQuery(useAccount().userId));
+  return createTripsResult(query, query.data ?? NO_TRIPS);
 }
 
 export function useAllTrips(): TripsResult<Trip> {

@@ -1,0 +1,122 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { RefusedEntryCard, UnreadableEntriesCard, WaitingEntryRow } from './EntryRows';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Section } from '../../../components/Section';
+import { Sheet } from '../../../components/Sheet';
+import { useAccount } from '../../../sync/AccountContext';
+import { type MutationQueue } from '../../../sync/MutationQueue';
+import { type QueueEntry } from '../../../sync/mutations';
+import { useIsOnline } from '../../../sync/useIsOnline';
+import { type EntryActions, useEntryActions } from '../hooks/useEntryActions';
+
+/** A calendar import can queue hundreds of entries, and the sheet's content is not virtualized. */
+const PAGE_SIZE = 20;
+
+/** Lists the refused and the waiting queue entries, and closes when none is left. */
+export function SyncSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }): ReactNode {
+  const { t } = useTranslation('sync');
+  const { queue } = useAccount();
+  const actions = useEntryActions();
+  const isEmpty = useStore(queue.store, () => queue.isEmpty());
+  const hasSendableEntries = useStore(queue.store, (state) => state.pendingMutations.length > 0);
+
+  useEffect(() => {
+    if (isEmpty) onClose();
+  }, [isEmpty, onClose]);
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('sheet.title')}
+      subtitle={t('sheet.subtitle')}
+      footer={hasSendableEntries && <SyncFooter queue={queue} />}
+    >
+      <EntryList queue={queue} actions={actions} />
+    </Sheet>
+  );
+}
+
+function EntryList({ queue, actions }: { queue: MutationQueue; actions: EntryActions }): ReactNode {
+  const { t } = useTranslation('sync');
+  const { entries, pendingMutations, unreadableNames, upload } = useStore(queue.store);
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const refusedEntries = entries.filter((entry) => entry.rejectionCode);
+  const waitingEntries = entries.filter((entry) => !entry.rejectionCode);
+
+  function describeProgress({ id, mutation }: QueueEntry): string | undefined {
+    if (upload?.entryId === id) return t('sheet.uploading', { percent: Math.round(upload.fraction * 100) });
+    return pendingMutations.includes(mutation) ? undefined : t('sheet.blocked');
+  }
+
+  return (
+    <>
+      {refusedEntries.length + unreadableNames.length > 0 && (
+        <Section title={t('sheet.refused')}>
+          {refusedEntries.slice(0, rowLimit).map((entry) => (
+            <RefusedEntryCard key={entry.id} entry={entry} actions={actions} />
+          ))}
+          {unreadableNames.length > 0 && (
+            <UnreadableEntriesCard
+              count={unreadableNames.length}
+              onDiscard={actions.discardUnreadableEntries}
+            />
+          )}
+        </Section>
+      )}
+      {waitingEntries.length > 0 && (
+        <Section title={t('sheet.waiting')} badge={{ label: String(waitingEntries.length) }}>
+          <View>
+            {waitingEntries.slice(0, rowLimit).map((entry) => (
+              <WaitingEntryRow
+                key={entry.id}
+                entry={entry}
+                actions={actions}
+                detail={describeProgress(entry)}
+              />
+            ))}
+          </View>
+        </Section>
+      )}
+      {Math.max(refusedEntries.length, waitingEntries.length) > rowLimit && (
+        <Button
+          variant="text"
+          isCompact
+          label={t('sheet.showMore')}
+          onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
+
+function SyncFooter({ queue }: { queue: MutationQueue }): ReactNode {
+  const { t } = useTranslation('sync');
+  const isOnline = useIsOnline();
+  const [attemptState, setAttemptState] = useState<'idle' | 'running' | 'finished'>('idle');
+
+  async function sendEntries(): Promise<void> {
+    setAttemptState('running');
+    await queue.sendEntries();
+    setAttemptState('finished');
+  }
+
+  if (!isOnline) return <Notice icon="cloud-offline-outline" message={t('sheet.offline')} />;
+  // A successful attempt unmounts the footer, so a finished one has failed.
+  return (
+    <>
+      {attemptState === 'finished' && <Notice icon="time-outline" message={t('sheet.stillWaiting')} />}
+      <Button
+        icon="sync-outline"
+        label={t('sheet.syncNow')}
+        isLoading={attemptState === 'running'}
+        onPress={sendEntries}
+      />
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+type SerialExecutor = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that starts each task after the previous one has settled. */
+export function createSerialExecutor(): SerialExecutor {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+}
