@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { type Browser, type Page } from '@playwright/test';
 
 import { API_URL } from './addresses';
+import { getButton } from './app';
 import { type Member } from './members';
 import { type TripDocument } from '../../src/api/types';
 
@@ -71,4 +72,16 @@ export async function pickFile(page: Page, sourceName: string, file: TestFile) {
 /** `name` is the document's name, such as "Flight AF 1081" or the name of the hotel. */
 export function getDocumentCard(page: Page, name: string) {
   return page.getByRole('group', { name, exact: true });
+}
+
+/** Starts on the owner's Trip detail. */
+export async function startAddingDocument(page: Page, typeName: string) {
+  await getButton(page, 'Add document').click();
+  await page.getByRole('radio', { name: typeName }).click();
+}
+
+/** Starts on any tab. */
+export async function startBookingImport(page: Page) {
+  await getButton(page, 'New trip').click();
+  await getButton(page, 'From screenshot').click();
 }
