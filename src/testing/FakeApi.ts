@@ -44,6 +44,7 @@ export class FakeApi {
   readonly data: ReturnType<typeof createEmptyData>;
   isReachable = true;
   private readonly requests: FakeRequest[] = [];
+  private readonly nextHandlers = new Map<Route, Handler>();
   private readonly handlers: Partial<Record<Route, Handler>> = {
     'DELETE /auth/session': () => undefined,
     'GET /me': () => this.data.profile,
@@ -84,6 +85,11 @@ export class FakeApi {
     this.handlers[route] = handler;
   }
 
+  /** Replaces the handler of `route` for one request. */
+  setNextHandler(route: Route, handler: Handler) {
+    this.nextHandlers.set(route, handler);
+  }
+
   listRequests(route: Route) {
     return this.requests.filter((request) => request.route === route);
   }
@@ -113,7 +119,9 @@ export class FakeApi {
         body: JSON.parse((await request.text()) || '{}'),
       };
       this.requests.push(fakeRequest);
-      const result = await handler(fakeRequest);
+      const nextHandler = this.nextHandlers.get(fakeRequest.route) ?? handler;
+      this.nextHandlers.delete(fakeRequest.route);
+      const result = await nextHandler(fakeRequest);
       if (result instanceof Response) return result;
       return result === undefined ? new Response(null, { status: 204 }) : Response.json(result);
     }
