@@ -7,10 +7,12 @@ import { type MapCamera } from '../../services/mapView';
 import { getWrappedDelta, type Size } from '../../utils/mapViewport';
 import { getWorldSize, projectCoordinates, unprojectPoint, type WorldPoint } from '../../utils/mercator';
 
-const CLUSTER_RADIUS = 40;
-const PIN_GAP = 2;
+const CLUSTER_RADIUS = 28;
+const PIN_GAP = 4;
+/** Each is less than half of a pin's height, so a shifted pin still covers its city. */
+const VERTICAL_OFFSETS = [0, -9, 9, -18, 18];
 const MAX_EXPANSION_ZOOM = 9;
-const MIN_EXPANSION_ZOOM_GAIN = 0.1;
+const EXPANSION_ZOOM_STEP = 1.5;
 /** Pins this far outside the view are laid out too, so that a short drag finds them already drawn. */
 const OVERSCAN = 160;
 
@@ -54,21 +56,24 @@ function findClusters(groups: CityGroup[], camera: MapCamera, viewSize: Size): C
 }
 
 /** Returns the forms that the pin can take, from the most to the least informative. */
-function listPinVariants(group: CityGroup, clusteredGroups: CityGroup[]): Pin[] {
+function listPinVariants(group: CityGroup, clusteredGroups: CityGroup[], worldSize: number): Pin[] {
   const fullProps = { ...getPinProps(group), hasOverlap: [group, ...clusteredGroups].some(hasOverlap) };
   const unlabeledProps = { ...fullProps, label: undefined };
   const singleAvatarProps = { ...unlabeledProps, people: fullProps.people.slice(0, 1) };
-  return [fullProps, unlabeledProps, singleAvatarProps].map((props) => ({
-    group,
-    clusteredGroups,
-    props,
-    box: { ...projectCoordinates(group.city), ...estimatePinSize(props) },
-  }));
+  const { x, y } = projectCoordinates(group.city);
+  return [fullProps, unlabeledProps, singleAvatarProps].flatMap((props) =>
+    VERTICAL_OFFSETS.map((offset) => ({
+      group,
+      clusteredGroups,
+      props,
+      box: { x, y: y + offset / worldSize, ...estimatePinSize(props) },
+    })),
+  );
 }
 
 /**
- * Returns pins that do not cover each other. A pin that would cover an earlier one of `groups` drops its
- * label, then its extra avatars, and then joins that pin's cluster.
+ * Returns pins that do not cover each other. A pin that would cover an earlier one of `groups` shifts
+ * vertically, then drops its label, then its extra avatars, and at last joins that pin's cluster.
  */
 export function layOutPins(groups: CityGroup[], camera: MapCamera, viewSize: Size): Pin[] {
   const worldSize = getWorldSize(camera.zoom);
@@ -84,7 +89,7 @@ export function layOutPins(groups: CityGroup[], camera: MapCamera, viewSize: Siz
 
   for (const [group, ...clusteredGroups] of findClusters(groups, camera, viewSize)) {
     if (!group) continue;
-    const variants = listPinVariants(group, clusteredGroups);
+    const variants = listPinVariants(group, clusteredGroups, worldSize);
     const coveredPins = variants.map(findCoveredPin);
     const fittingVariant = variants.find((_, index) => !coveredPins[index]);
     if (fittingVariant) pins.push(fittingVariant);
@@ -101,10 +106,17 @@ export function includesCity(pin: Pin, cityId: string): boolean {
   return listPinGroups(pin).some(({ city }) => city.id === cityId);
 }
 
-/** Returns a camera closer than `currentZoom` that splits the cluster, or null if there is none. */
+/** Returns the first closer camera that splits the cluster and still shows all of it, or null if none does. */
 export function findExpansionCamera(pin: Pin, currentZoom: number, frame: MapFrame): MapCamera | null {
   const groups = listPinGroups(pin);
-  const camera = fitCamera(groups, frame, MAX_EXPANSION_ZOOM);
-  if (!camera || camera.zoom < currentZoom + MIN_EXPANSION_ZOOM_GAIN) return null;
-  return layOutPins(groups, camera, frame).length > 1 ? camera : null;
+  if (groups.length === 1) return null;
+  for (
+    let zoom = currentZoom + EXPANSION_ZOOM_STEP;
+    zoom <= MAX_EXPANSION_ZOOM;
+    zoom += EXPANSION_ZOOM_STEP
+  ) {
+    const camera = fitCamera(groups, frame, zoom);
+    if (camera && camera.zoom > currentZoom && layOutPins(groups, camera, frame).length > 1) return camera;
+  }
+  return null;
 }

@@ -1,6 +1,6 @@
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FilterChip } from './FilterChip';
 import { type Circle } from '../../../api/types';
@@ -9,9 +9,7 @@ import { OptionRow } from '../../../components/OptionRow';
 import { Sheet } from '../../../components/Sheet';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useCircles } from '../../friends/hooks/useCircles';
-
-/** On a narrower screen, the date chip and the bell leave room for an icon only. */
-const MIN_WIDTH_FOR_LABEL = 360;
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 interface CircleFilterChipProps {
   circle: Circle | undefined;
@@ -20,13 +18,12 @@ interface CircleFilterChipProps {
 
 export function CircleFilterChip({ circle, onSelect }: CircleFilterChipProps): ReactNode {
   const { t } = useTranslation('map', { keyPrefix: 'circles' });
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const { data: circles = [] } = useCircles();
   const sheet = useDisclosure();
   if (circles.length === 0) return null;
 
   const label = circle?.name ?? t('everyone');
-  const hasRoomForLabel = width / fontScale >= MIN_WIDTH_FOR_LABEL;
 
   function selectCircle(circleId: string | null): void {
     sheet.close();
@@ -37,8 +34,8 @@ export function CircleFilterChip({ circle, onSelect }: CircleFilterChipProps): R
     <>
       <FilterChip
         isActive={circle !== undefined}
-        icon={hasRoomForLabel ? undefined : 'people-outline'}
-        label={hasRoomForLabel ? label : undefined}
+        icon={isNarrow ? 'people-outline' : undefined}
+        label={isNarrow ? undefined : label}
         accessibilityLabel={t('chip', { value: label })}
         onPress={sheet.open}
       />

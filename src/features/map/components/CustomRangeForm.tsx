@@ -7,9 +7,9 @@ import { DateTimeField } from '../../../components/DateTimeField';
 import { Notice } from '../../../components/Notice';
 import { useToday } from '../../../hooks/useToday';
 import { getErrorCodeText } from '../../../i18n/getErrorText';
+import { getFriendTripsStartDate } from '../../../sync/offlineQueries';
 import { formatDay } from '../../../utils/dateFormats';
 import { type DateRange } from '../../../utils/dates';
-import { getFriendTripsStartDate } from '../../trips/hooks/useTrips';
 
 interface CustomRangeFormProps {
   initialRange: DateRange;

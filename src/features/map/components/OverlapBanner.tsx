@@ -19,12 +19,14 @@ import { type OverlapIndex } from '../../overlaps/overlapIndex';
 import { useProfile } from '../../profile/hooks/useProfile';
 import { getOwner } from '../../trips/localTrips';
 import { type BannerItem, formatBannerItem, listBannerItems } from '../bannerItems';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 /** Shows the soonest overlap or visit, whatever the filters, and lists all of them in a sheet. */
 export const OverlapBanner = memo(function OverlapBanner({ overlapIndex }: { overlapIndex: OverlapIndex }) {
   const { t } = useTranslation('map', { keyPrefix: 'banner' });
   const navigation = useNavigation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const sheet = useDisclosure();
   const { data: profile } = useProfile();
   const items = useMemo(() => listBannerItems(overlapIndex), [overlapIndex]);
@@ -45,7 +47,7 @@ export const OverlapBanner = memo(function OverlapBanner({ overlapIndex }: { ove
         onPress={() => openTrip(soonestItem)}
         style={styles.item}
       >
-        <AvatarStack people={profile ? [profile, friend] : [friend]} />
+        <AvatarStack people={profile && !isNarrow ? [profile, friend] : [friend]} />
         <View style={styles.texts}>
           <AppText weight="semibold" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.title}>
             {title}

@@ -5,6 +5,7 @@ import { i18n } from '../../../i18n/i18n';
 import { useServices } from '../../../services/DeviceServices';
 import { type MapMarker, type MapViewProps } from '../../../services/mapView';
 import { type Size } from '../../../utils/mapViewport';
+import { unprojectPoint } from '../../../utils/mercator';
 import { joinDetails } from '../../../utils/text';
 import { type CityGroup, hasOverlap } from '../cityGroups';
 import { layOutPins, listPinGroups, type Pin } from '../pinLayout';
@@ -23,13 +24,12 @@ export function formatPinTitle(cityName: string, extraCount: number): string {
 }
 
 function createMarker(pin: Pin): MapMarker {
-  const { id, name, lat, lng } = pin.group.city;
+  const { id, name } = pin.group.city;
   const groups = listPinGroups(pin);
   const props = { ...pin.props, extraCount: pin.clusteredGroups.length };
   return {
     key: id + JSON.stringify(props),
-    lat,
-    lng,
+    ...unprojectPoint(pin.box),
     zIndex: props.hasOverlap ? 2 : 1,
     content: <MapPin {...props} />,
     accessibilityLabel: joinDetails(

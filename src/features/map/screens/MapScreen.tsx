@@ -62,7 +62,7 @@ export function MapScreen(): ReactNode {
 
   function closeSummary(previousCamera: MapCamera): void {
     summarySheet.close();
-    setCamera({ ...previousCamera });
+    setCamera(previousCamera);
   }
 
   return (

@@ -4,19 +4,13 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { api, unwrapResponse } from '../../../api/client';
 import { type Schemas } from '../../../api/types';
-import { PERSISTED_QUERY } from '../../../sync/queryClient';
+import { offlineQueries } from '../../../sync/offlineQueries';
 import { useIsOnline } from '../../../sync/useIsOnline';
 
 export type Notification = Schemas['Notification'];
 
-const NOTIFICATIONS_KEY = ['notifications'];
-
 export function useNotifications(): UseQueryResult<Notification[]> {
-  return useQuery({
-    queryKey: NOTIFICATIONS_KEY,
-    queryFn: () => unwrapResponse(api.GET('/notifications')),
-    ...PERSISTED_QUERY,
-  });
+  return useQuery(offlineQueries.notifications);
 }
 
 export function useUnreadIds(): string[] {
@@ -42,7 +36,7 @@ export function useMarkReadOnFocus(): ReadonlySet<string> {
   const { mutate: markRead } = useMutation({
     mutationFn: (ids: string[]) => unwrapResponse(api.POST('/notifications/read', { body: { ids } })),
     onSuccess: (_, ids) =>
-      queryClient.setQueryData<Notification[]>(NOTIFICATIONS_KEY, (items) =>
+      queryClient.setQueryData<Notification[]>(offlineQueries.notifications.queryKey, (items) =>
         items?.map((item) => (ids.includes(item.id) ? { ...item, isRead: true } : item)),
       ),
   });
