@@ -1,3 +1,52 @@
-export function FindContactsScreen(): null {
-  return null;
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { showError } from '../../../components/messages';
+import { Skeleton } from '../../../components/Skeleton';
+import { StackScreen } from '../../../components/StackScreen';
+import { StatusMessage } from '../../../components/StatusMessage';
+import { usePermission } from '../../../hooks/usePermission';
+import { useServices } from '../../../services/DeviceServices';
+import { ContactsExplanation } from '../components/ContactsExplanation';
+import { ScanResults } from '../components/ScanResults';
+
+export function FindContactsScreen(): ReactNode {
+  const { t } = useTranslation(['contacts', 'common']);
+  const { contactReader, system } = useServices();
+  const { status, requestPermission } = usePermission('contacts', contactReader);
+
+  switch (status) {
+    case undefined:
+      return (
+        <StackScreen title={t('title')}>
+          <Skeleton shape="row" />
+        </StackScreen>
+      );
+    case 'undetermined':
+      return (
+        <StackScreen
+          title={t('title')}
+          footer={<Button label={t('permission.continue')} onPress={requestPermission} />}
+        >
+          <ContactsExplanation />
+        </StackScreen>
+      );
+    case 'denied':
+      return (
+        <StackScreen title={t('title')} isCentered>
+          <StatusMessage
+            icon="lock-closed"
+            tone="neutral"
+            title={t('permission.deniedTitle')}
+            message={t('permission.deniedMessage')}
+          >
+            <Button label={t('common:openSettings')} onPress={() => system.openSettings().catch(showError)} />
+          </StatusMessage>
+        </StackScreen>
+      );
+    case 'granted':
+    case 'limited':
+      return <ScanResults isAccessLimited={status === 'limited'} />;
+  }
 }

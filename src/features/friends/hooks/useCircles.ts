@@ -1,8 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { type ListMutation, useListMutation } from './useListMutation';
 import { api, unwrapResponse } from '../../../api/client';
-import { type Circle } from '../../../api/types';
+import { type Circle, type Schemas } from '../../../api/types';
 import { PERSISTED_QUERY } from '../../../sync/queryClient';
+import { removeDuplicateIds } from '../../../utils/removeDuplicateIds';
 
 const CIRCLES_KEY = ['circles', 'list'];
 
@@ -11,5 +13,35 @@ export function useCircles(): UseQueryResult<Circle[]> {
     queryKey: CIRCLES_KEY,
     queryFn: () => unwrapResponse(api.GET('/circles')),
     ...PERSISTED_QUERY,
+  });
+}
+
+export function useCreateCircle(): ListMutation<Schemas['CircleCreate'], Circle> {
+  return useListMutation({
+    listKey: CIRCLES_KEY,
+    sendRequest: (body: Schemas['CircleCreate']) => unwrapResponse(api.POST('/circles', { body })),
+    // The refetch after the WebSocket event can deliver the circle before the response does.
+    updateList: (circles: Circle[], circle) => removeDuplicateIds([...circles, circle]),
+  });
+}
+
+export function useUpdateCircle(circleId: string): ListMutation<Schemas['CircleUpdate'], Circle> {
+  const params = { path: { circle_id: circleId } };
+  return useListMutation({
+    listKey: CIRCLES_KEY,
+    sendRequest: (body: Schemas['CircleUpdate']) =>
+      unwrapResponse(api.PATCH('/circles/{circle_id}', { params, body })),
+    updateList: (circles: Circle[], updatedCircle) =>
+      circles.map((circle) => (circle.id === circleId ? updatedCircle : circle)),
+  });
+}
+
+export function useDeleteCircle(circleId: string): ListMutation<void> {
+  const params = { path: { circle_id: circleId } };
+  return useListMutation({
+    listKey: CIRCLES_KEY,
+    sendRequest: () => unwrapResponse(api.DELETE('/circles/{circle_id}', { params })),
+    updateList: (circles: Circle[]) => circles.filter((circle) => circle.id !== circleId),
+    affectedResources: ['trips'],
   });
 }

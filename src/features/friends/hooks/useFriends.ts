@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { type ListMutation, useListMutation } from './useListMutation';
 import { api, unwrapResponse } from '../../../api/client';
 import { type Friend } from '../../../api/types';
 import { PERSISTED_QUERY } from '../../../sync/queryClient';
@@ -11,5 +12,26 @@ export function useFriends(): UseQueryResult<Friend[]> {
     queryKey: FRIENDS_KEY,
     queryFn: () => unwrapResponse(api.GET('/friends')),
     ...PERSISTED_QUERY,
+  });
+}
+
+export function useSetTripsHidden(friendId: string): ListMutation<boolean, Friend> {
+  const params = { path: { user_id: friendId } };
+  return useListMutation({
+    listKey: FRIENDS_KEY,
+    sendRequest: (areMyTripsHidden: boolean) =>
+      unwrapResponse(api.PATCH('/friends/{user_id}', { params, body: { areMyTripsHidden } })),
+    updateList: (friends: Friend[], updatedFriend) =>
+      friends.map((friend) => (friend.id === friendId ? updatedFriend : friend)),
+  });
+}
+
+export function useRemoveFriend(friendId: string): ListMutation<void> {
+  const params = { path: { user_id: friendId } };
+  return useListMutation({
+    listKey: FRIENDS_KEY,
+    sendRequest: () => unwrapResponse(api.DELETE('/friends/{user_id}', { params })),
+    updateList: (friends: Friend[]) => friends.filter((friend) => friend.id !== friendId),
+    affectedResources: ['circles', 'trips', 'notifications'],
   });
 }

@@ -1,0 +1,38 @@
+import { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasStatus } from '../../../api/ApiError';
+import { showError } from '../../../components/messages';
+import { Notice } from '../../../components/Notice';
+import { useServices } from '../../../services/DeviceServices';
+import { SyncNotice } from '../../syncStatus/components/SyncNotice';
+
+interface ScanNoticesProps {
+  isAccessLimited: boolean;
+  matchError: unknown;
+  onRetry: () => void;
+}
+
+/** The reasons why a scan's result may be incomplete. */
+export function ScanNotices({ isAccessLimited, matchError, onRetry }: ScanNoticesProps): ReactNode {
+  const { t } = useTranslation('contacts');
+  const { system } = useServices();
+  const isRateLimited = hasStatus(matchError, 429);
+  return (
+    <>
+      <SyncNotice />
+      {isAccessLimited && (
+        <Notice
+          tone="info"
+          icon="options-outline"
+          message={t('permission.limited')}
+          onPress={() => system.openSettings().catch(showError)}
+        />
+      )}
+      {isRateLimited && <Notice tone="error" icon="hourglass-outline" message={t('dailyLimit')} />}
+      {matchError !== undefined && !isRateLimited && (
+        <Notice tone="error" icon="alert-circle-outline" message={t('incomplete')} onPress={onRetry} />
+      )}
+    </>
+  );
+}
