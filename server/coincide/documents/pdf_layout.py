@@ -5,7 +5,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from itertools import pairwise
 
-from pypdfium2 import PdfPage, raw  # type: ignore[import-untyped]
+from pypdfium2 import PdfPage, raw
 
 CELL_SEPARATOR = "  "
 # PDFium reports a hyphen at the end of a line as this character.

@@ -4,8 +4,8 @@ import json
 import resource
 import sys
 
-from pypdfium2 import PdfDocument, PdfiumError  # type: ignore[import-untyped]
-from pypdfium2.raw import FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY  # type: ignore[import-untyped]
+from pypdfium2 import PdfDocument, PdfiumError
+from pypdfium2.raw import FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY
 
 from coincide.documents.pdf_layout import extract_page_text
 
