@@ -9,7 +9,8 @@ from coincide.account.export import load_account_export
 from coincide.auth.dependencies import Caller
 from coincide.context import Context
 from coincide.documents.downloads import build_download_headers, describe_download
-from coincide.users.locks import lock_user
+from coincide.users.locks import lock_user, lock_users
+from coincide.users.models import User
 
 ZIP_MIME_TYPE = "application/zip"
 
@@ -38,4 +39,6 @@ def export_account(context: Context, caller: Caller) -> StreamingResponse:
 def delete_account(context: Context, caller: Caller) -> None:
     """Delete every row and file of the caller, and revoke their auth sessions."""
     with context.begin_transaction() as session:
-        deletion.delete_account(session, settings=context.settings, user=lock_user(session, caller.user_id))
+        # ON DELETE SET NULL updates the invitees, and would otherwise lock their rows out of id order.
+        [user] = lock_users(session, caller.user_id, also_lock=User.invited_by == caller.user_id)
+        deletion.delete_account(session, settings=context.settings, user=user)

@@ -1,14 +1,18 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
+from uuid import UUID
 
 import pytest
-from sqlalchemy import MetaData, select
+from sqlalchemy import MetaData, select, text
 
 from coincide.auth.subjects import compute_hmac
 from coincide.friends.models import FriendRequest
 from coincide.invites.models import Invite, WaitlistEntry
 from coincide.outbox.service import schedule_job
+from coincide.users.locks import lock_user
 from coincide.weather.models import ForecastRequest
+from dev.processes import wait_until
 from tests.documents.helpers import insert_document, list_stored_files, upload_document
 from tests.factory import build_trip_body
 from tests.recorders import record_events
@@ -129,3 +133,20 @@ def test_events_reach_users_whose_view_changes(client, context, factory, user, f
         friend.id: {"friends", "trips", "circles"},
         request_recipient.id: {"friends"},
     }
+
+
+def test_deletion_does_not_deadlock_with_write_of_invitee(client, context, factory):
+    inviter = factory.create_user(id=UUID(int=2))
+    invitee = factory.create_user(id=UUID(int=1), invited_by=inviter.id)
+    headers = factory.create_auth_headers(inviter)
+    is_blocking = text(
+        "SELECT bool_or(pg_backend_pid() = ANY(pg_blocking_pids(pid))) FROM pg_locks WHERE NOT granted"
+    )
+
+    with ThreadPoolExecutor() as executor, context.begin_transaction() as session:
+        lock_user(session, invitee.id)
+        deletion = executor.submit(client.delete, "/me", headers=headers)
+        wait_until(lambda: session.scalar(is_blocking))
+        lock_user(session, inviter.id)
+
+    assert deletion.result().status_code == 204
