@@ -6,11 +6,11 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from coincide.account.router import router as account_router
 from coincide.adapters import Adapters
 from coincide.auth.router import router as auth_router
+from coincide.body_limit import BodyLimitMiddleware
 from coincide.calendar_feed.router import router as calendar_feed_router
 from coincide.circles.router import router as circles_router
 from coincide.cities.router import router as cities_router
@@ -26,11 +26,11 @@ from coincide.invites.router import router as invites_router
 from coincide.notifications.router import router as notifications_router
 from coincide.overlaps.router import router as overlaps_router
 from coincide.realtime.router import router as realtime_router
+from coincide.request_logging import RequestLoggingMiddleware
 from coincide.trips.router import router as trips_router
 from coincide.users.router import router as users_router
 from coincide.weather.router import router as weather_router
 
-MAX_JSON_BODY_BYTES = 1024 * 1024
 ROUTERS = (
     account_router,
     auth_router,
@@ -56,7 +56,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_routed_app()
     app.state.context = AppContext(settings, adapters)
     register_error_handlers(app)
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLoggingMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

@@ -16,6 +16,7 @@ from coincide.http_server import serve_app
 from coincide.invites.codes import build_invite_url
 from coincide.invites.service import insert_invite
 from coincide.invites.waitlist import admit_waitlist_entries
+from coincide.logs import configure_logging
 from coincide.migrations import runner
 from coincide.production import create_production_adapters
 
@@ -37,6 +38,7 @@ def serve_api(
     settings = load_settings(Settings)
     # Exit here on a missing setting, because uvicorn restarts a worker process that exits.
     create_production_adapters(settings)
+    configure_logging()
     serve_app("coincide.main:app", settings, host=host, port=port, worker_count=workers)
 
 

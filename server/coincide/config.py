@@ -4,7 +4,7 @@ import sys
 from typing import Annotated, TypeVar
 
 from pydantic import AfterValidator, Field, IPvAnyNetwork, SecretStr, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 BaseUrl = Annotated[str, Field(pattern=r"^https?://[^/]"), AfterValidator(lambda url: url.rstrip("/"))]
 
@@ -41,3 +41,5 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         return settings_class()
     except ValidationError as error:
         sys.exit("\n".join(f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()))
+    except SettingsError as error:
+        sys.exit(f'{error}: expected a JSON array such as ["a", "b"]')

@@ -11,6 +11,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from coincide.body_limit import BodyTooLargeError
 from coincide.errors import ApiError
 from coincide.schemas import Schema
 
@@ -35,6 +36,10 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
         return create_error_response(error.status_code, error.code, error.detail, error.headers)
 
+    @app.exception_handler(BodyTooLargeError)
+    async def handle_body_limit_error(_request: Request, error: BodyTooLargeError) -> JSONResponse:
+        return create_error_response(error.status_code, error.code, error.detail)
+
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
         code = HTTPStatus(error.status_code).name.lower()
@@ -51,5 +56,5 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
-        logger.error("Database operation failed: %s", error)
+        logger.error("Database operation failed", exc_info=error)
         return create_error_response(503, "service_unavailable", "PostgreSQL is unavailable")

@@ -35,10 +35,6 @@ class ConflictError(ApiError):
     status_code = 409
 
 
-class ContentTooLargeError(ApiError):
-    status_code = 413
-
-
 class UnsupportedMediaTypeError(ApiError):
     status_code = 415
 

@@ -1,5 +1,7 @@
 """The uvicorn configuration."""
 
+import logging
+
 import uvicorn
 
 from coincide.config import Settings
@@ -11,8 +13,11 @@ KEEP_ALIVE_TIMEOUT_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 20
 WORKER_HEALTHCHECK_TIMEOUT_SECONDS = 30
 
+logger = logging.getLogger(__name__)
+
 
 def serve_app(import_path: str, settings: Settings, *, host: str, port: int, worker_count: int) -> None:
+    logger.info("Starting the API: host=%s port=%d worker_count=%d", host, port, worker_count)
     uvicorn.run(
         import_path,
         host=host,

@@ -6,6 +6,7 @@ from typer.testing import CliRunner
 from coincide.cli import cli
 from coincide.invites.models import WaitlistEntry
 from dev.databases import create_database_if_missing, drop_database, get_database_name, replace_database_name
+from dev.processes import build_environment
 from tests.auth.helpers import EMAIL, list_emails, obtain_signup_token, sign_up
 from tests.invites.helpers import PAST_TIME
 
@@ -14,13 +15,7 @@ from tests.invites.helpers import PAST_TIME
 def run_command(settings, tmp_path, monkeypatch):
     """Return a function that runs the CLI with no .env file and no SMTP settings."""
     monkeypatch.chdir(tmp_path)
-    environment = {
-        "DATABASE_URL": settings.database_url,
-        "REDIS_URL": settings.redis_url,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "STORAGE_URL": settings.storage_url,
-        "PUBLIC_URL": settings.public_url,
-    }
+    environment = build_environment(settings)
     return lambda command, **overrides: CliRunner().invoke(cli, command, env=environment | overrides)
 
 
@@ -85,3 +80,16 @@ def test_missing_setting_is_named(run_command):
     result = run_command("create-invite", PUBLIC_URL=None)
 
     assert (result.exit_code, result.output) == (1, "PUBLIC_URL: Field required\n")
+
+
+def test_serve_names_missing_smtp_settings(run_command):
+    result = run_command("serve", SMTP_HOST=None, EMAIL_FROM=None)
+
+    assert (result.exit_code, result.output) == (1, "SMTP_HOST: Field required\nEMAIL_FROM: Field required\n")
+
+
+def test_list_setting_that_is_not_json_is_named(run_command):
+    result = run_command("create-invite", TRUSTED_PROXIES="127.0.0.1")
+
+    assert result.exit_code == 1
+    assert "trusted_proxies" in result.output

@@ -1,6 +1,5 @@
 """The routes that receive a file."""
 
-import sys
 from functools import partial
 from typing import Annotated
 from uuid import UUID
@@ -23,8 +22,7 @@ STORAGE_WRITE_LIMITER = CapacityLimiter(3)
 PDF_PROCESS_LIMITER = CapacityLimiter(2)
 PDF_TEXT_LIMIT = RateLimitItemPerMinute(30)
 
-# UploadRoute replaces the application's body limit, whose 413 is plain text and names no limit.
-router = APIRouter(route_class=UploadRoute, max_body_size=sys.maxsize)
+router = APIRouter(route_class=UploadRoute)
 
 
 @router.post("/trips/{trip_id}/documents", status_code=201)

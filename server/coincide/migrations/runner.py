@@ -1,5 +1,11 @@
+from functools import cache
+from pathlib import Path
+
 from alembic import command
 from alembic.config import Config
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from sqlalchemy import Connection
 from sqlalchemy.dialects.postgresql import insert
 
 from coincide.cities.catalog import load_cities
@@ -22,3 +28,15 @@ def migrate_database(database_url: str) -> None:
     with engine.begin() as connection:
         connection.execute(upsert, [city.model_dump() for city in load_cities().values()])
     engine.dispose()
+
+
+def has_pending_migrations(connection: Connection) -> bool:
+    """A revision that this release does not know is a newer one, as during a rolling upgrade."""
+    revision_id = MigrationContext.configure(connection).get_current_revision()
+    return revision_id is None or revision_id in list_outdated_revision_ids()
+
+
+@cache
+def list_outdated_revision_ids() -> list[str]:
+    scripts = ScriptDirectory(Path(__file__).parent).walk_revisions()
+    return [script.revision for script in scripts if not script.is_head]

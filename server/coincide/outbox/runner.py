@@ -36,16 +36,18 @@ def run_job(context: AppContext, *, job_id: UUID, handlers: Mapping[str, JobHand
         )
         if job is None:
             return
+        log_fields = {"task_name": job.task_name, "job_id": str(job_id)}
         try:
             with session.begin_nested():
                 handlers[job.task_name](context, session, job.payload)
         except Exception:
-            logger.exception("Outbox job failed: task_name=%s job_id=%s", job.task_name, job_id)
+            logger.exception("Outbox job failed", extra=log_fields)
             # session.info holds the events and job ids of the writes that were rolled back.
             session.info.clear()
             schedule_retry(session, job)
         else:
             session.delete(job)
+            logger.info("Outbox job finished", extra=log_fields)
 
 
 def schedule_retry(session: Session, job: OutboxJob) -> None:

@@ -1,0 +1,8 @@
+from typing import Literal
+
+from coincide.schemas import Schema
+
+
+class Readiness(Schema):
+    database: Literal["ok"]
+    redis: Literal["ok", "unavailable"]
