@@ -37,6 +37,7 @@ class Server:
 class LaunchOptions:
     """The defaults select the development entry points, whose adapters are stand-ins."""
 
+    python_executable: str = sys.executable
     serve_command: Sequence[str] = (sys.executable, "-m", "dev.serve")
     worker_module: str = "dev.worker"
     extra_environment: Mapping[str, str] = field(default_factory=dict)
@@ -148,8 +149,8 @@ def run_beat(
 def run_celery(
     arguments: Sequence[str], settings: Settings, options: LaunchOptions
 ) -> AbstractContextManager[Process]:
-    command = [sys.executable, "-m", "celery", "--quiet", f"--app={options.worker_module}", *arguments]
-    return run_entry_point(command, settings, options)
+    celery = [options.python_executable, "-m", "celery", "--quiet", f"--app={options.worker_module}"]
+    return run_entry_point([*celery, *arguments], settings, options)
 
 
 @contextmanager

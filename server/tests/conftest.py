@@ -16,6 +16,7 @@ from dev.databases import create_database_if_missing, drop_database
 from dev.isolated_settings import create_isolated_settings
 from dev.message_log import MemoryMessageLog
 from tests.factory import Factory
+from tests.services.deployment import run_deployment
 
 
 @pytest.fixture(scope="session")
@@ -80,3 +81,17 @@ def run_jobs(context):
                 run_job(context, job_id=job_id, handlers=JOB_HANDLERS)
 
     return run_due_jobs
+
+
+@pytest.fixture(scope="session")
+def session_deployment(tmp_path_factory):
+    with run_deployment(tmp_path_factory.mktemp("deployment")) as deployment:
+        yield deployment
+
+
+@pytest.fixture
+def deployment(session_deployment):
+    """Production processes on services of their own, which the test may stop."""
+    session_deployment.reset()
+    yield session_deployment
+    print(session_deployment.read_log())

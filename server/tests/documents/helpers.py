@@ -13,6 +13,8 @@ from coincide.outbox.models import OutboxJob
 PDF_CONTENT = b"%PDF-1.7\nhotel booking"
 PNG_CONTENT = b"\x89PNG\r\n\x1a\nimage data"
 JPEG_CONTENT = b"\xff\xd8\xff\xe0image data"
+MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
+MULTIPART_FILE_START = b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n'
 
 
 def upload_document(client, trip, *, content=PDF_CONTENT, fields=None, parts=None, headers=None):
@@ -57,6 +59,8 @@ def disable_storage(settings):
     directory = Path(settings.storage_url)
     moved_directory = directory.rename(directory.with_suffix(".moved"))
     directory.touch()
-    yield
-    directory.unlink()
-    moved_directory.rename(directory)
+    try:
+        yield
+    finally:
+        directory.unlink()
+        moved_directory.rename(directory)

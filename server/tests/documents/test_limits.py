@@ -3,7 +3,14 @@ import asyncio
 import httpx2
 import pytest
 
-from tests.documents.helpers import PDF_CONTENT, insert_document, list_stored_files, upload_document
+from tests.documents.helpers import (
+    MULTIPART_FILE_START,
+    MULTIPART_HEADERS,
+    PDF_CONTENT,
+    insert_document,
+    list_stored_files,
+    upload_document,
+)
 
 MEGABYTE = 1024 * 1024
 UPLOAD_PATHS = ["/trips/{trip_id}/documents", "/documents/text"]
@@ -15,17 +22,16 @@ def stream_large_upload(app, url, headers):
 
     async def generate_body():
         nonlocal read_megabytes
-        yield b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n'
+        yield MULTIPART_FILE_START
         while read_megabytes < 100:
             read_megabytes += 1
             yield bytes(MEGABYTE)
 
     async def send_request():
-        content_type = {"Content-Type": "multipart/form-data; boundary=boundary"}
         async with httpx2.AsyncClient(
             transport=httpx2.ASGITransport(app), base_url="http://testserver"
         ) as client:
-            return await client.post(url, content=generate_body(), headers=content_type | headers)
+            return await client.post(url, content=generate_body(), headers=MULTIPART_HEADERS | headers)
 
     response = asyncio.run(send_request())
     return response, read_megabytes

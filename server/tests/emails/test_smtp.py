@@ -1,28 +1,20 @@
 import socket
 import ssl
 import traceback
+from contextlib import ExitStack
 from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
 from coincide.emails.sender import Email
 from coincide.emails.smtp import SmtpEmailSender, SmtpSettings
 from coincide.errors import ServiceUnavailableError
+from dev.processes import find_free_port
 from tests.auth.certificates import generate_certificate
+from tests.services.smtp import RecordingHandler, run_smtp_server
 
 EMAIL = Email(recipient="ben@example.com", subject="You’re in", text="Olá", html="<p>Olá</p>")
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.envelopes = []
-        self.reply = "250 OK"
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        self.envelopes.append(envelope)
-        return self.reply
 
 
 @pytest.fixture
@@ -33,18 +25,14 @@ def handler():
 @pytest.fixture
 def start_server(handler):
     """Return a function that starts an SMTP server with the given aiosmtpd options and returns its port."""
-    controllers = []
+    with ExitStack() as stack:
 
-    def start_controller(**options):
-        with socket.create_server(("127.0.0.1", 0)) as free_socket:
-            port = free_socket.getsockname()[1]
-        controllers.append(Controller(handler, hostname="127.0.0.1", port=port, **options))
-        controllers[-1].start()
-        return port
+        def start_smtp_server(**options):
+            port = find_free_port()
+            stack.enter_context(run_smtp_server(handler, port, **options))
+            return port
 
-    yield start_controller
-    for controller in controllers:
-        controller.stop()
+        yield start_smtp_server
 
 
 @pytest.fixture

@@ -1,43 +1,14 @@
-import json
-from http.server import BaseHTTPRequestHandler, HTTPServer
-from threading import Thread
-
 import pytest
 
 from coincide.notifications.gorush import GorushPushSender, PushDeliveryError
 from tests.api_user import ApiUser
-
-
-class FakeGateway(HTTPServer):
-    """Answers POST /api/push as gorush does in sync mode."""
-
-    def __init__(self):
-        super().__init__(("127.0.0.1", 0), PushRequestHandler)
-        self.notifications = []
-        self.errors_by_token = {}
-        self.status_code = 200
-        self.target_count = 1
-
-
-class PushRequestHandler(BaseHTTPRequestHandler):
-    def do_POST(self):
-        [notification] = json.loads(self.rfile.read(int(self.headers["Content-Length"])))["notifications"]
-        self.server.notifications.append(notification)
-        error = self.server.errors_by_token.get(notification["tokens"][0])
-        logs = [{"type": "failed-push", "token": "*****", "error": error}] if error else []
-        self.send_response(self.server.status_code if self.path == "/api/push" else 404)
-        self.end_headers()
-        self.wfile.write(
-            json.dumps({"success": "ok", "counts": self.server.target_count, "logs": logs}).encode()
-        )
+from tests.services.push_gateway import run_push_gateway
 
 
 @pytest.fixture
 def gateway():
-    with FakeGateway() as gateway:
-        Thread(target=gateway.serve_forever, kwargs={"poll_interval": 0.01}).start()
+    with run_push_gateway(port=0, notifications=[]) as gateway:
         yield gateway
-        gateway.shutdown()
 
 
 @pytest.fixture
