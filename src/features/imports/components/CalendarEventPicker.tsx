@@ -1,0 +1,76 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CalendarCandidateList } from './CalendarCandidateList';
+import { CalendarImportMessage } from './CalendarImportMessage';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ErrorState } from '../../../components/ErrorState';
+import { Notice } from '../../../components/Notice';
+import { Skeleton } from '../../../components/Skeleton';
+import { StackScreen } from '../../../components/StackScreen';
+import { type CalendarCandidate } from '../calendarCandidates';
+import { useCalendarCandidates } from '../hooks/useCalendarCandidates';
+
+/** A whole screen on which the user ticks the events to import. */
+export function CalendarEventPicker({
+  onSubmit,
+}: {
+  onSubmit: (candidates: CalendarCandidate[]) => void;
+}): ReactNode {
+  const { t } = useTranslation('calendarImport');
+  const { candidates, isLoading, error, hasMatchFailed, refetch } = useCalendarCandidates();
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const updateSelection = useCallback((ids: string[], isSelected: boolean) => {
+    setSelectedIds((currentIds) => {
+      const nextIds = new Set(currentIds);
+      ids.forEach((id) => (isSelected ? nextIds.add(id) : nextIds.delete(id)));
+      return nextIds;
+    });
+  }, []);
+
+  if (error || isLoading) {
+    return (
+      <StackScreen title={t('title')} isCentered={error !== null}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape="row" count={6} />}
+      </StackScreen>
+    );
+  }
+  if (candidates.length === 0) {
+    return (
+      <CalendarImportMessage icon="calendar-clear" title={t('empty.title')} message={t('empty.message')} />
+    );
+  }
+
+  const available = candidates.filter(({ isImported }) => !isImported);
+  const selected = available.filter(({ id }) => selectedIds.has(id));
+  const reviewButton = (
+    <Button
+      label={t('review', { count: selected.length })}
+      isDisabled={selected.length === 0}
+      onPress={() => onSubmit(selected)}
+    />
+  );
+  return (
+    <StackScreen title={t('title')} isScrollable={false} footer={available.length > 0 && reviewButton}>
+      <CalendarCandidateList
+        candidates={candidates}
+        selectedIds={selectedIds}
+        onSelect={updateSelection}
+        header={
+          <View style={styles.header}>
+            <AppText variant="secondary" color="textSecondary">
+              {t(available.length > 0 ? 'intro' : 'allImported')}
+            </AppText>
+            {hasMatchFailed && (
+              <Notice icon="cloud-offline-outline" message={t('matchFailed')} onPress={refetch} />
+            )}
+          </View>
+        }
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: 10, paddingVertical: 4 } });
