@@ -6,7 +6,7 @@ import { createSegments } from './flights/schedule';
 import { findStays } from './flights/stays';
 import { getTransportVocabulary } from './flights/vocabulary';
 import { findPhrases } from './text/phrases';
-import type { SourceText, Span } from './text/sourceText';
+import { getLinesBefore, type SourceText, type Span } from './text/sourceText';
 import { type DateToken, findDateRange } from './tokens/dates';
 import { resolveDates } from './tokens/resolveDates';
 import type { FlightBooking, ParseOptions } from './types';
@@ -57,8 +57,7 @@ function findReturnDate(source: SourceText, legs: Leg[], dates: DateToken[]): Da
   if (rangeStart && rangeStart.day === legs[0]?.depDate?.day && !isOvernightFlight) return rangeEnd;
   return dates.find(
     (date) =>
-      legs.every(({ depDate }) => depDate !== date) &&
-      RETURN_LABEL.test(source.folded.slice(Math.max(0, date.start - 30), date.start)),
+      legs.every(({ depDate }) => depDate !== date) && RETURN_LABEL.test(getLinesBefore(source, date)),
   );
 }
 

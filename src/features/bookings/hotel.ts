@@ -8,7 +8,7 @@ import { createMask, getTextBefore, getTextBetween, sortSpans, type SourceText }
 import { type DateToken, findDateRange, findDates } from './tokens/dates';
 import { resolveDates } from './tokens/resolveDates';
 import { assignRoles, type LabeledTokens, UNRELATED_LABELS } from './tokens/roles';
-import { findTimes, joinTimeWindows } from './tokens/times';
+import { findTimes, joinTimeWindows, type TimeToken } from './tokens/times';
 import type { HotelBooking, ParseOptions } from './types';
 import { addDays } from '../../utils/dates';
 
@@ -18,15 +18,16 @@ type StayTokens = LabeledTokens<StayRole>;
 const DATE_TO_TIME_GAP = /^\D{0,30}$/;
 const NIGHT_COUNT =
   /\b(\d\d?)[ -](?:nights?|nachte?|ubernachtung(?:en)?|nuits?|nuitees?|noches?|noites?|diarias?|nott[ei])\b|\b(?:nights|nachte|nuits|noches|noites|notti) ?: {0,2}(\d\d?)\b/;
+const EARLIEST_TIME_PREFIX = /\b(from|after|ab|des|partir d[ea]s?( las)?|desde las|dalle( ore)?) $/;
 const LATEST_TIME_PREFIX =
   /\b(until|till|by|before|bis|jusqu'a|avant|hasta las|ate( as)?|entro le|fino alle) $/;
 
 const getVocabulary = createLazyValue(() =>
   createVocabulary({
-    checkIn: `check|checking in, checkin, arrival, arrive, arrives, arriving, expecting you, anreise, anreisedatum, anreisetag,
-      ankunft, arrivée, entrada, llegada, chegada, arrivo, available|ready from, bezugsfertig, disponible|disponível|disponibile a`,
-    checkOut: `check|checking out, checkout, departure, depart, departs, departing, leaving, abreise, abreisedatum,
-      abreisetag, salida, saída, partida, partenza, vacate, vacated, libérée, libérer`,
+    checkIn: `check|checking in, checkin, arrival, arrive, arrives, arriving, expecting you, anreise,
+      anreisedatum, anreisetag, ankunft, arrivée, entrada, llegada, chegada, arrivo, arrivals, arrivées`,
+    checkOut: `check|checking out, checkout, departure, depart, departs, departing, leaving, abreise,
+      abreisedatum, abreisetag, salida, saída, partida, partenza, departures`,
     unrelated: `${UNRELATED_LABELS}, early|late|online check-in|check-out|checkout|arrival, estimated|expected time-of| arrival,
       breakfast, reception,
       frühstück, rezeption, petit déjeuner, desayuno, recepción, pequeno almoço, café da manhã, colazione`,
@@ -35,8 +36,8 @@ const getVocabulary = createLazyValue(() =>
 
 const getNameRules = createLazyValue<NameRules>(() => ({
   labels: createVocabulary({
-    primary: `hotel|property|accommodation|hostel|listing name|, hotelname, unterkunft, hébergement, établissement,
-      alojamiento, establecimiento, alojamento, hospedagem, propriedade, struttura, albergo`,
+    primary: `hotel|property|accommodation|hostel|listing name|, hotelname, unterkunft, objekt, hébergement,
+      établissement, alojamiento, establecimiento, alojamento, hospedagem, propriedade, struttura, albergo`,
     secondary: `hotel|property|accommodation details|information`,
   }),
   keywords:
@@ -71,14 +72,36 @@ function shareRoles(source: SourceText, { dates, times }: StayTokens): void {
   });
 }
 
+/** Finds `yours from 14:00, and to be vacated by 11:00`: an afternoon time followed by a morning one. */
+function findUnlabeledTimes(source: SourceText, { times }: StayTokens): TimeToken[] {
+  const index = times.findIndex((first, firstIndex) => {
+    const second = times[firstIndex + 1];
+    if (!second || second.line > first.line + 1 || [first.role, second.role].includes('unrelated'))
+      return false;
+    return (
+      first.time >= '12:00' &&
+      second.time >= '09:00' &&
+      second.time <= '12:00' &&
+      EARLIEST_TIME_PREFIX.test(getTextBefore(source, first))
+    );
+  });
+  return index < 0 ? [] : times.slice(index, index + 2);
+}
+
 function findStayTimes(
   source: SourceText,
   tokens: StayTokens,
 ): Pick<HotelBooking, 'checkInTime' | 'checkOutTime'> {
-  const checkIn = tokens.times.find(
-    (time) => time.role === 'checkIn' && !LATEST_TIME_PREFIX.test(getTextBefore(source, time)),
-  );
-  const checkOut = tokens.times.find(({ role }) => role === 'checkOut');
+  const [earliestTime, latestTime] = findUnlabeledTimes(source, tokens);
+  const checkIn =
+    tokens.times.find(
+      (time) => time.role === 'checkIn' && !LATEST_TIME_PREFIX.test(getTextBefore(source, time)),
+    ) ?? earliestTime;
+  const checkOut =
+    tokens.times.find(
+      (time) =>
+        time.role === 'checkOut' && (time.endTime ?? !EARLIEST_TIME_PREFIX.test(getTextBefore(source, time))),
+    ) ?? latestTime;
   return { checkInTime: checkIn?.time, checkOutTime: checkOut?.endTime ?? checkOut?.time };
 }
 

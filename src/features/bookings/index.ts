@@ -1,6 +1,7 @@
 import { readFlightBooking } from './flight';
 import { readHotelBooking } from './hotel';
 import { readReservation } from './reservation';
+import { isDayFirstLanguage } from './text/language';
 import { createSourceText, type SourceText } from './text/sourceText';
 import type { ParseOptions } from './types';
 import { readVisa } from './visa';
@@ -19,8 +20,12 @@ type Parser<Result> = (text: string, options: ParseOptions) => Result | null;
 function createParser<Result>(
   read: (source: SourceText, options: ParseOptions) => Result | null,
 ): Parser<Result> {
-  return (text, options) =>
-    text.length > MAX_BOOKING_TEXT_LENGTH ? null : read(createSourceText(text), options);
+  return (text, options) => {
+    if (text.length > MAX_BOOKING_TEXT_LENGTH) return null;
+    const source = createSourceText(text);
+    // The undetermined locale reads numeric dates day first.
+    return read(source, isDayFirstLanguage(source) ? { ...options, locale: 'und' } : options);
+  };
 }
 
 export const parseFlightBooking = createParser(readFlightBooking);

@@ -12,8 +12,9 @@ import type { ParseOptions, Reservation } from './types';
 
 const getVocabulary = createLazyValue(() =>
   createVocabulary({
-    start: `date, time, when, start, starts, begins, show, performance, entry, slot, kick off, datum, uhrzeit, wann, beginn,
-      termin, zeitfenster, heure, horaire, début, séance, fecha, hora, horario, inicio, sesión, data, ora, orario, inizio`,
+    start: `date, time, when, start, starts, begins, show, performance, entry, slot, kick off, datum,
+      uhrzeit, wann, beginn, termin, zeitfenster, heure, horaire, début, séance, fecha, hora, horario,
+      inicio, sesión, data, ora, orario, inizio`,
     unrelated: `${UNRELATED_LABELS}, doors, open, opens, opening hours|times, closes, last entry|admission, arrive by,
       einlass, öffnungszeiten, geöffnet, ouverture, ouvert, apertura, abierto, abertura, aberto, aperto`,
   }),
@@ -21,8 +22,8 @@ const getVocabulary = createLazyValue(() =>
 
 const getNameRules = createLazyValue<NameRules>(() => ({
   labels: createVocabulary({
-    primary: `venue|restaurant name|, theatre, theater, cinema, museum, veranstaltungsort, spielstätte, établissement,
-      restaurante, recinto, ristorante, teatro, museo`,
+    primary: `venue|restaurant name|, theatre, theater, cinema, museum, veranstaltungsort, spielstätte,
+      établissement, restaurante, recinto, ristorante, teatro, museo`,
     secondary:
       'location, where, place, attraction, ort, wo, lieu, lugar, dónde, local, onde, luogo, dove, locale, sede',
   }),

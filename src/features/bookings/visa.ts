@@ -16,28 +16,34 @@ const PASSPORT_WORD = /\b(passport|passeport|pasaporte|passaport[eo]|reisepass|t
 const VISA_WORD = /\b(e?visas?|visum|visado|visto|eta|esta|nzeta|authori[sz]ation|permit|entry clearance)\b/;
 /** The issuer's ISO 3166-1 alpha-3 code, in the machine-readable zone or beside the sticker's number. */
 const ISSUER_CODE = /^v[a-z<]([a-z<]{3})[a-z]*<|\b([a-z]{3}) {0,2}(\d{8,9})\b/gm;
-const STICKER_NUMBER = /(?:^| {2}|\b(?:visa|visum|visado|visto) {1,2}(?:[a-z]{1,3} ?)?)(\d{9})(?: {2}|$)/m;
+const STICKER_NUMBER =
+  /(?:^| {2}|\b(?:visa|visum|visado|visto|clearance) {1,2}(?:[a-z]{3} ?|[a-z]{1,2} )?)(\d{9})(?: {2}|$)/m;
 const HEADING_LENGTH = 120;
 const BLOCK_LENGTH = 150;
 
 const getDateVocabulary = createLazyValue(() =>
   createVocabulary({
-    issue: `issued, issue, issuance, grant, granted, approval, approved on, ausgestellt, ausstellungsdatum, am, délivré,
-      délivrance, le on, expedido, expedición, emisión, emitido, emissão, rilasciato, rilascio`,
-    validFrom: `valid|validity| from, start, starts, effective, not before, gültig ab, vom, von, du, à partir du|de, del, desde, dal`,
-    validTo: `until, till, valid to|through|thru, expiry, expiration, expires, expire, end date, enter|entry|use|used|utilized by, before,
-      must not arrive after, last date to arrive|enter, bis, ablaufdatum, au, al, hasta, vencimiento, caducidad,
+    issue: `issued, issue, issuance, grant, granted, approval, approved on, ausgestellt, ausstellungsdatum,
+      am, délivré, délivrance, le on, expedido, expedición, emisión, emitido, emissão, rilasciato, rilascio`,
+    validFrom: `valid|validity| from, start, starts, effective, not before, válido|válida desde, gültig ab,
+      vom, von, du, à partir du|de, del, desde, dal, début de| validité|,
+      inicio|inizio de|da|di| validade|validità|vigencia|`,
+    validTo: `until, till, valid to|through|thru, expiry, expiration, expires, expire, end date,
+      enter|entry|use|used|utilized by, before, must not arrive after, last date to arrive|enter, bis,
+      ablaufdatum, au, al, válido|válida| hasta, vencimiento, caducidad, fin de validité|vigencia|validez,
       expiración, até, validade, scadenza`,
-    unrelated: `birth, dob, born, application|payment|arrival|print date, date of application|arrival, applied, submitted, printed,
-      passport date-of| issue|issued|issuance|expiry|expiration|expires|valid-until, geburtsdatum, naissance,
-      nacimiento, nascimento, nascita`,
+    unrelated: `birth, dob, born, application|payment|arrival|print date, date of application|arrival,
+      applied, submitted, printed,
+      passport date-of| issue|issued|issuance|expiry|expiration|expires|valid-until, geburtsdatum,
+      naissance, nacimiento, nascimento, nascita`,
   }),
 );
 
 const getNumberVocabulary = createLazyValue(() =>
   createVocabulary({
     visa: `visa|evisa|eta|esta|nzeta|permit|grant|authorization|authorisation|approval|sticker|vignette reference| number|no|nr|id|n,
-      visumnummer, visanummer, visum nr, numéro|número|n|no de|du|do|del|di| visa|visado|visto, visado|visto n|no|número`,
+      visumnummer, visanummer, visum nr, numéro|número|n|no de|du|do|del|di| visa|evisa|e-visa|visado|visto,
+      visado|visto n|no|número`,
     document:
       'reference|ref|document|application|registration number|no|id, reference, visa, visum, visado, visto',
     bare: 'number, no, nr, numéro, número',
@@ -48,8 +54,9 @@ const getNumberVocabulary = createLazyValue(() =>
 
 const getHolderVocabulary = createLazyValue(() =>
   createVocabulary({
-    holder: `nationality, citizenship, country|place of birth|citizenship|nationality|residence, passport country,
-      nationalité, nacionalidad, nacionalidade, nazionalità, cittadinanza, staatsangehörigkeit`,
+    holder: `nationality, citizenship, country|place of birth|citizenship|nationality|residence,
+      passport country, nationalité, nacionalidad, nacionalidade, nazionalità, cittadinanza,
+      staatsangehörigkeit`,
   }),
 );
 
@@ -69,6 +76,7 @@ const getIssuerNames = createLazyValue(() =>
     KR: 'k-eta',
     GB: 'home office, ukvi',
     US: 'esta application|authorization|status, electronic system for travel authorization, homeland security, u s customs|department',
+    MX: 'estados unidos mexicanos',
     VN: 'viet nam',
     RU: 'russian federation',
     TH: 'thai e-visa|evisa|embassy',
@@ -90,8 +98,8 @@ function findIssuer(source: SourceText): string | undefined {
   );
   const holderMask = createMask(source, holderCells);
   const countries = sortSpans([
-    ...findPhrases(source.words, getCountryTable()),
     ...findPhrases(source.words, getIssuerNames()),
+    ...findPhrases(source.words, getCountryTable()),
   ]);
   const holderCountries = countries.filter(
     (country) =>
@@ -111,7 +119,7 @@ function isInPassportBlock(source: SourceText, { start }: DateToken): boolean {
 function findValidity(source: SourceText, allDates: DateToken[]): (DateToken | undefined)[] {
   const dates = assignRoles(source, getDateVocabulary(), { dates: allDates, times: [] }).dates.filter(
     (date) => {
-      const textBefore = getTextBefore(source, date);
+      const textBefore = getTextBefore(source, date).replace(/^.*\d\w* /, '');
       return date.role !== 'unrelated' && (!PASSPORT_WORD.test(textBefore) || VISA_WORD.test(textBefore));
     },
   );

@@ -26,7 +26,7 @@ const LEADING_STREET_TYPE = [
 
 const NUMBERED_STREET = new RegExp(String.raw`\b\d+[a-z]?,? (?:[\w'.-]+ ){0,4}(${ENGLISH_STREET_TYPE})\b`);
 const UNNUMBERED_STREET = /[a-z] (street|road|avenue|lane|drive|square|way|quay|parade)(,|$)/;
-const STREET_TYPE_FIRST = new RegExp(String.raw`(^\W*|\d[a-z]?,? |, )(${LEADING_STREET_TYPE})[./ ]`);
+const STREET_TYPE_FIRST = new RegExp(String.raw`(^\W*|\d[a-z]?,? |[,-] )(${LEADING_STREET_TYPE})[./ ]`);
 const STREET_TYPE_SUFFIX =
   /(stras?se|str\.?|gasse|weg|platz|allee|damm|ufer|ring|markt|kai|straat|gracht|kade|plein|gade|gatan?|vej|utca) \d/;
 const POSTAL_CODE = new RegExp(
@@ -41,7 +41,8 @@ const CONTACT_DETAILS =
   /\b(tel\w{0,6}|phone|ph|fon|fax|t|e-?mail)\b[.:]{0,2} ?[+(\d]|\+\d|\(\d{3}\) ?\d|\b\d{3}[-.]\d{3}[-.]\d{4}|\bwww\.|[\w.]+@|\b(get|show|view|see)( on)? (directions|map)/;
 const CAPTION_LEAD_IN =
   /^(.{0,40} (located at|address is)|location|address|adresse|lage|dirección|endereço|morada|indirizzo) ?:? /i;
-const NAME_LEAD_IN = /^[^\d,]{3,30} [^\d,]{2,30}?(,| [-·•]) (?=\d{1,3},? \D|\D{4,40} \d{1,3}\b)/;
+const NAME_LEAD_IN =
+  /^[^\d,]{3,30} [^\d,()]{2,30}?(,| [-·•]) (?=\d{1,3},? \D|\d{4,5} [^,]+ (St|Ave|Blvd|Rd|Road|Dr|Way|Hwy|Pkwy)|\D{4,40} \d{1,3}\b|(Rua|Largo|Praça|Av|Via|Piazza|Calle|Plaza|Rue|Place)\b)/;
 const OTHER_FIELD =
   /[:€£$]|\b(eur|usd|gbp|total|confirm\w*|booking|reserv\w*|number|ref|reference|id|order|itinerary|member|ending|nights?|guests?|adults?|minutes?|min|points)\b/;
 /** Marks the address of the guest or of the company that sent the confirmation. */
@@ -51,8 +52,8 @@ const SALUTATION_LINE = /^(herrn?|frau|familie)$/;
 
 const getVocabulary = createLazyValue(() =>
   createVocabulary({
-    address: `hotel|property|accommodation| address, adresse, anschrift, hoteladresse, dirección, endereço, morada,
-      indirizzo`,
+    address: `hotel|property|accommodation| address, adresse, anschrift, hoteladresse, dirección, endereço,
+      morada, indirizzo`,
     location: 'location, where, getting there, lage, ubicación, localização, posizione',
   }),
 );
@@ -77,13 +78,21 @@ function canHoldAddress(cell: Cell, tokenMask: Uint8Array): boolean {
   return !OTHER_FIELD.test(foldText(readAddressText(cell))) && !OTHER_PARTY.test(foldText(cell.text));
 }
 
-/** Appends the lines below `first` that hold a district, a postal code or a country. */
+function findNextCell(source: SourceText, cell: Cell): Cell | undefined {
+  const cellBeside = source.rows[cell.line]?.[cell.column + 1];
+  const text = cellBeside?.text.slice(0, MAX_LINE_LENGTH) ?? '';
+  return (POSTAL_CODE.test(text) || findCountryEnd(text)) && !OTHER_FIELD.test(foldText(text))
+    ? cellBeside
+    : findCellBelow(source, cell);
+}
+
+/** Appends the cells after `first` that hold a district, a postal code or a country. */
 function readAddress(source: SourceText, first: Cell, tokenMask: Uint8Array): Address {
   const cells = [first];
   const lines = [trimSymbols(readAddressText(first))];
   let lineCount = 1;
   for (let cell = first; cells.length < MAX_LINE_COUNT && !findCountryEnd(cell.text);) {
-    const next = findCellBelow(source, cell);
+    const next = findNextCell(source, cell);
     if (!next || !canHoldAddress(next, tokenMask)) break;
     const text = trimSymbols(readAddressText(next));
     const hasPostalCode = POSTAL_CODE.test(text);
@@ -112,8 +121,10 @@ function startsAddress(source: SourceText, cell: Cell): boolean {
   const canBeStreet =
     hasStreet(folded) ||
     UNNUMBERED_STREET.test(folded) ||
-    /^\D{4,30} \d{1,3}[a-z]?$|^\d[\d-]{0,7} \D{4,40}$/.test(folded);
-  return canBeStreet && (hasLocality || hasLocalityBelow);
+    /^\D{4,30} (\d{1,3}[a-z]?|s\/n)$|^\d[\d-]{0,7} \D{4,40}$/.test(folded);
+  return (
+    canBeStreet && (hasLocality || hasLocalityBelow || (hasStreet(folded) && text.split(',').length > 2))
+  );
 }
 
 /** Removes what precedes the street in `Hotel Adler · Dorfplatz 3 · 6370 Kitzbühel` or `Location Via Roma 1`. */

@@ -5,7 +5,14 @@ import { getCountryTable } from '../airports/countries';
 import { foldText } from '../text/foldText';
 import { isLabelText } from '../text/labelBlocks';
 import { findPhrases, type PhraseTable, toPhraseKey } from '../text/phrases';
-import { type Cell, createMask, createSpan, getTextBefore, type SourceText } from '../text/sourceText';
+import {
+  type Cell,
+  createMask,
+  createSpan,
+  getTextAfter,
+  getTextBefore,
+  type SourceText,
+} from '../text/sourceText';
 
 export interface NameRules {
   /** Captions of the name. A `primary` one is preferred to a `secondary` one. */
@@ -22,30 +29,31 @@ interface NameCandidate {
 
 const MAX_NAME_LENGTH = 80;
 const MAX_CANDIDATE_COUNT = 200;
-const HEADING_LINE_COUNT = 5;
-const SCORES = { inSentence: 3.5, aboveAddress: 3, keyword: 2, heading: 2, repeated: 1, minimum: 2 };
+const HEADING_LINE_COUNT = 10;
+const SCORES = { inSentence: 3.5, aboveAddress: 3, keyword: 2.25, heading: 2, repeated: 1, minimum: 2 };
 
 const BOILERPLATE = new RegExp(
   String.raw`\b(${[
-    String.raw`confirm\w*|conferm\w*|\w*bestatig\w*|book(ing|ed)?s?|\w*buchung\w*|\w*reserv(a|as|ation|ations|ed|ierung\w*)|prenotazion\w`,
+    String.raw`confirm\w*|conferm\w*|\w*bestatig\w*|book(ing|ed)?s?|\w*buchung\w*|\w*reserv(e with|a|as|ation|ations|ed|ierung\w*)|prenotazion\w`,
     'your?|my|our|we|ihre?|deine?|sie|votre|vos|vous|tus?|su|sua|seu|tua|tuo',
     String.raw`thanks?|danke?|merci|gracias|obrigad\w|grazie|dear|hi|hello|hallo|liebe|geehrte\w?|bonjour|hola|ola|ciao|gentile`,
-    String.raw`regards|sincerely|gruss?en?|cordialement|saludos|saluti|mrs?|ms|team|subject|fwd|hosted|host`,
-    String.raw`details?|detalles|detalhes|dettagli|informa\w+|summary|receipt|invoice|voucher|tickets?|billets?|bigliett\w|ingresso|entradas?`,
-    String.raw`add to|calendar|share|modify|change|download|print|menu|map|wallet|help|contact|welcome|rated|itinerary|trips?|upcoming|done|back|view|manage|directions|reviews?|policy|cancel\w*|check.?(in|out)|total|price|order`,
-    String.raw`adults?|\d+ (nights?|guests?|people|person\w*|rooms?)|(double|twin|single|king|queen|standard|deluxe) (room|bed|suite)`,
+    String.raw`regards|wishes|sincerely|gruss?en?|cordialement|saludos|saluti|mrs?|ms|team|subject|fwd|hosted|host`,
+    String.raw`details?|detalles|detalhes|dettagli|informa\w+|summary|receipt|invoice|voucher|tickets?|billets?|bigliett\w|ingresso|bilhetes?|boletos?|eintrittskarte|(page|seite|pagina) \d|entradas?`,
+    String.raw`add to|calendar|share|modify|change|download|print|menu|map|wallet|help|contact|welcome|rated|itinerary|trips?|upcoming|done|back|view|manage|directions|reviews?|address|privacy|terms|policy|policies|rules|cancel\w*|check.?(in|out)|total|price|order`,
+    String.raw`adults?|party of|table for|\d ?x|\d+ (nights?|guests?|people|person\w*|rooms?)|(double|twin|single|king|queen|standard|deluxe) (room|bed|suite)`,
     String.raw`airbnb|expedia|agoda|vrbo|hostelworld|opentable|resy|thefork|quandoo|tock|sevenrooms|ticketmaster|eventbrite|eventim`,
     String.raw`getyourguide|viator|klook|tiqets|tripadvisor|bonvoy|honors|rewards|hotels|www|\w+\.com`,
   ].join('|')})\b|[:@€£$?#%]|\d{4}`,
 );
 const BOOKING_WORD =
-  /\b(book|reserv|confirm|stay|table|room|welcom|see you|buchung|gebucht|aufenthalt|tisch|sejour|chambre|estancia|estadia|mesa|prenot|soggiorno|tavolo|esperamos|aspettiamo|attendons|thank|merci|gracias|grazie|obrigad|appointment|ticket|visit)/;
+  /\b(book|reserv|confirm|stay|table|room|night|welcom|see you|buchung|gebucht|aufenthalt|tisch|sejour|chambre|estancia|estadia|mesa|prenot|soggiorno|tavolo|esperamos|aspettiamo|attendons|thank|merci|gracias|grazie|obrigad|appointment|ticket|visit)/;
 const PREPOSITION =
-  /\b(at|with|choosing|welcome to|visit to|im|in der|bei|beim|chez|au|a|choisi|en|elegir|no|na|em|escolher|presso|da|al|alla|scelto) (the |el |la |le |il |o |l')?|\ball'/g;
+  /\b(at|with|choosing|restaurante?|ristorante|welcome to|visit to|im|in der|bei|beim|chez|au|a|choisi|en|elegir|no|na|em|escolher|presso|da|al|alla|scelto) (the |el |la |le |il |o |l')?|\ball'/g;
 const NAME_WORD = String.raw`(?:St\.|[dl]'\p{Lu}|\p{Lu})[\p{L}\d'-]*`;
 const NAME_PARTICLE =
   '(?:&|and|by|of|the|de|del|della|dei|des|di|du|da|das|do|dos|la|las|le|los|al|am|an|der|zum|zur|y) ';
 const PROPER_NAME = new RegExp(`^${NAME_WORD}(?: (?:${NAME_PARTICLE}){0,2}${NAME_WORD})*`, 'u');
+const GREETING_SUBJECT = /^(L'établissement|La struttura|El alojamiento|O alojamento|Die Unterkunft) /;
 const GREETING_VERB =
   / (is expecting you|erwartet (sie|dich)|vous attend|te espera|ti aspetta|esta a sua espera|is confirmed)/;
 
@@ -91,12 +99,17 @@ function findSentenceNames(source: SourceText, rules: NameRules, tokenMask: Uint
   return [...source.folded.matchAll(PREPOSITION)].flatMap((match) => {
     const [matchedText, preposition = '', article = ''] = match;
     const span = createSpan(source, match.index, matchedText.length);
+    if (/^(Chez|Da|Al|Au) /.test(source.text.slice(span.start, span.end))) return [];
     const hasCapitalArticle = /[A-Z]/.test(source.text.charAt(span.end - article.length));
     const start = hasCapitalArticle ? span.end - article.length : span.end;
     const tokenOffset = tokenMask.subarray(start, start + MAX_NAME_LENGTH).indexOf(1);
     const rest = source.text.slice(start, start + (tokenOffset < 0 ? MAX_NAME_LENGTH : tokenOffset));
     const text = PROPER_NAME.exec(rest)?.[0] ?? '';
-    if (!isName(text) || !BOOKING_WORD.test(getTextBefore(source, span) + matchedText)) return [];
+    if (
+      !isName(text) ||
+      !BOOKING_WORD.test(getTextBefore(source, span) + matchedText + getTextAfter(source, span))
+    )
+      return [];
     // The other prepositions also introduce cities and people.
     const isBusiness =
       /^(at|bei|beim|im|chez|presso|choosing)$/.test(preposition) || rules.keywords.test(foldText(text));
@@ -112,7 +125,9 @@ function findSentenceNames(source: SourceText, rules: NameRules, tokenMask: Uint
 
 /** Returns the cell as a name, or its part that is one: `Booking confirmed - Hotel Adler`. */
 function readTitle(cell: Cell, tokenMask: Uint8Array): string | undefined {
-  const text = cell.text.slice(0, GREETING_VERB.exec(foldText(cell.text))?.index);
+  const text = cell.text
+    .slice(0, GREETING_VERB.exec(foldText(cell.text))?.index)
+    .replace(GREETING_SUBJECT, '');
   const hasToken = tokenMask.subarray(cell.start, cell.start + text.length).includes(1);
   if (hasToken || text.length > MAX_NAME_LENGTH || /[a-z]{3}[.!,]$/.test(text)) return undefined;
   const parts = text
@@ -168,7 +183,9 @@ export function findBusinessName(
   ];
   for (const candidate of candidates) {
     const folded = foldText(candidate.text);
-    if (rules.keywords.test(folded)) candidate.score += SCORES.keyword;
+    // `Museum visit with guide` describes a ticket, and `Museum Ludwig` names a venue.
+    if (rules.keywords.test(folded) && /.\p{Lu}|^\S+$/u.test(candidate.text))
+      candidate.score += SCORES.keyword;
     if (source.folded.indexOf(folded) !== source.folded.lastIndexOf(folded))
       candidate.score += SCORES.repeated;
   }

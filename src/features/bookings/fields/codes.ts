@@ -1,9 +1,9 @@
 import { findCellBelow } from './labeledValues';
-import { isLabelText } from '../text/labelBlocks';
+import { isHeaderText, isLabelText } from '../text/labelBlocks';
 import { findCell, getTextAfter, type SourceText, type Span } from '../text/sourceText';
 
 const LOOKAHEAD_LENGTH = 100;
-const CODE = String.raw`(\d{3,4}(?: \d{3,4}){1,3}|[a-z\d]+(?:[-./_][a-z\d]+)*)(?![\p{L}\d@]|,\d)`;
+const CODE = String.raw`(\d[\doil]{2,3}(?: [\doil]{3,4}){1,3}|[a-z\d]+(?:[-./_][a-z\d]+)*)(?![\p{L}\d@]|,\d)`;
 const SEPARATOR = String.raw`[^\p{L}\d\n£$€+]*`;
 const LEADING_CODE = new RegExp(String.raw`^(?: (?:n\.?o|nr|n|numero|número)\b)?${SEPARATOR}${CODE}`, 'iu');
 const CODE_AFTER_WORDS = new RegExp(
@@ -42,14 +42,14 @@ export function readCode(source: SourceText, label: Span, tokenMask: Uint8Array)
   const [cell, cellBelow] = [findCell(source, label), findCellBelow(source, label)];
   if (inlineCode || !cell || !cellBelow) return inlineCode;
 
-  const hasOtherLabels =
-    cell.text.length > label.end - label.start + 2 && isLabelText(cell.text.replace(/:$/, ''));
+  const hasOtherLabels = cell.text.length > label.end - label.start + 2 && isHeaderText(cell.text);
   if (hasOtherLabels) {
     // A header row without column gaps: the code is the value that is too long to be a seat or a count.
-    const codes = [...cellBelow.text.slice(0, LOOKAHEAD_LENGTH).matchAll(/\S{5,}/g)].flatMap(
+    const codes = [...cellBelow.text.slice(0, LOOKAHEAD_LENGTH).matchAll(/(?<!\S)\w\S{4,}/g)].flatMap(
       ({ index }) => match(LEADING_CODE, cellBelow.start + index) ?? [],
     );
-    return label.start === cell.start ? codes[0] : codes.at(-1);
+    if (label.start === cell.start || codes.length === 1) return codes[0];
+    return label.end >= cell.end - 2 ? codes.at(-1) : undefined;
   }
   return CAPTION_END.test(getTextAfter(source, label)) ? match(LEADING_CODE, cellBelow.start) : undefined;
 }

@@ -1,4 +1,5 @@
 import { isLabelText } from '../text/labelBlocks';
+import { SENTENCE_BOUNDARY } from '../text/smallPrint';
 import {
   type Cell,
   findCell,
@@ -9,8 +10,6 @@ import {
 } from '../text/sourceText';
 
 const MAX_VALUE_LENGTH = 200;
-/** A full stop after a short word, as in `Avda. Diagonal`, ends an abbreviation. */
-const SENTENCE_BOUNDARY = / (?<=(?:[\p{L}\d]{5}\.|!) )(?=\p{Lu})/u;
 
 /** Returns the cell of the next line that is in the column of `span`. */
 export function findCellBelow(source: SourceText, span: Span): Cell | undefined {
@@ -19,6 +18,16 @@ export function findCellBelow(source: SourceText, span: Span): Cell | undefined 
   if (column === undefined) return undefined;
   if (column === 0 || row.length === nextRow.length) return nextRow[column];
   return column === row.length - 1 ? nextRow.at(-1) : undefined;
+}
+
+/** Cuts `Baan Resort Room Type: Deluxe` before the second label, where no column gap separates the fields. */
+function removeNextField(text: string): string {
+  if (!text.includes(':')) return text;
+  const words = text.slice(0, text.indexOf(':')).trim().split(' ');
+  const labelIndex = words.findIndex(
+    (word, index) => !/hotel/i.test(word) && isLabelText(words.slice(index).join(' ')),
+  );
+  return labelIndex > 0 ? words.slice(0, labelIndex).join(' ') : text;
 }
 
 /** Returns the text beside or below `label`, or undefined when `label` is a word of a sentence. */
@@ -30,8 +39,8 @@ export function findLabeledValue(source: SourceText, label: Span): Cell | undefi
 
   const start = label.end + separator.length;
   if (start < cell.end) {
-    const text = source.text.slice(start, cell.end);
-    return text.length <= MAX_VALUE_LENGTH ? { ...cell, start, text } : undefined;
+    if (cell.end - start > MAX_VALUE_LENGTH) return undefined;
+    return { ...cell, start, text: removeNextField(source.text.slice(start, cell.end)) };
   }
   const nextCell = source.rows[cell.line]
     ?.slice(cell.column + 1, cell.column + 3)

@@ -4,6 +4,7 @@ import {
   countProseNeighbors,
   createMask,
   createSpan,
+  getLinesBefore,
   getTextAfter,
   getTextBefore,
   getTextBetween,
@@ -21,14 +22,16 @@ export interface FlightToken extends Span {
 
 const FLIGHT_WORD = '(?:flight|flt|flug|flugnummer|flugnr|vol|vuelo|voo|volo)(?: (?:number|no|nr|n))?';
 const FLIGHT_LABEL = new RegExp(String.raw`\b${FLIGHT_WORD}\W{0,4}$`);
+const FLIGHT_HEADER = new RegExp(String.raw`^${FLIGHT_WORD}\W{0,4}$`, 'i');
 const BARE_NUMBER = new RegExp(String.raw`\b${FLIGHT_WORD}[\s#:.]{1,4}(\d{2,4})\b(?![:./-]\d)`, 'g');
 const DESIGNATOR =
-  /(?<![\p{L}\d]|\d[.,:])([a-z]{2}|[a-z]\d|\d[a-z]|[a-z]{3})( {0,2}|-)((?=[oil]{0,2}\d)[\doil]{1,4})([a-z]?)(?![\p{L}\d%]|[.,:]\d)/giu;
+  /(?<![\p{L}\d]|\d[.,:])([a-z]{2}|[a-z]\d|\d[a-z]|[a-z]{3})( {0,2}|-|(?<=\(..)\) )((?=[oil]{0,2}\d)[\doil]{1,4})([a-z]?)(?![\p{L}\d%]|[.,:]\d)/giu;
 const OTHER_NUMBER_LABEL =
-  /\b(gate|seats?|terminal|zone|group|airbus|boeing|embraer|aircraft|equipment|sitz|sitzplatz|porte|siege|puerta|asiento|portao|assento|posto|uscita|vat|vehicle)\W{0,3}$/;
-const OTHER_NUMBER_SUFFIX = /^ ?(kg|lbs?|mins?|hrs?|hours?|days?|miles|eur|gbp|usd|€|\d[a-z]{2})(?![a-z])/;
+  /\b(gate|seq|seats?|terminal|zone|group|airbus|boeing|embraer|aircraft|equipment|sitz|sitzplatz|porte|siege|puerta|asiento|portao|assento|posto|uscita|vat|vehicle)\W{0,3}$/;
+const OTHER_NUMBER_SUFFIX = /^ ?(kg|lbs?|mins?|hrs?|hours?|days?|miles|eur|gbp|usd|€|\d[a-z]{2})(?![a-z\d])/i;
 const OPERATING_CARRIER =
   /\b(operated (by|as)|durchgefuhrt (von|durch)|(opere|effectue) par|operado (por|pela)|operato da|codeshare)\b[^\d]*$/;
+const WORD_PREFIX = /^(AB|AM|AN|AT|BY|DA|DE|DI|DO|EL|EM|EN|IN|IS|LE|NO|NR|OF|ON|OR|TO|UM|UP)$/;
 const CODESHARE_GAP = /^ ?[/(] ?$/;
 
 function createToken(span: Span, airlineCode: string, digits: string, weight: number): FlightToken {
@@ -36,15 +39,24 @@ function createToken(span: Span, airlineCode: string, digits: string, weight: nu
   return { ...span, kind: 'flight', flightNo: `${airlineCode}${number}`, weight: number ? weight : 0 };
 }
 
+/** Reads `0S` and `E1` as OS and EI, where only the repaired prefix is an airline's. */
+function repairPrefix(prefix: string): string {
+  const repairedPrefix = prefix.replace('0', 'O').replace('1', 'I');
+  return prefix.length === 2 && !findAirlineCode(prefix) && findAirlineCode(repairedPrefix)
+    ? repairedPrefix
+    : prefix;
+}
+
 function findDesignators(source: SourceText, tokenMask: Uint8Array): FlightToken[] {
   return [...source.text.matchAll(DESIGNATOR)].flatMap((match) => {
     const [matchedText, printedPrefix = '', separator, digits = '', suffix = ''] = match;
-    const prefix = printedPrefix.toUpperCase();
-    if (source.hasMixedCase && /[a-z]/.test(printedPrefix + suffix)) return [];
+    const prefix = repairPrefix(
+      (source.hasMixedCase ? printedPrefix.replace('l', 'I') : printedPrefix).toUpperCase(),
+    );
+    if (source.hasMixedCase && /[a-km-z]/.test(printedPrefix + suffix)) return [];
     const span = createSpan(source, match.index, matchedText.length);
     const airlineCode = findAirlineCode(prefix);
-    const textBefore = source.folded.slice(Math.max(0, span.start - 20), span.start);
-    const isLabeled = FLIGHT_LABEL.test(textBefore);
+    const isLabeled = FLIGHT_LABEL.test(getLinesBefore(source, span));
     if (prefix.length === 3 && (!airlineCode || digits.length < 2 || (separator && tokenMask[span.start])))
       return [];
     if (isLabeled && (airlineCode || digits.length > 2))
@@ -52,11 +64,18 @@ function findDesignators(source: SourceText, tokenMask: Uint8Array): FlightToken
 
     // `A321`, `B12` and `2H30` are an aircraft, a gate and a duration.
     const isShortCode = /\d/.test(prefix) && digits.length < 3 && (!separator || /^\d/.test(prefix));
-    if (isShortCode || OTHER_NUMBER_SUFFIX.test(getTextAfter(source, span))) return [];
+    if (isShortCode || OTHER_NUMBER_SUFFIX.test(source.text.slice(span.end, span.end + 8))) return [];
     if (OTHER_NUMBER_LABEL.test(getTextBefore(source, span)) || /^T\d$/.test(prefix)) return [];
     const weight = (airlineCode ? 2 : 0) + Number(digits.length > 2 || (!separator && Boolean(airlineCode)));
     const prosePenalty = separator ? countProseNeighbors(source, span, tokenMask) : 0;
-    return [createToken(span, airlineCode ?? prefix, digits, weight - prosePenalty * 0.75)];
+    return [
+      createToken(
+        span,
+        airlineCode ?? prefix,
+        digits,
+        weight - prosePenalty * (WORD_PREFIX.test(prefix) ? 2.25 : 0.75),
+      ),
+    ];
   });
 }
 
@@ -80,13 +99,18 @@ function findNamedFlights(source: SourceText, airlines: PhraseMatch<AirlineName>
   const documentAirline =
     airlines.find(({ value }) => !value.isShortName) ?? airlines.find(({ line }) => line === 0);
   if (!documentAirline) return namedFlights;
-  const bareFlights = [...source.folded.matchAll(BARE_NUMBER)].map((match) =>
-    createToken(
-      createSpan(source, match.index, match[0].length),
-      documentAirline.value.iataCode,
-      match[1] ?? '',
-      2,
-    ),
+  const labeledNumbers = [...source.folded.matchAll(BARE_NUMBER)].map((match) => ({
+    ...createSpan(source, match.index, match[0].length),
+    text: match[1] ?? '',
+  }));
+  const columnNumbers = source.rows
+    .flat()
+    .filter(
+      ({ text, line, column }) =>
+        /^\d{2,4}$/.test(text) && FLIGHT_HEADER.test(source.rows[line - 1]?.[column]?.text ?? ''),
+    );
+  const bareFlights = [...labeledNumbers, ...columnNumbers].map(({ text, ...span }) =>
+    createToken(span, documentAirline.value.iataCode, text, 2),
   );
   return [...namedFlights, ...bareFlights];
 }

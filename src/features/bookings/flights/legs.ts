@@ -1,7 +1,7 @@
 import type { FlightDate, Token } from './flightTokens';
 import { collectIdentifiedAirports, type Endpoint, resolveRoute } from './route';
 import { findTokenRuns, type ScoredRun } from './segmentation';
-import type { SourceText } from '../text/sourceText';
+import { getLinesBefore, type SourceText } from '../text/sourceText';
 
 /** A flight with its airports resolved and its dates still as printed. */
 export interface Leg extends ScoredRun {
@@ -9,7 +9,6 @@ export interface Leg extends ScoredRun {
   to: Endpoint;
 }
 
-const HEADING_LENGTH = 80;
 const MAX_LEG_COUNT = 32;
 const SUPERSEDED_HEADING =
   /^(?:your )?(previous|original|old|cancell?ed|was|bisherige?r?|ursprunglich\w*|ancien|vuelo (anterior|original)|voo (anterior|original)|volo (precedente|originale))\b[^\n.]{0,30}\n?[^\n]{0,20}$/;
@@ -18,9 +17,8 @@ function getRouteKey({ from, to }: Leg): string {
   return `${from.airport.cityId}-${to.airport.cityId}`;
 }
 
-function isSuperseded(source: SourceText, { tokens }: Leg): boolean {
-  const start = tokens[0]?.start ?? 0;
-  const lines = source.folded.slice(Math.max(0, start - HEADING_LENGTH), start).split('\n');
+function isSuperseded(source: SourceText, { tokens, route }: Leg): boolean {
+  const lines = getLinesBefore(source, tokens[0] ?? route.from).split('\n');
   return [1, 2].some((lineCount) => SUPERSEDED_HEADING.test(lines.slice(-lineCount).join('\n')));
 }
 

@@ -10,6 +10,7 @@ import { splitWords } from '../text/foldText';
 import { findPhrases, type PhraseMatch } from '../text/phrases';
 import {
   countProseNeighbors,
+  createMask,
   getTextAfter,
   getTextBetween,
   removeOverlaps,
@@ -117,11 +118,19 @@ function mergeMentions(source: SourceText, mentions: Mention[]): Mention[] {
   return merged;
 }
 
+/** `MAN` is Manchester's code rather than the town of Man, and `GOA` is Goa rather than Genoa's code. */
+function isBusierAsCode(source: SourceText, { start, end, value }: PhraseMatch<IndexedAirport[]>): boolean {
+  const text = source.text.slice(start, end);
+  const [airport] = listAirportsForCode(source.hasMixedCase ? text : text.toUpperCase());
+  return airport !== undefined && value.every(({ trafficRank }) => trafficRank >= airport.trafficRank);
+}
+
 /** Finds the airport codes and the names of cities and airports that are not themselves a label. */
 export function findMentions(source: SourceText, labels: Span[], claimed: Span[]): Mention[] {
   const labelEnds = new Map(labels.map(({ start, end }) => [start, end]));
   const names = findPhrases(source.words, getAirportNameTable())
     .filter(({ start }) => !source.hasMixedCase || !/[a-z]/.test(source.text.charAt(start)))
+    .filter((name) => !isBusierAsCode(source, name))
     .map((name) => extendName(source, name));
   const codes = findCodes(source);
   const enclosedCodes = codes.filter(
@@ -139,25 +148,34 @@ function getBaseWeight(source: SourceText, mention: Mention, tokenMask: Uint8Arr
   if (mention.hasName) return 1 - 0.75 * proseCount;
   const isCurrency = !tokenMask[mention.end + 1] && AMOUNT.test(getTextAfter(source, mention));
   const isMinorAirport = mention.airports.every(({ trafficRank }) => trafficRank > MAX_WELL_KNOWN_RANK);
-  return isCurrency ? 0 : (isMinorAirport ? 1 : 1.5) - proseCount;
+  if (isCurrency) return 0;
+  if (isMinorAirport) return 1 - proseCount;
+  // A code that ends its cell may follow a name that the index lacks.
+  return Math.max(1.5 - proseCount, Number(/^( {2}|$)/.test(getTextAfter(source, mention))));
+}
+
+function createTokens(source: SourceText, mentions: Mention[], otherTokens: Span[]): LocationToken[] {
+  // A name and a code that stayed apart are words to each other: `BIRMINGHAM AND EDINBURGH`.
+  const nameMask = createMask(source, [...otherTokens, ...mentions.filter(({ hasName }) => hasName)]);
+  const codeMask = createMask(source, [...otherTokens, ...mentions.filter(({ hasCode }) => hasCode)]);
+  return mentions.map((mention) => {
+    const weight = getBaseWeight(source, mention, mention.hasName ? nameMask : codeMask);
+    return { ...mention, kind: 'location', weight, followsConnector: false, hasTime: false };
+  });
 }
 
 /** Weighs each mention by its neighbours, and drops those that read as ordinary words or connections. */
 export function weighMentions(
   source: SourceText,
   mentions: Mention[],
-  context: { labels: PhraseMatch<LocationRole>[]; times: TimeToken[]; tokenMask: Uint8Array },
+  context: { labels: PhraseMatch<LocationRole>[]; times: TimeToken[]; otherTokens: Span[] },
 ): LocationToken[] {
-  const locations = mentions.map((mention): LocationToken => ({
-    ...mention,
-    kind: 'location',
-    weight: getBaseWeight(source, mention, context.tokenMask),
-    followsConnector: false,
-    hasTime: false,
-  }));
-  const labels = removeOverlaps(source, context.labels, mentions);
-
-  const spans = sortSpans([...locations, ...labels, ...context.times]);
+  const locations = createTokens(source, mentions, context.otherTokens);
+  const spans = sortSpans([
+    ...locations,
+    ...removeOverlaps(source, context.labels, mentions),
+    ...context.times,
+  ]);
   const areAdjacent = (first?: Span, second?: Span): boolean =>
     Boolean(first && second && PUNCTUATION_GAP.test(getTextBetween(source, first, second)));
 
@@ -165,19 +183,20 @@ export function weighMentions(
     if (!('airports' in span)) return;
     const previous = areAdjacent(spans[index - 1], span) ? spans[index - 1] : undefined;
     const next = areAdjacent(span, spans[index + 1]) ? spans[index + 1] : undefined;
-    if (previous && 'value' in previous && (previous.value !== 'connection' || previous.line === span.line))
-      span.role = previous.value;
-    if (span.role === 'origin' || span.role === 'destination') span.weight += 1;
+    const label = previous && 'value' in previous ? previous : undefined;
+    if (label?.value !== 'connection' || label.line === span.line) span.role = label?.value;
     span.hasTime = [previous, next].some((neighbor) => neighbor && 'time' in neighbor);
-    if (span.hasTime) span.weight = Math.max(span.weight, 1);
   });
   locations.forEach((location, index) => {
-    const previous = locations[index - 1];
-    if (!previous || !CONNECTOR.test(getTextBetween(source, previous, location))) return;
-    location.followsConnector = true;
-    // `to` was counted as a label, and counts as a connector from here on.
-    if (location.role === 'destination') location.weight -= 1;
-    for (const end of [previous, location]) end.weight = Math.max(end.weight, 1);
+    const next = locations[index + 1];
+    if (next) next.followsConnector = CONNECTOR.test(getTextBetween(source, location, next));
+    const isLabeled = location.role === 'origin' || location.role === 'destination';
+    if (isLabeled || location.hasTime || location.followsConnector || next?.followsConnector) {
+      location.weight = Math.max(location.weight, 1);
+    }
   });
-  return locations.filter(({ weight, role }) => weight > 0 && role !== 'connection');
+  // An unsupported code amid words is a word in capitals, such as THE or BAG.
+  return locations.filter(
+    ({ weight, role, hasName }) => (hasName ? weight > 0 : weight >= 1) && role !== 'connection',
+  );
 }

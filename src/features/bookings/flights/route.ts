@@ -26,11 +26,21 @@ export function isSameCity(first: LocationToken, second: LocationToken): boolean
 }
 
 function weighRoute(first: LocationToken, second: LocationToken, skippedCount: number): number {
-  const isLabeled = first.role === 'origin' && second.role === 'destination';
-  const isJoined = isLabeled || (skippedCount === 0 && second.followsConnector);
+  if (first.weight < 1 && second.weight < 1) return 0;
+  const roles = [first.role, second.role];
+  const isLabeled = roles.includes('origin') && roles.includes('destination');
+  const isJoined = skippedCount === 0 && second.followsConnector;
   const layoutWeight =
-    1.5 * Number(isJoined) + Number(first.line === second.line) + 2 * Number(first.hasTime && second.hasTime);
-  return first.weight + second.weight + layoutWeight - skippedCount;
+    (isLabeled ? 3 : 1.5 * Number(isJoined) + Number(first.line === second.line)) +
+    2 * Number(first.hasTime && second.hasTime);
+  return (
+    first.weight +
+    second.weight +
+    layoutWeight -
+    skippedCount -
+    1.5 * Number(first.hasCode !== second.hasCode) -
+    0.05 * (second.line - first.line)
+  );
 }
 
 /** Returns the two consecutive locations with the most evidence of being a flight's ends. */

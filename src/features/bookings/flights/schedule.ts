@@ -30,11 +30,11 @@ function getArrivalDate(leg: Leg, depDate: string, printedDate: string | undefin
   const offsets = listPossibleDayOffsets(leg);
   const printedOffset = printedDate ? countDaysBetween(depDate, printedDate) : leg.arrTime?.dayOffset;
   const earliestOffset = leg.depTime && leg.arrTime ? offsets[0] : undefined;
-  // A single flight lands at the earliest possible time. A journey with unlisted stops may take a day more.
-  const offset =
-    (leg.flight ? earliestOffset : undefined) ??
-    offsets.find((value) => value === printedOffset) ??
-    earliestOffset;
+  // A single flight lands at the earliest possible time, so a later date beside it is the next flight's.
+  const isPrintedOffsetValid =
+    offsets.some((value) => value === printedOffset) &&
+    !(leg.flight && printedDate && earliestOffset !== undefined);
+  const offset = isPrintedOffsetValid ? printedOffset : earliestOffset;
   return offset === undefined ? undefined : addDays(depDate, offset);
 }
 

@@ -21,19 +21,17 @@ export interface ScoredRun extends TokenRun {
 }
 
 const MAX_RUN_LENGTH = 24;
-const MAX_RUN_CHARACTERS = 1500;
-const MAX_RUN_FLIGHTS = 3;
+const MAX_FREE_GAP_LENGTH = 80;
 const MAX_ROUTE_WEIGHT = 10;
 
 /** `run` outweighs the best route, so printing the route twice never splits one flight in two. */
 const PENALTIES = {
   run: 3.4,
   unusedToken: 0.3,
-  dividedLine: 1.5,
-  openingDetail: 0.5,
-  oppositeRoute: 3,
-  line: 0.03,
-  character: 0.002,
+  unusualOrder: 0.5,
+  oppositeRoute: 6,
+  line: 0.06,
+  gapCharacter: 0.02,
 };
 const REWARDS = {
   routeWeight: 0.3,
@@ -126,32 +124,36 @@ function scoreFields(run: TokenRun): number {
   }
   if (run.flight && (run.depTime ?? run.boardingTime)) score += REWARDS.flightWithTime;
   if ([run.boardingTime, run.arrTime, run.arrDate].some((token) => token === run.tokens[0]))
-    score -= PENALTIES.openingDetail;
+    score -= PENALTIES.unusualOrder;
+  if (run.depDate === run.tokens.at(-1)) score -= PENALTIES.unusualOrder;
   if (hasOppositeRoute(run)) score -= PENALTIES.oppositeRoute;
   for (const token of run.tokens) score += isUsed(run, token) ? REWARDS.usedToken : -PENALTIES.unusedToken;
   return score;
 }
 
+/** Returns whether a run may start at each token: at the start of a line, or within one that has two routes. */
+function findBoundaries(tokens: Token[]): boolean[] {
+  const locationCounts = new Map<number, number>();
+  for (const { kind, line } of tokens) {
+    if (kind === 'location') locationCounts.set(line, (locationCounts.get(line) ?? 0) + 1);
+  }
+  return tokens.map(
+    ({ line }, index) => tokens[index - 1]?.line !== line || (locationCounts.get(line) ?? 0) >= 4,
+  );
+}
+
 /** Lists the runs that end just before `endIndex`, with their scores. */
-function listRunsEndingAt(tokens: Token[], endIndex: number): ScoredRun[] {
+function listRunsEndingAt(tokens: Token[], endIndex: number, isBoundary: boolean[]): ScoredRun[] {
+  if (isBoundary[endIndex] === false) return [];
   const runs: ScoredRun[] = [];
-  const last = tokens[endIndex - 1];
-  let flightCount = 0;
-  for (let startIndex = endIndex - 1; startIndex >= endIndex - MAX_RUN_LENGTH; startIndex -= 1) {
-    const first = tokens[startIndex];
-    flightCount += Number(first?.kind === 'flight');
-    if (!first || !last || flightCount > MAX_RUN_FLIGHTS || last.end - first.start > MAX_RUN_CHARACTERS)
-      break;
-    const run = readRun(tokens.slice(startIndex, endIndex));
-    if (!run) continue;
-    const dividedLineCount =
-      Number(tokens[startIndex - 1]?.line === first.line) + Number(tokens[endIndex]?.line === last.line);
-    const penalty =
-      PENALTIES.run +
-      PENALTIES.dividedLine * dividedLineCount +
-      PENALTIES.line * (last.line - first.line) +
-      PENALTIES.character * (last.end - first.start);
-    runs.push(Object.assign(run, { score: scoreFields(run) - penalty }));
+  let penalty = PENALTIES.run;
+  for (let startIndex = endIndex - 2; startIndex >= endIndex - MAX_RUN_LENGTH; startIndex -= 1) {
+    const [first, second] = [tokens[startIndex], tokens[startIndex + 1]];
+    if (!first || !second) break;
+    penalty += PENALTIES.line * (second.line - first.line);
+    penalty += PENALTIES.gapCharacter * Math.max(0, second.start - first.end - MAX_FREE_GAP_LENGTH);
+    const run = isBoundary[startIndex] && readRun(tokens.slice(startIndex, endIndex));
+    if (run) runs.push({ ...run, score: scoreFields(run) - penalty });
   }
   return runs;
 }
@@ -161,11 +163,12 @@ function listRunsEndingAt(tokens: Token[], endIndex: number): ScoredRun[] {
  * chooses the disjoint runs with the highest total score: complete, compact and made of whole lines.
  */
 export function findTokenRuns(tokens: Token[]): ScoredRun[] {
+  const isBoundary = findBoundaries(tokens);
   const totals = [0];
   const lastRuns: (ScoredRun | undefined)[] = [undefined];
   for (let endIndex = 1; endIndex <= tokens.length; endIndex += 1) {
     let best: { total: number; run?: ScoredRun } = { total: totals[endIndex - 1] ?? 0 };
-    for (const run of listRunsEndingAt(tokens, endIndex)) {
+    for (const run of listRunsEndingAt(tokens, endIndex, isBoundary)) {
       const total = run.score + (totals[endIndex - run.tokens.length] ?? 0);
       if (total > best.total) best = { total, run };
     }

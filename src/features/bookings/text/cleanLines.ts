@@ -1,12 +1,15 @@
+import { removeSmallPrint } from './smallPrint';
+
 const MAIL_ADDRESS_HEADER = /^(from|to|cc|reply-to|von|an|de|à|a|para|da) ?:.*@/i;
 const MAIL_SUBJECT_HEADER = /^(subject|betreff|objet|asunto|assunto|oggetto) ?:/i;
 const MAIL_ENVELOPE_HEADER =
-  /^(from|to|cc|reply-to|date|sent|von|an|datum|gesendet|de|à|envoyé|para|fecha|enviad[oa]( el| em)?|data|da|a|inviato) ?:/i;
+  /^(from|to|cc|reply-to|date|sent|von|an|datum|gesendet|de|à|envoyé|para|fecha|enviad[oa]( el| em)?|data|da|a|inviato) ?:.{0,150}$/i;
 const MAIL_HEADER_BLOCK_LENGTH = 4;
 const REPLY_HEADER = /\b(wrote|schrieb.{0,80}|a écrit|escribió|escreveu|ha scritto) ?:$/i;
 const STAR_RATING = /^([^*]+) [1-5]\*$/;
 /** A clock followed only by what a recogniser makes of the signal and battery icons. */
 const STATUS_BAR = /^\d{1,2}[:.]\d\d( ?[ap]m)?( +(\S{1,3}|\S{1,4}%|wi-?fi|volte)){0,7}$/i;
+const NAMED_STATUS_BAR = /^(?=.{0,45}$)(?=.*\d:\d\d).*(\d ?%|\b([345]G|LTE|Wi-?Fi)\b)/i;
 
 function normalizeCharacters(text: string): string {
   return text
@@ -49,8 +52,11 @@ export function cleanLines(text: string): string[] {
   const lines = normalizeCharacters(text)
     .split(/[\n\r\f\v\u0085\u2028\u2029]/)
     .map(removeMarkup)
+    .map(removeSmallPrint)
     .filter(Boolean);
   // `08:45 LHR` above `11:30 ZRH` is an itinerary, although each line has the shape of a status bar.
-  const hasStatusBar = STATUS_BAR.test(lines[0] ?? '') && !STATUS_BAR.test(lines[1] ?? '');
+  const [firstLine = '', secondLine = ''] = lines;
+  const hasStatusBar =
+    NAMED_STATUS_BAR.test(firstLine) || (STATUS_BAR.test(firstLine) && !STATUS_BAR.test(secondLine));
   return lines.filter((line, index) => !(index === 0 && hasStatusBar) && !isMailEnvelope(line, index, lines));
 }

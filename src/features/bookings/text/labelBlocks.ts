@@ -3,6 +3,7 @@ import { splitWords } from './foldText';
 
 const MIN_BLOCK_LENGTH = 3;
 const MAX_LABEL_LENGTH = 40;
+const MAX_HEADER_LENGTH = 120;
 
 const getLabelWords = createLazyValue(
   () =>
@@ -11,20 +12,20 @@ const getLabelWords = createLazyValue(
         accommodation address adults airline airport amount application arrival arrive arrives baggage birth
         boarding booked booking by cabin carrier category check checkin checkout children class closes code
         confirmation country date dates depart departs departure destination document duration email entries
-        entry event expiration expiry first flight from full gate given group guest guests hotel id in issue
+        entry eta event expiration expires expiry first flight from full gate given group guest guests hotel id in issue
         issued issuing last lead location mail meal name names nationality nights no number of on order origin
         out party passenger passengers passport people phone pin place plan pnr price property rate ref
         reference reservation restaurant room rooms row seat seats section seq sex size start status stay
         surname table telephone terminal ticket tickets time to total type until valid venue visa visit zone
-        abflug abreise adresse ankunft anreise bis buchungscode buchungsnummer datum flug flugnummer gast gäste
+        abflug abreise adresse ankunft anreise anschrift objekt bis buchungscode buchungsnummer datum flug flugnummer gast gäste
         gültig nach nächte passagier personen preis reservierungsnummer sitzplatz uhrzeit unterkunft von zimmer
         arrivée chambre client de du embarquement heure lieu n nom nuits numéro passager personnes porte siège vol
         asiento código dirección entrada fecha habitación hora huésped llegada localizador lugar noches nombre
-        origen destino pasajero personas puerta reserva salida vuelo embarque
+        origen destino pasajero personas puerta reserva régimen salida tipo vuelo embarque
         assento chegada da data endereço horário hóspede local morada noites nome origem partida passageiro
         pessoas portão quarto saída voo
         arrivo camera codice di imbarco indirizzo luogo notti ora orario ospite ospiti partenza passeggero
-        persone posto prenotazione struttura volo`),
+        classe clase groupe grupo gruppe gruppo klasse sitz zona persone posto prenotazione struttura volo`),
     ),
 );
 
@@ -33,6 +34,13 @@ export function isLabelText(text: string): boolean {
   if (text.length > MAX_LABEL_LENGTH) return false;
   const words = splitWords(text);
   return words.length > 0 && (text.endsWith(':') || words.every((word) => getLabelWords().has(word)));
+}
+
+/** Returns whether `text` is a table's header row: no digits, and mostly the words of labels. */
+export function isHeaderText(text: string): boolean {
+  if (text.length > MAX_HEADER_LENGTH || /\d/.test(text)) return false;
+  const words = splitWords(text);
+  return words.filter((word) => getLabelWords().has(word)).length > words.length * 0.7;
 }
 
 /** Rewrites each block of labels that precedes the block of its values as `label: value` lines. */

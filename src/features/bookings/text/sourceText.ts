@@ -6,6 +6,7 @@ import { pairLabelBlocks } from './labelBlocks';
 /** Bounds every look-around, which keeps the parser linear on a text without line breaks. */
 const CONTEXT_LENGTH = 60;
 const MAX_COLUMN_COUNT = 20;
+const MIN_PROSE_WORD_COUNT = 6;
 
 /** Offsets into `SourceText.text`, with the index of the line that holds `start`. */
 export interface Span {
@@ -77,9 +78,14 @@ export function findCell(source: SourceText, span: Span): Cell | undefined {
   return source.rows[span.line]?.slice(0, MAX_COLUMN_COUNT).find((cell) => cell.end > span.start);
 }
 
+/** Returns the folded text that precedes `span`, including line breaks. */
+export function getLinesBefore(source: SourceText, span: Span): string {
+  return source.folded.slice(Math.max(0, span.start - CONTEXT_LENGTH), span.start);
+}
+
 /** Returns the folded text that precedes `span` on its line. */
 export function getTextBefore(source: SourceText, span: Span): string {
-  const text = source.folded.slice(Math.max(0, span.start - CONTEXT_LENGTH), span.start);
+  const text = getLinesBefore(source, span);
   return text.slice(text.lastIndexOf('\n') + 1);
 }
 
@@ -117,6 +123,17 @@ export function removeOverlaps<Item extends Span>(
     accepted.push(candidate);
   }
   return sortSpans(accepted);
+}
+
+/** Returns the lines that hold a sentence: many words outside the tokens of `tokenMask` in one cell. */
+export function findProseLines(source: SourceText, tokenMask: Uint8Array): Set<number> {
+  const wordCounts = new Map<Cell, number>();
+  for (const { cell, key, start } of source.words) {
+    if (!tokenMask[start] && /^[a-z]{2,}$/.test(key)) wordCounts.set(cell, (wordCounts.get(cell) ?? 0) + 1);
+  }
+  return new Set(
+    [...wordCounts].filter(([, count]) => count >= MIN_PROSE_WORD_COUNT).map(([{ line }]) => line),
+  );
 }
 
 /** Counts the sides of `span` (0 to 2) that touch a word outside every token of `tokenMask`. */

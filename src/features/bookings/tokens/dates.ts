@@ -22,6 +22,7 @@ export interface DateToken extends Span {
 type Groups = Partial<Record<string, string>>;
 
 const MAX_YEAR_DISTANCE = 2;
+const ROUTE_START = /\b([a-z]{3})(?:(?: \d\d:\d\d)? ?-?[>→»✈] ?|-)$/;
 
 function joinNames(names: Map<string, number>): string {
   return [...names.keys()].sort((a, b) => b.length - a.length).join('|');
@@ -98,13 +99,22 @@ function isDayAndMonth(source: SourceText, span: Span): boolean {
   return span.end - span.start >= 5 && (isIntroduced || /^.{1,8}\d[:h]\d\d/.test(getTextAfter(source, span)));
 }
 
+/** In `LHR > VIE 5 Jun`, the word that matched as a weekday is the destination. */
+function removeAirportCode(source: SourceText, match: RegExpExecArray): { span: Span; groups: Groups } {
+  const groups: Groups = match.groups ?? {};
+  const span = createSpan(source, match.index, match[0].length);
+  const origin =
+    groups.weekday?.length === 3 ? ROUTE_START.exec(getTextBefore(source, span))?.[1] : undefined;
+  if (!origin || MONTH_BY_NAME.has(origin)) return { span, groups };
+  return { span: { ...span, start: span.start + 3 }, groups: { ...groups, weekday: undefined } };
+}
+
 /** Finds the dates of `source`. `3 - 6 Jun 2027` gives two adjacent tokens. */
 export function findDates(source: SourceText, referenceDate: string): DateToken[] {
   const referenceYear = Number(referenceDate.slice(0, 4));
   const candidates = DATE_PATTERNS.flatMap((pattern) => [...source.folded.matchAll(pattern)]).flatMap(
     (match) => {
-      const groups: Groups = match.groups ?? {};
-      const span = createSpan(source, match.index, match[0].length);
+      const { span, groups } = removeAirportCode(source, match);
       const date = readDate(span, groups, referenceYear);
       const endDay = groups.endDay ? Number(groups.endDay) : undefined;
       const isValidRange = endDay === undefined || (endDay > date.day && endDay <= 31);

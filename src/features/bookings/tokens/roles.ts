@@ -1,5 +1,6 @@
 import type { DateToken } from './dates';
 import type { TimeToken } from './times';
+import { isHeaderText, isLabelText } from '../text/labelBlocks';
 import { findPhrases, type PhraseMatch, type PhraseTable } from '../text/phrases';
 import {
   findCell,
@@ -9,22 +10,24 @@ import {
   removeOverlaps,
   sortSpans,
   type SourceText,
+  type Span,
 } from '../text/sourceText';
 
 /** Labels of dates and times that belong to the purchase, the customer or the terms. */
-export const UNRELATED_LABELS = `
-  issued, issue|booking|order|purchase|payment|invoice|transaction|print|birth date, printed, sent, dob, born,
-  date of issue|booking|purchase|birth, booked|reserved|purchased|ordered|paid|created|made|confirmed|charged on,
-  payment, paid, zahlung, bestellt, paiement, pago, pagamento, confirmation date,
-  updated, generated, due, expires, expiry, expiration, cancel, cancelled, canceled, cancellation, cancellations,
-  refund, refundable, book|pay by|before, offer|sale ends, before|prior-to arrival|check-in|departure,
-  gebucht, buchungsdatum, bestelldatum, kaufdatum, rechnungsdatum, ausstellungsdatum, ausgestellt, geburtsdatum,
+export const UNRELATED_LABELS = `issued,
+  issue|booking|order|purchase|payment|invoice|transaction|print|birth date, printed, sent, dob, born,
+  date of issue|booking|purchase|birth,
+  booked|reserved|purchased|ordered|paid|created|made|confirmed|charged on, payment, paid, zahlung,
+  bestellt, paiement, pago, pagamento, confirmation date, updated, generated, due, expires, expiry,
+  expiration, cancel, cancelled, canceled, cancellation, cancellations, refund, refundable,
+  book|pay by|before, offer|sale ends, before|prior-to arrival|check-in|departure, gebucht, buchungsdatum,
+  bestelldatum, kaufdatum, rechnungsdatum, ausstellungsdatum, ausgestellt, geburtsdatum,
   buchung|bestellung|buchungsbestätigung|reservierungsbestätigung vom, stornierbar, stornierung, stornieren,
   émis, réservé|payé|acheté|effectuée|commandé le, date d-émission|d-achat, annulation, annuler, annulable,
-  date de la| réservation|commande|naissance, commande du,
-  emitido, fecha de la| compra|emisión|nacimiento, cancelación, cancelar, reservado|realizada el|em,
-  data da|de compra|emissão|nascimento, cancelamento,
-  emesso, prenotato|effettuata|acquistato il, data di|d| emissione|acquisto|nascita|ordine, cancellazione, cancellare`;
+  date de la| réservation|commande|naissance, commande du, emitido, fecha de la| compra|emisión|nacimiento,
+  cancelación, cancelar, reservado|realizada el|em, data da|de compra|emissão|nascimento, cancelamento,
+  emesso, prenotato|effettuata|acquistato il, data di|d| emissione|acquisto|nascita|ordine, cancellazione,
+  cancellare`;
 
 export type WithRole<Token, Role> = Token & { role?: Role | 'unrelated' };
 type Label<Role> = PhraseMatch<Role | 'unrelated'>;
@@ -47,13 +50,18 @@ const MAX_TABLE_LINES = 4;
 const CLAUSE = /^( [a-z']+){2,12} ?$/;
 const SENTENCE_END = /[a-z]{4}[.!?]\s/;
 
+function isCaption(source: SourceText, label: Span): boolean {
+  const restOfLine = getTextAfter(source, label);
+  return /^[^\d.]{0,12}$/.test(restOfLine) || isHeaderText(restOfLine);
+}
+
 /** Returns the labels that head columns: those of the last line, or those stacked one per line. */
 function getHeader<Role>(source: SourceText, labels: Label<Role>[]): Label<Role>[] {
   const header: Label<Role>[] = [];
   let next: Label<Role> | undefined;
   for (const label of [...labels].reverse()) {
     const gap = next ? getTextBetween(source, label, next) : '';
-    if (SENTENCE_END.test(gap) || (gap.includes('\n') && /\w/.test(gap))) break;
+    if (SENTENCE_END.test(gap) || (gap.includes('\n') && /\w/.test(gap) && !isLabelText(gap))) break;
     // A bilingual caption such as `DU / FROM` heads one column.
     if (label.value !== next?.value) header.push(label);
     next = label;
@@ -64,18 +72,24 @@ function getHeader<Role>(source: SourceText, labels: Label<Role>[]): Label<Role>
 /** Pairs the header's labels with the values below them. Returns false when the group is no table. */
 function assignColumnRoles<Role>(source: SourceText, { labels, values }: LabelGroup<Role>): boolean {
   const header = getHeader(source, labels);
-  const headerLine = header.at(-1)?.line ?? 0;
-  if (header.length < 2 || values[0]?.line === headerLine) return false;
+  const [previous, last] = header.slice(-2);
+  if (!previous || !last) return false;
+  // `Check-in / Check-out: 15:00 / 11:00` is a table on one line.
+  const isInline = values[0]?.line === last.line;
+  if (isInline && /[\w\n]/.test(getTextBetween(source, previous, last))) return false;
+  const lastLine = isInline ? last.line : last.line + header.length + MAX_TABLE_LINES;
   let isTable = false;
   for (const kind of ['date', 'time']) {
-    const cells = values.filter((value) => value.kind === kind && value.line <= headerLine + MAX_TABLE_LINES);
+    const cells = values.filter((value) => value.kind === kind && value.line <= lastLine);
     const columns =
-      cells.length < header.length ? header.filter(({ value }) => value !== 'unrelated') : header;
+      cells.length < header.length && !isInline
+        ? header.filter(({ value }) => value !== 'unrelated')
+        : header;
     if (cells.length < columns.length || columns.length === 0) continue;
     cells.forEach((cell, index) => (cell.role = columns[index]?.value));
     isTable = true;
   }
-  return isTable || header[0]?.line === headerLine;
+  return isTable || (!isInline && previous.line === last.line);
 }
 
 /** Gives the last label's role to the first date and the first time on the line of its value. */
@@ -85,9 +99,8 @@ function assignLabelRole<Role>(source: SourceText, { labels, values }: LabelGrou
   const gap = getTextBetween(source, label, first);
   if (gap.length > MAX_GAP_LENGTH || SENTENCE_END.test(gap)) return;
   if (first.line > label.line) {
-    const isCaption = /^[^\d.]{0,12}$/.test(getTextAfter(source, label));
     const startsLine = getTextBefore(source, first).length <= MAX_GAP_LENGTH / 2;
-    if (!isCaption || !startsLine || first.line > label.line + 1) return;
+    if (!isCaption(source, label) || !startsLine || first.line > label.line + 1) return;
   }
   // In `cancel free of charge until the day of arrival, 18:00`, the first label decides.
   const previous = labels.at(-2);
@@ -116,6 +129,19 @@ function assignAlignedRoles<Role>(source: SourceText, labels: Label<Role>[], val
   }
 }
 
+function groupByLabel<Role>(source: SourceText, tokens: (Label<Role> | Value<Role>)[]): LabelGroup<Role>[] {
+  const groups: LabelGroup<Role>[] = [];
+  tokens.forEach((token, index) => {
+    const group = groups.at(-1);
+    // A label's word in a table's row, as in `Departing NCL, Newcastle Airport`, does not end the table.
+    const isInRow = group?.values.at(-1)?.line === token.line && tokens[index + 1]?.line !== token.line;
+    if ('kind' in token) group?.values.push(token);
+    else if (group?.values.length === 0) group.labels.push(token);
+    else if (!isInRow || isCaption(source, token)) groups.push({ labels: [token], values: [] });
+  });
+  return groups;
+}
+
 /** Finds the labels of `vocabulary`, and sets the `role` of each date and time that one describes. */
 export function assignRoles<Role>(
   source: SourceText,
@@ -124,14 +150,7 @@ export function assignRoles<Role>(
 ): LabeledTokens<Role> {
   const labels = removeOverlaps(source, findPhrases(source.words, vocabulary), [...dates, ...times]);
 
-  const groups: LabelGroup<Role>[] = [];
-  for (const token of sortSpans([...labels, ...dates, ...times])) {
-    const group = groups.at(-1);
-    if ('kind' in token) group?.values.push(token);
-    else if (group?.values.length === 0) group.labels.push(token);
-    else groups.push({ labels: [token], values: [] });
-  }
-  for (const group of groups) {
+  for (const group of groupByLabel<Role>(source, sortSpans([...labels, ...dates, ...times]))) {
     if (!assignColumnRoles(source, group)) assignLabelRole(source, group);
   }
   assignAlignedRoles<Role>(source, labels, [...dates, ...times]);

@@ -1,7 +1,7 @@
 import {
   createSpan,
+  getLinesBefore,
   getTextAfter,
-  getTextBefore,
   getTextBetween,
   removeOverlaps,
   type SourceText,
@@ -24,11 +24,11 @@ interface TimeFormat {
   context?: { before: RegExp; after: RegExp };
 }
 
-const START = String.raw`(?<![\d£$€+]|\d[:.,]|[a-su-z]|[^\d]t|(?:gmt|utc) ?-)`;
+const START = String.raw`(?<![\d£$€+]|\d[:.,]|\b[a-z]{1,3}|(?:gmt|utc) ?-)`;
 const MERIDIEM = String.raw`(?: {0,2}(?<meridiem>[ap])\.? ?m\b\.?|(?<shortMeridiem>[ap])\b)`;
 const NOT_AMOUNT = String.raw`(?!\d|[.,]\d| ?(?:[%€£$]|eur|gbp|usd|chf|kg|km))`;
 const TIME_PREFIX =
-  /\b(at|from|until|by|after|before|time|dep\w*|arr\w*|board\w*|check.?(in|out)|um|ab|bis|uhrzeit|beginn|abflug|ankunft|las|hora|salida|llegada|as|das|ore|ora|orario|d?alle|le|partenza)[.:]? {0,2}$/;
+  /\b(at|from|until|by|after|before|time|dep\w*|arr\w*|board\w*|check.?(in|out)|um|ab|bis|uhrzeit|beginn|abflug|ankunft|las|hora|salida|llegada|as|das|ore|ora|orario|d?alle|le|partenza)[.:]?\s{0,2}$/;
 const TIME_WINDOW_GAP =
   /^ ?(-|~|to|and|until|till|bis|und|et|a|as|y|e|(hasta|a|y) las|ate( as)?|alle|e le|jusqu'a) ?$/;
 
@@ -47,11 +47,15 @@ const TIME_FORMATS: TimeFormat[] = [
   { pattern: compile(String.raw`(?<hour>\d\d?):(?<minute>\d\d)(?::\d\d)?(?!\d)(?: ?(?:h|hrs?|uhr)\b)?`) },
   { pattern: compile(String.raw`(?<hour>\d\d?)(?:h| h )(?<minute>\d\d)\b(?! ?(?:m|mins?)\b)`) },
   { pattern: compile(String.raw`(?<hour>\d\d?)(?:\.(?<minute>\d\d))? ?uhr\b`) },
-  { pattern: compile(String.raw`(?:12 ?)?(?:noon|midday|(?<=a )midi|mediodia|meio-dia|mezzogiorno)\b`) },
+  {
+    pattern: compile(
+      String.raw`(?:12 ?)?(?:noon|midday|(?<=(?:a|avant) )midi|mediodia|meio-dia|mezzogiorno)\b`,
+    ),
+  },
   {
     pattern: compile(String.raw`(?<hour>\d\d?)\.(?<minute>\d\d)${NOT_AMOUNT}`),
     context: {
-      before: new RegExp(String.raw`${TIME_PREFIX.source}|\d\.\d\d ?- ?$`),
+      before: new RegExp(String.raw`${TIME_PREFIX.source}|\d\.\d\d ?- ?$|20\d\d[, -]{1,3}$`),
       after: /^ ?(h\b|hrs|- ?\d\d?\.\d\d)/,
     },
   },
@@ -73,7 +77,7 @@ const TIME_FORMATS: TimeFormat[] = [
     ),
     context: {
       before:
-        /(\b(hk\d|dep|departs?|departure|arr|arrives?|arrival|boarding|time)[.:]?|\b\d\d ?[a-z]{3}( ?\d\d)?|(^|\D |hk\d {1,2})\d{4} ?-?) {0,2}$/,
+        /(\b(hk\d|dep|departs?|departure|arr|arrives?|arrival|boarding|time)[.:]?|\b\d\d ?[a-z]{3}( ?\d\d)?|(^|\n|\D |hk\d {1,2})\d{4} ?-?)\s{0,2}$/,
       after: /^( ?(hrs?|h)\b|( ?- ?| {1,2})([01]\d|2[0-3])[0-5]\d\b(?![- ]\d{3}))/,
     },
   },
@@ -100,14 +104,20 @@ export function findTimes(source: SourceText, claimed: Span[]): TimeToken[] {
       const time = readTime(match.groups ?? {});
       const textAfter = getTextAfter(source, span);
       const isInContext =
-        !context || context.before.test(getTextBefore(source, span)) || context.after.test(textAfter);
+        !context || context.before.test(getLinesBefore(source, span)) || context.after.test(textAfter);
       return time && isInContext
         ? [{ ...span, kind: 'time', time, dayOffset: readDayOffset(textAfter) }]
         : [];
     }),
   );
-  // `8:20pm / 20:20` is one time.
+  const getText = ({ start, end }: Span): string => source.folded.slice(start, end);
+  const colonLines = new Set(
+    candidates.filter((token) => getText(token).includes(':')).map(({ line }) => line),
+  );
   return removeOverlaps(source, candidates, claimed).filter((token, index, times) => {
+    // Beside `07:12`, `1742` is a flight number.
+    if (colonLines.has(token.line) && /^\d{4}$/.test(getText(token))) return false;
+    // `8:20pm / 20:20` is one time.
     const previous = times[index - 1];
     return previous?.time !== token.time || !/^ ?[/(] ?$/.test(getTextBetween(source, previous, token));
   });
@@ -118,7 +128,7 @@ export function joinTimeWindows(source: SourceText, times: TimeToken[]): TimeTok
   const windows: TimeToken[] = [];
   for (const token of times) {
     const previous = windows.at(-1);
-    if (previous && TIME_WINDOW_GAP.test(getTextBetween(source, previous, token))) {
+    if (previous && !previous.endTime && TIME_WINDOW_GAP.test(getTextBetween(source, previous, token))) {
       windows[windows.length - 1] = { ...previous, end: token.end, endTime: token.time };
     } else {
       windows.push(token);

@@ -1,0 +1,100 @@
+import { joinRecognizedLines } from '..';
+import { joinCalendarTiles } from '../text/calendarTiles';
+import { cleanLines } from '../text/cleanLines';
+import { foldText } from '../text/foldText';
+import { pairLabelBlocks } from '../text/labelBlocks';
+import { createVocabulary, expandPhrases, findPhrases } from '../text/phrases';
+import { createSourceText } from '../text/sourceText';
+
+function createLine(text, left, top, height = 20) {
+  return { text, frame: { left, top, width: 80, height } };
+}
+
+describe('joinRecognizedLines', () => {
+  it('rebuilds rows from blocks that are in column order', () => {
+    const lines = [
+      createLine('To', 200, 2),
+      createLine('LIS', 200, 29),
+      createLine('From', 0, 0),
+      createLine('LHR', 0, 31),
+    ];
+
+    expect(joinRecognizedLines(lines)).toBe('From  To\nLHR  LIS');
+  });
+
+  it('keeps stacked lines apart beside a tall one', () => {
+    const lines = [createLine('LHR', 0, 0, 60), createLine('Gate', 200, 5), createLine('A26', 200, 35)];
+
+    expect(joinRecognizedLines(lines)).toBe('LHR  Gate\nA26');
+  });
+
+  it('returns an empty text for no lines', () => {
+    expect(joinRecognizedLines([])).toBe('');
+  });
+});
+
+describe('cleanLines', () => {
+  it.each([
+    ['a status bar', '21:47 5G 64%\nGate A26'],
+    ['a mail envelope', 'From: desk@example.com\nDate: 7 Jan 2027\nGate A26'],
+    ['quoting and emphasis', '> *Gate A26*'],
+    ['an advertisement', 'Gate A26\nRome from £35'],
+    ['opening hours', 'Gate A26\nCall us Mon-Fri 08:00 - 20:00'],
+  ])('removes %s', (_, text) => {
+    expect(cleanLines(text)).toEqual(['Gate A26']);
+  });
+
+  it('keeps the From and Date fields of an itinerary', () => {
+    expect(cleanLines('From: London\nDate: 14 Jul')).toEqual(['From: London', 'Date: 14 Jul']);
+  });
+
+  it('writes every column gap as two spaces', () => {
+    expect(cleanLines('a\tb | c     d')).toEqual(['a  b  c  d']);
+  });
+});
+
+describe('layout', () => {
+  it('pairs a block of labels with the block of values', () => {
+    expect(pairLabelBlocks(['From', 'To', 'Seat', 'LHR', 'LIS', '21A'])).toEqual([
+      'From: LHR',
+      'To: LIS',
+      'Seat: 21A',
+    ]);
+  });
+
+  it('joins the days and months of adjacent calendar tiles', () => {
+    expect(joinCalendarTiles(['30  2', 'MAY  JUNE'])).toEqual(['30 MAY  2 JUNE']);
+  });
+});
+
+describe('folding', () => {
+  it('keeps the length of the text', () => {
+    expect(foldText('İzmir Straße Tromsø')).toBe('izmir strase tromso');
+  });
+
+  it('repairs O/0 and I/1 in the folded text only', () => {
+    expect(createSourceText('1O 0ct 2O27 l5:OO')).toMatchObject({
+      text: '1O 0ct 2O27 l5:OO',
+      folded: '10 oct 2027 15:00',
+    });
+  });
+});
+
+describe('phrases', () => {
+  it('expands alternatives and optional words', () => {
+    expect(expandPhrases('booking code|number|, réf')).toEqual([
+      'booking code',
+      'booking number',
+      'booking',
+      'ref',
+    ]);
+  });
+
+  it('prefers the longest phrase', () => {
+    const vocabulary = createVocabulary({ start: 'boarding', end: 'boarding ends' });
+
+    expect(findPhrases(createSourceText('Boarding ends').words, vocabulary)).toMatchObject([
+      { value: 'end' },
+    ]);
+  });
+});
