@@ -18,6 +18,7 @@ from coincide.trips.service import enqueue_overlap_job
 from coincide.users.models import User
 from dev import seed_data
 from dev.seed_data import SeedTrip
+from dev.seed_documents import insert_documents
 
 
 def seed_database(context: AppContext) -> None:
@@ -35,6 +36,10 @@ def seed_database(context: AppContext) -> None:
             build_trip(trip, users[trip.owner], circles.get(trip.audience), today) for trip in seed_data.TRIPS
         ]
         session.add_all(trips)
+        session.flush()
+        insert_documents(
+            session, context.adapters.file_storage, trip=trips[0], guest_name=main_user.display_name
+        )
         send_friend_request(session, sender_id=users[seed_data.REQUEST_SENDER].id, recipient_id=main_user.id)
         enqueue_overlap_job(session, trips[0])
 
