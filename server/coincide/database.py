@@ -9,6 +9,9 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 3
+# Every statement is a short index look-up. With PostgreSQL's defaults, the planner starts parallel
+# workers and scans whole tables for a viewer with hundreds of friends.
+PLANNER_OPTIONS = "-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1"
 
 CreatedAt = Annotated[datetime, mapped_column(server_default=func.now())]
 UserId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
@@ -43,5 +46,5 @@ def create_database_engine(database_url: str, *, is_autocommit: bool = False) ->
         skip_autocommit_rollback=True,
         # Statement parameters hold e-mail addresses and notes, which must not reach the logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": PLANNER_OPTIONS},
     )

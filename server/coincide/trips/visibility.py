@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import BindParameter, Select, exists, or_, select, union_all
+from sqlalchemy import BindParameter, Select, and_, or_, select, union_all
 from sqlalchemy.orm import Session
 
 from coincide.circles.models import CircleMember
@@ -19,17 +19,15 @@ _VIEWER_OWNER_PAIRS = union_all(
 ).subquery("viewer_owner_pairs")
 VIEWER_ID = _VIEWER_OWNER_PAIRS.c.viewer_id
 
-# A check constraint guarantees that circle_id is NULL unless visibility is "circle".
+# A check constraint guarantees that circle_id is NULL unless visibility is "circle". Membership is a
+# join, because PostgreSQL evaluates an EXISTS under OR by hashing the whole circle_members table.
 _VISIBLE_TRIPS = (
     select(Trip)
     .join(_VIEWER_OWNER_PAIRS, _VIEWER_OWNER_PAIRS.c.owner_id == Trip.owner_id)
-    .where(
-        or_(
-            Trip.owner_id == VIEWER_ID,
-            Trip.visibility == "everyone",
-            exists().where(CircleMember.circle_id == Trip.circle_id, CircleMember.user_id == VIEWER_ID),
-        )
+    .outerjoin(
+        CircleMember, and_(CircleMember.circle_id == Trip.circle_id, CircleMember.user_id == VIEWER_ID)
     )
+    .where(or_(Trip.owner_id == VIEWER_ID, Trip.visibility == "everyone", CircleMember.user_id.is_not(None)))
 )
 
 
