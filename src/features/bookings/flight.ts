@@ -43,9 +43,7 @@ function findLocator(source: SourceText, claimed: Span[]): string | undefined {
   const locators = candidates.filter(({ code }) => AIRLINE_LOCATOR.test(code));
   const airlineEnds = new Set(findPhrases(source.words, getAirlineTable()).map(({ end }) => end));
   const airlineLocator = locators.find(
-    ({ label }) =>
-      airlineEnds.has(label.start - 1) ||
-      /airline/.test(source.folded.slice(Math.max(0, label.start - 8), label.end)),
+    ({ label }) => airlineEnds.has(label.start - 1) || source.folded.startsWith('airline', label.start),
   );
   return (airlineLocator ?? locators[0] ?? candidates[0])?.code;
 }

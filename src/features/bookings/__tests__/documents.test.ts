@@ -29,6 +29,10 @@ describe('parseHotelBooking', () => {
     });
   });
 
+  it.each(['Sea View Hotel', 'Hotel 1898', 'Hilton Boston Back Bay'])('accepts the name %s', (name) => {
+    expect(parseHotelBooking(`View booking\n${name}\n${stayText}`, options).name).toBe(name);
+  });
+
   it('ignores coordinates that are out of range', () => {
     expect(parseHotelBooking(`${stayText}\n98.7100, -9.1350`, options).lat).toBeUndefined();
   });

@@ -32,6 +32,8 @@ const OTHER_NUMBER_SUFFIX = /^ ?(kg|lbs?|mins?|hrs?|hours?|days?|miles|eur|gbp|u
 const OPERATING_CARRIER =
   /\b(operated (by|as)|durchgefuhrt (von|durch)|(opere|effectue) par|operado (por|pela)|operato da|codeshare)\b[^\d]*$/;
 const WORD_PREFIX = /^(AB|AM|AN|AT|BY|DA|DE|DI|DO|EL|EM|EN|IN|IS|LE|NO|NR|OF|ON|OR|TO|UM|UP)$/;
+const NUMBER_AFTER_AIRLINE = /^ {1,2}(?:flight )?#?(\d{2,4}|\d$)\b(?![:.,/%-]\d| [a-z]{4})/;
+const TERMINAL = /^T\d$/;
 const CODESHARE_GAP = /^ ?[/(] ?$/;
 
 function createToken(span: Span, airlineCode: string, digits: string, weight: number): FlightToken {
@@ -39,80 +41,66 @@ function createToken(span: Span, airlineCode: string, digits: string, weight: nu
   return { ...span, kind: 'flight', flightNo: `${airlineCode}${number}`, weight: number ? weight : 0 };
 }
 
-/** Reads `0S` and `E1` as OS and EI, where only the repaired prefix is an airline's. */
-function repairPrefix(prefix: string): string {
-  const repairedPrefix = prefix.replace('0', 'O').replace('1', 'I');
-  return prefix.length === 2 && !findAirlineCode(prefix) && findAirlineCode(repairedPrefix)
-    ? repairedPrefix
-    : prefix;
+/** Reads `El` as EI and `0S` as OS. A trailing zero stays, because codes such as N0 exist. */
+function repairPrefix(source: SourceText, printedPrefix: string): string {
+  const prefix = (source.hasMixedCase ? printedPrefix.replace('l', 'I') : printedPrefix).toUpperCase();
+  return findAirlineCode(prefix) ? prefix : prefix.replace(/^0/, 'O');
 }
 
+/** Finds `BA 492` and `EZY2815`. An airline that the index lacks only lowers the weight. */
 function findDesignators(source: SourceText, tokenMask: Uint8Array): FlightToken[] {
   return [...source.text.matchAll(DESIGNATOR)].flatMap((match) => {
     const [matchedText, printedPrefix = '', separator, digits = '', suffix = ''] = match;
-    const prefix = repairPrefix(
-      (source.hasMixedCase ? printedPrefix.replace('l', 'I') : printedPrefix).toUpperCase(),
-    );
     if (source.hasMixedCase && /[a-km-z]/.test(printedPrefix + suffix)) return [];
     const span = createSpan(source, match.index, matchedText.length);
-    const airlineCode = findAirlineCode(prefix);
-    const isLabeled = FLIGHT_LABEL.test(getLinesBefore(source, span));
-    if (prefix.length === 3 && (!airlineCode || digits.length < 2 || (separator && tokenMask[span.start])))
-      return [];
-    if (isLabeled && (airlineCode || digits.length > 2))
-      return [createToken(span, airlineCode ?? prefix, digits, 3)];
+    const prefix = repairPrefix(source, printedPrefix);
+    const knownCode = findAirlineCode(prefix);
+    const isIcaoCode = knownCode && digits.length > 1 && !(separator && tokenMask[span.start]);
+    if (prefix.length === 3 && !isIcaoCode) return [];
+
+    const isLabeled = FLIGHT_LABEL.test(getLinesBefore(source, span)) && (knownCode || digits.length > 2);
+    if (isLabeled) return createToken(span, knownCode ?? prefix, digits, 3);
 
     // `A321`, `B12` and `2H30` are an aircraft, a gate and a duration.
     const isShortCode = /\d/.test(prefix) && digits.length < 3 && (!separator || /^\d/.test(prefix));
     if (isShortCode || OTHER_NUMBER_SUFFIX.test(source.text.slice(span.end, span.end + 8))) return [];
-    if (OTHER_NUMBER_LABEL.test(getTextBefore(source, span)) || /^T\d$/.test(prefix)) return [];
-    const weight = (airlineCode ? 2 : 0) + Number(digits.length > 2 || (!separator && Boolean(airlineCode)));
-    const prosePenalty = separator ? countProseNeighbors(source, span, tokenMask) : 0;
-    return [
-      createToken(
-        span,
-        airlineCode ?? prefix,
-        digits,
-        weight - prosePenalty * (WORD_PREFIX.test(prefix) ? 2.25 : 0.75),
-      ),
-    ];
+    if (OTHER_NUMBER_LABEL.test(getTextBefore(source, span)) || TERMINAL.test(prefix)) return [];
+
+    const weight = (knownCode ? 2 : 0) + Number(digits.length > 2 || (!separator && Boolean(knownCode)));
+    const proseCount = separator ? countProseNeighbors(source, span, tokenMask) : 0;
+    const penalty = proseCount * (WORD_PREFIX.test(prefix) ? 2.25 : 0.75);
+    return createToken(span, knownCode ?? prefix, digits, weight - penalty);
   });
 }
 
-/** Finds `Delta 1187`, and `Flight 1187` in a text that names its airline. */
+/** Finds `Delta 1187`. */
 function findNamedFlights(source: SourceText, airlines: PhraseMatch<AirlineName>[]): FlightToken[] {
-  const namedFlights = airlines.flatMap((airline) => {
-    const match = /^ {1,2}(?:flight )?#?(\d{2,4}|\d$)\b(?![:.,/%-]\d| [a-z]{4})/.exec(
-      getTextAfter(source, airline),
-    );
-    return match
-      ? [
-          createToken(
-            { ...airline, end: airline.end + match[0].length },
-            airline.value.iataCode,
-            match[1] ?? '',
-            2,
-          ),
-        ]
-      : [];
+  return airlines.flatMap(({ value, ...span }) => {
+    const [matchedText, digits = ''] = NUMBER_AFTER_AIRLINE.exec(getTextAfter(source, span)) ?? [];
+    if (!matchedText) return [];
+    return createToken({ ...span, end: span.end + matchedText.length }, value.iataCode, digits, 2);
   });
-  const documentAirline =
-    airlines.find(({ value }) => !value.isShortName) ?? airlines.find(({ line }) => line === 0);
-  if (!documentAirline) return namedFlights;
+}
+
+/** Finds `Flight 1187`, and `1187` in a column headed `Flight`, in a text that names its airline. */
+function findBareFlights(source: SourceText, airlines: PhraseMatch<AirlineName>[]): FlightToken[] {
+  const airline =
+    airlines.find(({ value }) => !value.isShortName) ??
+    airlines.find(
+      (name) => name.line === 0 || getTextBefore(source, name) + getTextAfter(source, name) === '',
+    );
+  if (!airline) return [];
   const labeledNumbers = [...source.folded.matchAll(BARE_NUMBER)].map((match) => ({
     ...createSpan(source, match.index, match[0].length),
     text: match[1] ?? '',
   }));
-  const columnNumbers = source.rows
-    .flat()
-    .filter(
-      ({ text, line, column }) =>
-        /^\d{2,4}$/.test(text) && FLIGHT_HEADER.test(source.rows[line - 1]?.[column]?.text ?? ''),
-    );
-  const bareFlights = [...labeledNumbers, ...columnNumbers].map(({ text, ...span }) =>
-    createToken(span, documentAirline.value.iataCode, text, 2),
+  const columnNumbers = source.rows.flat().filter(({ text, line, column }) => {
+    const header = source.rows[line - 1]?.[column]?.text ?? '';
+    return /^\d{2,4}$/.test(text) && FLIGHT_HEADER.test(header);
+  });
+  return [...labeledNumbers, ...columnNumbers].map(({ text, ...span }) =>
+    createToken(span, airline.value.iataCode, text, 2),
   );
-  return [...namedFlights, ...bareFlights];
 }
 
 /** Finds the marketing carriers' flight numbers. `knownSpans` are the words that are not prose. */
@@ -125,6 +113,7 @@ export function findFlightNumbers(source: SourceText, knownSpans: Span[], claime
   const candidates = [
     ...findDesignators(source, createMask(source, [...knownSpans, ...airlines])),
     ...findNamedFlights(source, airlines),
+    ...findBareFlights(source, airlines),
   ];
   const flights = removeOverlaps(
     source,

@@ -45,13 +45,17 @@ const REWARDS = {
   flightWithTime: 2.5,
 };
 
-/** Compares without years, and accepts either order of an ambiguous day and month. */
+/** Compares two dates without years: 1 day earlier to 2 days later, possibly across a month's end. */
+function isWithinFlightDuration(dayDifference: number, monthDifference: number): boolean {
+  return monthDifference === 0 ? dayDifference >= -1 && dayDifference <= 2 : Math.abs(dayDifference) >= 26;
+}
+
 function canBeArrivalDate(departure: FlightDate, arrival: FlightDate): boolean {
-  const isNear = (depDay: number, depMonth: number, arrDay: number, arrMonth: number): boolean =>
-    depMonth === arrMonth ? arrDay - depDay >= -1 && arrDay - depDay <= 2 : Math.abs(arrDay - depDay) >= 26;
+  const dayDifference = arrival.day - departure.day;
+  const monthDifference = arrival.month - departure.month;
   return (
-    isNear(departure.day, departure.month, arrival.day, arrival.month) ||
-    (departure.isOrderAmbiguous && isNear(departure.month, departure.day, arrival.month, arrival.day))
+    isWithinFlightDuration(dayDifference, monthDifference) ||
+    (departure.isOrderAmbiguous && isWithinFlightDuration(monthDifference, dayDifference))
   );
 }
 
@@ -71,13 +75,12 @@ function readDates(dates: FlightDate[], route: Route): Pick<TokenRun, 'depDate' 
 }
 
 function readTimes(times: FlightTime[]): Pick<TokenRun, 'depTime' | 'arrTime' | 'boardingTime'> {
-  const findByRole = (role: string): FlightTime | undefined => times.find((time) => time.role === role);
   const unlabeledTimes = times.filter(({ role }) => !role);
-  const depTime = findByRole('departure') ?? unlabeledTimes[0];
+  const depTime = times.find(({ role }) => role === 'departure') ?? unlabeledTimes[0];
   const arrTime =
-    findByRole('arrival') ??
+    times.find(({ role }) => role === 'arrival') ??
     unlabeledTimes.find(({ start, time }) => depTime && start > depTime.start && time !== depTime.time);
-  return { depTime, arrTime, boardingTime: findByRole('boarding') };
+  return { depTime, arrTime, boardingTime: times.find(({ role }) => role === 'boarding') };
 }
 
 function readRun(tokens: Token[]): TokenRun | undefined {
@@ -153,7 +156,7 @@ function listRunsEndingAt(tokens: Token[], endIndex: number, isBoundary: boolean
     penalty += PENALTIES.line * (second.line - first.line);
     penalty += PENALTIES.gapCharacter * Math.max(0, second.start - first.end - MAX_FREE_GAP_LENGTH);
     const run = isBoundary[startIndex] && readRun(tokens.slice(startIndex, endIndex));
-    if (run) runs.push({ ...run, score: scoreFields(run) - penalty });
+    if (run) runs.push(Object.assign(run, { score: scoreFields(run) - penalty }));
   }
   return runs;
 }

@@ -1,0 +1,61 @@
+import { getAirportNameTable } from '../airports/airports';
+import { getCountryTable } from '../airports/countries';
+import { createLazyValue } from '../createLazyValue';
+import { isLabelText } from '../text/labelBlocks';
+import { expandPhrases, toPhraseKey } from '../text/phrases';
+
+const MAX_WORD_COUNT = 11;
+
+/** Words of headings, greetings and booking sites. */
+const BOILERPLATE_WORDS = `
+  book, booked, booking, bookings, reservation, reservations, reserved, reserva, reservas, itinerary, summary,
+  details, detalles, detalhes, dettagli, receipt, invoice, voucher, policy, policies, rules, reviews, address,
+  ticket, tickets, eintrittskarte, billet, billets, entrada, entradas, boleto, bilhete, ingresso, biglietto,
+  check in|out, checkin, checkout, total, adult, adults, party of, table for, host, hosted, team,
+  double|twin|single|king|queen|standard|deluxe room|bed|suite,
+  you, your, we, ihr, ihre, dein, deine, sie, votre, vos, vous, tu, tus, sua, seu, tua, tuo,
+  thank, thanks, dank, danke, merci, gracias, obrigado, obrigada, grazie,
+  regards, wishes, sincerely, grüße, grüßen, grüsse, cordialement, saludos, saluti,
+  airbnb, expedia, agoda, vrbo, hostelworld, hotels, bonvoy, honors, rewards, opentable, resy, thefork, quandoo,
+  tock, sevenrooms, ticketmaster, eventbrite, eventim, getyourguide, viator, klook, tiqets, tripadvisor`;
+
+/** Words that begin a button or a salutation, but may occur inside a name such as `Sea View Hotel`. */
+const LEADING_WORDS = `
+  add, back, calendar, change, contact, directions, done, download, get, help, manage, map, menu, modify, order,
+  price, print, privacy, rated, reserve, see, share, show, terms, my| trip|trips, upcoming, view, welcome,
+  sent, subject, fwd, dear, hi, hello, mr, mrs, ms, hallo, liebe, lieber, sehr, bonjour, hola, olá, ciao, gentile`;
+
+const BOILERPLATE_STEM = /conf[ie]rm|bestatig|buchung|reservierung|prenotazion|informa|cancel/;
+const COUNT = /\b(\d+ ?(x|nights?|guests?|people|person\w*|rooms?)|(page|seite|pagina) \d+)\b/;
+const FIELD_CONTENT = /[:@€£$?#%]|\d{5}|20[23]\d|^\d{3,} |www\.|\.com\b/i;
+
+const getBoilerplatePattern = createLazyValue(() => {
+  const [anywhere, leading] = [BOILERPLATE_WORDS, LEADING_WORDS].map((list) => expandPhrases(list).join('|'));
+  return new RegExp(String.raw`\b(${anywhere})\b|^(${leading})\b`);
+});
+
+export function isBoilerplate(text: string): boolean {
+  const key = toPhraseKey(text);
+  return [getBoilerplatePattern(), BOILERPLATE_STEM, COUNT].some((pattern) => pattern.test(key));
+}
+
+function isCityOrCountry(text: string): boolean {
+  const key = toPhraseKey(text);
+  const airports = getAirportNameTable().get(key) ?? [];
+  return (
+    airports.some(({ cityNameKeys }) => cityNameKeys.includes(key)) || Boolean(getCountryTable().get(key))
+  );
+}
+
+/** Removes the end of `Lyric Theatre, London` and of `United Center - Chicago, Illinois`. */
+export function removeCitySuffix(text: string): string {
+  const suffix = /(?:,| [-·•](?=.*,)) ([^,]+)(,[^,]+)?$/.exec(text);
+  return suffix && isCityOrCountry(suffix[1] ?? '') ? text.slice(0, suffix.index) : text;
+}
+
+/** Returns whether `text` can be the name of a hotel or a venue. */
+export function canBeName(text: string): boolean {
+  const isCapitalized = /^(\S+ ){0,2}\p{Lu}/u.test(text) && /\p{L}{3}/u.test(text);
+  if (!isCapitalized || text.split(' ').length > MAX_WORD_COUNT || FIELD_CONTENT.test(text)) return false;
+  return !isBoilerplate(text) && !isLabelText(text) && !text.split(',').every(isCityOrCountry);
+}
