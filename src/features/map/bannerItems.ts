@@ -1,7 +1,8 @@
 import { type SharedTrip } from '../../api/types';
+import { i18n } from '../../i18n/i18n';
 import { formatDateRange } from '../../utils/dateFormats';
 import { compareStartDates, type DateRange } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
+import { getFirstName, joinDetails } from '../../utils/text';
 import { getOverlapRange, type OverlapIndex } from '../overlaps/overlapIndex';
 import { formatOverlapTitle, formatSharedDates, formatVisitTitle } from '../overlaps/overlapTexts';
 
@@ -31,9 +32,14 @@ export function listBannerItems({ overlaps, visits }: OverlapIndex): BannerItem[
   return [...overlapItems, ...visitItems].sort(compareStartDates);
 }
 
-export function formatBannerItem(item: BannerItem): { title: string; subtitle: string } {
-  const { ownerName, city, title } = item.friendTrip;
-  return item.kind === 'overlap'
-    ? { title: formatOverlapTitle(ownerName, city.name), subtitle: formatSharedDates(item) }
-    : { title: formatVisitTitle(ownerName, city.name), subtitle: joinDetails(formatDateRange(item), title) };
+export function formatBannerItem(item: BannerItem, today: string): { title: string; subtitle: string } {
+  const { ownerName, city } = item.friendTrip;
+  if (item.kind === 'overlap') {
+    return { title: formatOverlapTitle(ownerName, city.name), subtitle: formatSharedDates(item) };
+  }
+  const title =
+    item.startDate > today
+      ? formatVisitTitle(ownerName, city.name)
+      : i18n.t('banner.currentVisit', { ns: 'map', name: getFirstName(ownerName), city: city.name });
+  return { title, subtitle: joinDetails(formatDateRange(item), item.friendTrip.title) };
 }

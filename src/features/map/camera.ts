@@ -8,7 +8,8 @@ import { type Coordinates, getWorldSize, projectCoordinates, type WorldPoint } f
 export const CITY_ZOOM = 5;
 
 const ZOOM_STEP = 0.05;
-const EDGE_MARGIN = 8;
+const HORIZONTAL_MARGIN = 8;
+const VERTICAL_MARGIN = 16;
 const MAX_FITTED_CITY_COUNT = 60;
 const POSITION_TOLERANCE = 6;
 
@@ -38,7 +39,7 @@ function getBoundingBox(boxes: PinBox[], zoom: number): PinBox {
 function canFitBoxes(boxes: PinBox[], zoom: number, frame: MapFrame): boolean {
   const { width, height } = getBoundingBox(boxes, zoom);
   const uncoveredHeight = frame.height - frame.topInset - frame.bottomInset;
-  return width + 2 * EDGE_MARGIN <= frame.width && height + 2 * EDGE_MARGIN <= uncoveredHeight;
+  return width + 2 * HORIZONTAL_MARGIN <= frame.width && height + 2 * VERTICAL_MARGIN <= uncoveredHeight;
 }
 
 function centerOnPoint({ x, y }: WorldPoint, zoom: number, frame: MapFrame): MapCamera {

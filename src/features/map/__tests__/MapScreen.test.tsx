@@ -1,11 +1,14 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
 import { REIMS, SYDNEY, VINCENNES } from './mapFixtures';
+import { Button } from '../../../components/Button';
 import { requestMapFocus } from '../../../stores/mapFocusStore';
+import { useSessionControls } from '../../../sync/AccountContext';
 import {
   buildFriendTrip,
   buildOverlap,
   buildOwnTrip,
+  buildProfile,
   getFutureDate,
   LISBON,
   LONDON,
@@ -109,6 +112,21 @@ describe('filters', () => {
     expect(await findButton('Paris · 1 trip')).toBeOnTheScreen();
   });
 
+  it('resets when the account changes', async () => {
+    function AccountSwitch() {
+      const { signIn } = useSessionControls();
+      const user = buildProfile({ id: 'user-leo' });
+      return <Button label="Switch account" onPress={() => signIn({ token: 'other-token', user })} />;
+    }
+    await renderApp({ services: { MapView: AccountSwitch } });
+    await chooseFilter(/^Dates/, /Next 30 days/);
+    await findButton('Dates: Next 30 days');
+
+    await pressButton('Switch account');
+
+    expect(await findButton('Dates: Next 90 days')).toBeOnTheScreen();
+  });
+
   it('blocks a custom range that ends before it starts', async () => {
     await renderMap({});
     await chooseFilter(/^Dates/, /Choose dates/);
@@ -125,7 +143,7 @@ describe('widening', () => {
     await renderMap({ friendTrips: [laterTrip] });
 
     expect(await findButton('Dates: Next 12 months')).toBeOnTheScreen();
-    expect(screen.getByText(/^Nothing in the next 90 days/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Nothing within 90 days/)).toBeOnTheScreen();
   });
 
   it('covers all upcoming trips after sign-up', async () => {
@@ -229,6 +247,12 @@ describe('banner', () => {
     await renderMap({ visits: [visit] });
 
     expect(await screen.findByText('Leo is coming to London')).toBeOnTheScreen();
+  });
+
+  it('says that a visitor has arrived', async () => {
+    await renderMap({ visits: [{ ...visit, startDate: getFutureDate(0) }] });
+
+    expect(await screen.findByText('Leo is in London')).toBeOnTheScreen();
   });
 
   it('shows a later item only in the list', async () => {

@@ -8,8 +8,9 @@ import { OptionRow } from '../../../components/OptionRow';
 import { Sheet } from '../../../components/Sheet';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useToday } from '../../../hooks/useToday';
-import { formatDateRange } from '../../../utils/dateFormats';
+import { formatDateRange, formatDay } from '../../../utils/dateFormats';
 import { DATE_PRESETS, type DateFilter, getBoundedRange, getFilterRange } from '../dateFilter';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 interface DateFilterChipProps {
   filter: DateFilter;
@@ -19,6 +20,7 @@ interface DateFilterChipProps {
 export function DateFilterChip({ filter, onSelect }: DateFilterChipProps): ReactNode {
   const { t } = useTranslation('map', { keyPrefix: 'dates' });
   const today = useToday();
+  const isNarrow = useIsNarrowScreen();
   const sheet = useDisclosure();
   const [isEditingRange, setIsEditingRange] = useState(false);
   const label = filter.kind === 'custom' ? formatDateRange(filter.range) : t(filter.kind);
@@ -37,7 +39,7 @@ export function DateFilterChip({ filter, onSelect }: DateFilterChipProps): React
     <>
       <FilterChip
         isActive
-        icon="calendar-outline"
+        icon={isNarrow ? undefined : 'calendar-outline'}
         label={label}
         accessibilityLabel={t('chip', { value: label })}
         onPress={openSheet}
@@ -56,7 +58,9 @@ export function DateFilterChip({ filter, onSelect }: DateFilterChipProps): React
                 role="radio"
                 title={t(kind)}
                 subtitle={
-                  kind === 'allUpcoming' ? undefined : formatDateRange(getFilterRange({ kind }, today))
+                  kind === 'allUpcoming'
+                    ? undefined
+                    : t('until', { date: formatDay(getFilterRange({ kind }, today).endDate) })
                 }
                 isSelected={filter.kind === kind}
                 onPress={() => selectFilter({ kind })}

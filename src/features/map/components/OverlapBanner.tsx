@@ -12,6 +12,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useToday } from '../../../hooks/useToday';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { MIN_TOUCH_SIZE, radii, shadows } from '../../../theme/metrics';
 import { joinDetails } from '../../../utils/text';
@@ -27,13 +28,14 @@ export const OverlapBanner = memo(function OverlapBanner({ overlapIndex }: { ove
   const navigation = useNavigation();
   const styles = useStyles();
   const isNarrow = useIsNarrowScreen();
+  const today = useToday();
   const sheet = useDisclosure();
   const { data: profile } = useProfile();
   const items = useMemo(() => listBannerItems(overlapIndex), [overlapIndex]);
   const [soonestItem] = items;
   if (!soonestItem) return null;
 
-  const { title, subtitle } = formatBannerItem(soonestItem);
+  const { title, subtitle } = formatBannerItem(soonestItem, today);
   const friend = getOwner(soonestItem.friendTrip);
 
   function openTrip({ tripId }: BannerItem): void {
@@ -85,7 +87,7 @@ export const OverlapBanner = memo(function OverlapBanner({ overlapIndex }: { ove
                 key={item.tripId + item.friendTrip.id}
                 leading={<Avatar person={getOwner(item.friendTrip)} />}
                 onPress={() => openTrip(item)}
-                {...formatBannerItem(item)}
+                {...formatBannerItem(item, today)}
               />
             )}
           />
