@@ -1,5 +1,5 @@
 const MAX_DISPLAY_LENGTH = 100;
-const LINK_PATTERN = /:\/\/|^\W?www\.|\.[a-z]{2,6}\/|\w@\w/i;
+const LINK_PATTERN = /:\/\/|^\W?www\.|\.[a-z]{2,12}\//;
 // What calendar apps and people write in place of, or next to, a meeting link.
 const MEETING_WORDS = new Set(
   'call cisco discord facetime google hangouts huddle jitsi join link meet meeting microsoft ms online phone remote skype slack teams via video virtual webex webinar whatsapp zoom'.split(
