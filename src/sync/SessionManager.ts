@@ -39,6 +39,7 @@ export class SessionManager {
     return this.runSerially(() => this.activateSession(null));
   }
 
+  /** Another user's data stays under that user's id. Only `signOut` deletes it. */
   signIn({ token, user }: Schemas['SignedIn']): Promise<void> {
     return this.runSerially(async () => {
       const { account } = this.store.getState();
@@ -47,11 +48,6 @@ export class SessionManager {
       await writeStoredSession(this.secureStore, session);
       if (account?.userId === user.id) useAuthStore.setState({ session, isExpired: false });
       else await this.activateSession(session, user);
-      // Unsynced edits stay under the previous user's id, and sync when that user signs in again.
-      if (account && account.userId !== user.id && account.queue.isEmpty()) {
-        await this.secureStore.setItem(PENDING_WIPE_KEY, account.userId);
-        await this.completePendingWipe();
-      }
     });
   }
 

@@ -39,7 +39,9 @@ export function useSyncStatus(): SyncStatus | null {
   const unreadableCount = useStore(useAccount().queue.store, (state) => state.unreadableNames.length);
   const waitingCount = entries.filter((entry) => !entry.rejectionCode).length;
   const refusedCount = entries.length - waitingCount + unreadableCount;
-  const isQueueSlow = useDelayedFlag(waitingCount > 0, SLOW_REQUEST_MS);
-  if (connection === 'online' && !isExpired && !isQueueSlow && refusedCount === 0) return null;
+  const hasProblem = connection !== 'online' || isExpired || refusedCount > 0;
+  // Waiting entries that were once shown stay shown until the queue is empty, also after reconnecting.
+  const isQueueShown = useDelayedFlag(waitingCount > 0, hasProblem ? 0 : SLOW_REQUEST_MS);
+  if (!hasProblem && !isQueueShown) return null;
   return { connection, isExpired, updatedAt, waitingCount, refusedCount };
 }
