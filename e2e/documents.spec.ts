@@ -114,6 +114,6 @@ test('a departure saved in Europe/Berlin reads the same in America/Denver', asyn
   const denverPage = await browser.newPage({ timezoneId: 'America/Denver' });
   await openAppAs(denverPage, owner, `/trips/${trip.id}`);
 
-  await expect(getDocumentCard(denverPage, 'Flight AF 1235')).toContainText(/5 May 2025.*Departs08:55/);
+  await expect(getDocumentCard(denverPage, 'Flight AF 1235')).toContainText(/5\sMay\s2025.*Departs08:55/);
   await denverPage.close();
 });

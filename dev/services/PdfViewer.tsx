@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { type PdfViewerProps } from '../../src/services/pdfViewer';
 
-// The browser's viewer fits the page once and has a minimum zoom, so it gets a fixed width and is scaled.
-const FRAME_WIDTH = 800;
+// The browser's viewer cannot zoom out below 25%, so a thumbnail is drawn at this width and scaled down.
+const MIN_FRAME_WIDTH = 220;
 
 /** The browser's viewer reports no errors, so a missing trailer or an encryption entry stands in for them. */
 async function isDisplayable(uri: string): Promise<boolean> {
@@ -15,7 +15,8 @@ async function isDisplayable(uri: string): Promise<boolean> {
 export function PdfViewer({ uri, onError }: PdfViewerProps): ReactNode {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const reportError = useEffectEvent(onError);
-  const scale = size.width / FRAME_WIDTH;
+  const frameWidth = Math.max(size.width, MIN_FRAME_WIDTH);
+  const scale = size.width / frameWidth;
 
   useEffect(() => {
     void isDisplayable(uri).then((isValid) => isValid || reportError());
@@ -28,7 +29,7 @@ export function PdfViewer({ uri, onError }: PdfViewerProps): ReactNode {
           data-stand-in
           title="PDF document"
           src={`${uri}#toolbar=0&navpanes=0&view=FitH`}
-          width={FRAME_WIDTH}
+          width={frameWidth}
           height={size.height / scale}
           style={{ position: 'absolute', border: 0, scale: String(scale), transformOrigin: 'top left' }}
         />

@@ -12,12 +12,20 @@ const WORKER_OPTIONS = {
   errorHandler: () => undefined,
 };
 
+// Other modes skip large airport codes, and an estimated resolution loses the cells of ruled tables.
+const PAGE_PARAMETERS = { tessedit_pageseg_mode: PSM.SPARSE_TEXT, user_defined_dpi: '300' };
+const TABLE_BORDER_TEXT = '|';
+
 /** Tesseract joins the columns of a row into one line, whereas ML Kit returns a line for each column. */
 function splitColumns({ words, bbox }: Line): Word[][] {
   const maxWordGap = (bbox.y1 - bbox.y0) * 1.5;
   const columns: Word[][] = [];
   let previousRight = -Infinity;
   for (const word of words) {
+    if (word.text === TABLE_BORDER_TEXT) {
+      previousRight = -Infinity;
+      continue;
+    }
     if (word.bbox.x0 - previousRight > maxWordGap) columns.push([]);
     columns.at(-1)?.push(word);
     previousRight = word.bbox.x1;
@@ -37,7 +45,7 @@ export const textRecognizer: TextRecognizer = {
   async recognizeLines(imageUri) {
     const worker = await createWorker('eng', OEM.LSTM_ONLY, WORKER_OPTIONS);
     try {
-      await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT });
+      await worker.setParameters(PAGE_PARAMETERS);
       const { data } = await worker.recognize(imageUri, {}, { blocks: true });
       const lines = (data.blocks ?? []).flatMap((block) => block.paragraphs).flatMap(({ lines }) => lines);
       return lines.flatMap(splitColumns).map(joinWords);

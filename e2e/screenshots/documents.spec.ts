@@ -16,11 +16,19 @@ import {
 } from '../support/documents';
 import { createMember, createTrip } from '../support/members';
 
+const PDF_RENDER_TIME_MS = 2000;
+
 async function openTrip(page: Page, documents: Parameters<typeof uploadDocument>[2][] = []) {
   const owner = await createMember('Maya Lindqvist');
   const trip = await createTrip(owner);
   for (const document of documents) await uploadDocument(owner, trip.id, document);
   await openAppAs(page, owner, `/trips/${trip.id}`);
+}
+
+/** The browser's PDF viewer draws in a process of its own and signals no completion. */
+async function captureScreenWithPdf(page: Page, name: string) {
+  await page.waitForTimeout(PDF_RENDER_TIME_MS);
+  await captureScreen(page, name);
 }
 
 /** Captures the screen with `target` just below the header. */
@@ -58,7 +66,7 @@ test('adding a document', async ({ page, browser }) => {
 
   await pickFile(page, 'Choose a PDF', await createPdf(browser, HOTEL_CONFIRMATION));
   await getButton(page, 'Save document').waitFor();
-  await captureScreen(page, 'document-form-hotel');
+  await captureScreenWithPdf(page, 'document-form-hotel');
   await getButton(page, /^Map pin:/).click();
   await captureScreen(page, 'document-hotel-pin');
   await getButton(page, 'Use this spot').click();
@@ -100,7 +108,7 @@ test('viewing originals', async ({ page, browser }) => {
   ]);
   for (const [cardName, state] of Object.entries({ Flight: 'image', Hotel: 'pdf', Visa: 'damaged' })) {
     await getDocumentCard(page, cardName).getByRole('button', { name: 'Open original' }).click();
-    await captureScreen(page, `document-viewer-${state}`);
+    await captureScreenWithPdf(page, `document-viewer-${state}`);
     await getButton(page, 'Back').click();
   }
 });
@@ -136,8 +144,8 @@ test('importing a booking', async ({ page, browser }) => {
   await startBookingImport(page);
   const heldRoute = new Promise<Route>((resolve) => void page.route('**/documents/text', resolve));
   await pickFile(page, 'Choose a PDF', await createPdf(browser, MULTI_CITY_ITINERARY));
-  await captureScreen(page, 'booking-import-reading');
+  await captureScreenWithPdf(page, 'booking-import-reading');
   await (await heldRoute).continue();
   await getButton(page, 'Save and continue').waitFor();
-  await captureScreen(page, 'booking-import-multi-city');
+  await captureScreenWithPdf(page, 'booking-import-multi-city');
 });

@@ -3,7 +3,7 @@ import { type MapCamera } from '../../services/mapView';
 import { type Coordinates } from '../../utils/mercator';
 
 const STREET_ZOOM = 15;
-const CITY_ZOOM = 9;
+const CITY_ZOOM = 11;
 
 export function findHotelPin({ lat, lng }: Schemas['HotelFields']): Coordinates | null {
   return lat === null || lng === null ? null : { lat, lng };

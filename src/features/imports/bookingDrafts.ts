@@ -1,5 +1,5 @@
-import { type TripDraft } from './components/DraftReview';
 import { findAirportCity, type FlightBooking } from '../bookings';
+import { type TripDraft } from './components/DraftReview';
 
 /** Returns one draft per stay, or a single draft with what little is known when there is no stay. */
 export function createBookingDrafts(booking: FlightBooking | null): TripDraft[] {

@@ -72,8 +72,8 @@ export function DocumentSection({ trip }: { trip: OwnTrip }): ReactNode {
 function RejectionNotices({ tripId }: { tripId: string }): ReactNode {
   const { t } = useTranslation('documents');
   const navigation = useNavigation();
-  return useQueueEntries().map(({ id, label, mutation, rejectionCode }) =>
-    rejectionCode && mutation.tripId === tripId && getSavedDocumentId(mutation) ? (
+  return useQueueEntries().map(({ id, label, mutation, rejectionCode, isDropped }) =>
+    rejectionCode && !isDropped && mutation.tripId === tripId && getSavedDocumentId(mutation) ? (
       <Notice
         key={id}
         tone="error"

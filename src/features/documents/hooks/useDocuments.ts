@@ -1,11 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { api, unwrapResponse } from '../../../api/client';
 import { type TripDocument } from '../../../api/types';
 import { applyToDocuments } from '../../../sync/mutations';
-import { PERSISTED_QUERY } from '../../../sync/queryClient';
-import { DOCUMENTS_KEY } from '../../../sync/queryKeys';
+import { offlineQueries } from '../../../sync/offlineQueries';
 import { usePendingMutations } from '../../../sync/useQueueEntries';
 import { compareDocuments } from '../documentSummaries';
 
@@ -16,11 +14,7 @@ interface DocumentList {
 
 /** Returns the documents of all trips, with the pending mutations applied. */
 export function useDocuments(): DocumentList {
-  const query = useQuery({
-    queryKey: DOCUMENTS_KEY,
-    queryFn: () => unwrapResponse(api.GET('/documents')),
-    ...PERSISTED_QUERY,
-  });
+  const query = useQuery(offlineQueries.documents);
   const mutations = usePendingMutations();
   const documents = useMemo(
     () => mutations.reduce(applyToDocuments, query.data ?? []),

@@ -69,6 +69,8 @@ export function BookingReview({ file, text, failure, onTryAnother }: BookingRevi
   }
 
   function renderHeader(index: number): ReactNode {
+    const isSkipped = text === null && !failure;
+    if (file && isSkipped) return <OriginalPreview file={file} />;
     if (!booking) {
       const retryButton = (
         <Button variant="text" icon="refresh" label={t('tryAnother')} onPress={onTryAnother} />

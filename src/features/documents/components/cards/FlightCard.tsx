@@ -84,7 +84,7 @@ function Perforation(): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  segment: { gap: 4 },
+  segment: { gap: 4, paddingBottom: 2 },
   stub: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
   perforation: {
     flexDirection: 'row',

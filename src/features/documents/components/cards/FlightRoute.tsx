@@ -12,77 +12,83 @@ import { findAirlineName } from '../../../bookings';
 import { findCityByCode, formatFlightNumber, type Segment } from '../../flightSegments';
 
 const AIRPORT_CODE_LENGTH = 3;
+const NO_BREAK_SPACE = '\u00a0';
+
+interface Endpoint {
+  airport: string | null;
+  time: string | null;
+  /** Describes `time` when it is the headline, for lack of an `airport`. */
+  timeLabel: string;
+  textAlign: 'left' | 'right';
+}
 
 /** The airline, date, flight number, airports and times of one flight. */
 export function FlightRoute({ segment }: { segment: Segment }): ReactNode {
   const { t } = useTranslation('documents');
   const { flightNo, depAirport, arrAirport, depDate, depTime, arrTime } = segment;
   const airlineName = (flightNo && findAirlineName(flightNo)) || t('types.flight');
+  const departure: Endpoint = {
+    airport: depAirport,
+    time: depTime,
+    timeLabel: t('card.departs'),
+    textAlign: 'left',
+  };
+  const arrival: Endpoint = {
+    airport: arrAirport,
+    time: arrTime,
+    timeLabel: t('card.arrives'),
+    textAlign: 'right',
+  };
   return (
     <View style={styles.route}>
       <View style={styles.heading}>
         <AppText variant="label" color="onSolidSecondary" style={styles.airline}>
-          {joinDetails(airlineName, depDate && formatDay(depDate))}
+          {joinDetails(airlineName, depDate && formatDay(depDate).replaceAll(' ', NO_BREAK_SPACE))}
         </AppText>
         {flightNo ? <Badge tone="onSolid" label={formatFlightNumber(flightNo)} /> : null}
       </View>
       {[depAirport, arrAirport, depTime, arrTime].some(Boolean) && (
-        <View style={styles.endpoints}>
-          <Endpoint
-            airport={depAirport}
-            time={depTime}
-            fallbackCaption={t('card.departs')}
-            textAlign="left"
-          />
-          <View style={styles.path}>
-            <DashedLine />
-            <Icon name="airplane" size={24} color="onSolidAccent" />
-            <DashedLine />
+        <View>
+          <View style={styles.headlines}>
+            <Headline {...departure} />
+            <View style={styles.path}>
+              <DashedLine />
+              <Icon name="airplane" size={24} color="onSolidAccent" />
+              <DashedLine />
+            </View>
+            <Headline {...arrival} />
           </View>
-          <Endpoint
-            airport={arrAirport}
-            time={arrTime}
-            fallbackCaption={t('card.arrives')}
-            textAlign="right"
-          />
+          <View style={styles.captions}>
+            <Caption {...departure} />
+            <Caption {...arrival} />
+          </View>
         </View>
       )}
     </View>
   );
 }
 
-interface EndpointProps {
-  airport: string | null;
-  time: string | null;
-  /** Describes `time` when it takes the place of a missing `airport`. */
-  fallbackCaption: string;
-  textAlign: 'left' | 'right';
+function Headline({ airport, time, textAlign }: Endpoint): ReactNode {
+  const isAirportName = airport !== null && airport.length > AIRPORT_CODE_LENGTH;
+  const timeOrCodeVariant = airport ? 'hero' : 'sheetTitle';
+  return (
+    <AppText
+      variant={isAirportName ? 'cardTitle' : timeOrCodeVariant}
+      color="onSolid"
+      numberOfLines={3}
+      maxFontSizeMultiplier={1}
+      style={[styles.headline, { textAlign }]}
+    >
+      {airport || (time && formatTime(time))}
+    </AppText>
+  );
 }
 
-function Endpoint({ airport, time, fallbackCaption, textAlign }: EndpointProps): ReactNode {
-  const timeText = time && formatTime(time);
-  const caption = airport ? joinDetails(findCityByCode(airport)?.name, timeText) : time && fallbackCaption;
+function Caption({ airport, time, timeLabel, textAlign }: Endpoint): ReactNode {
   return (
-    <View style={styles.endpoint}>
-      <AppText
-        variant={airport?.length === AIRPORT_CODE_LENGTH ? 'hero' : 'cardTitle'}
-        color="onSolid"
-        numberOfLines={3}
-        maxFontSizeMultiplier={1}
-        style={[airport?.length !== AIRPORT_CODE_LENGTH && styles.smallHeadline, { textAlign }]}
-      >
-        {airport || timeText}
-      </AppText>
-      <AppText
-        variant="secondary"
-        weight="medium"
-        color="onSolid"
-        maxFontSizeMultiplier={1.5}
-        style={{ textAlign }}
-      >
-        {caption}
-      </AppText>
-    </View>
+    <AppText variant="secondary" weight="medium" color="onSolid" style={[styles.caption, { textAlign }]}>
+      {airport ? joinDetails(findCityByCode(airport)?.name, time && formatTime(time)) : time && timeLabel}
+    </AppText>
   );
 }
 
@@ -90,8 +96,9 @@ const styles = StyleSheet.create({
   route: { gap: 8, paddingBottom: 4 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   airline: { flex: 1, minWidth: '50%' },
-  endpoints: { flexDirection: 'row' },
-  endpoint: { flex: 3 },
-  smallHeadline: { paddingVertical: 9 },
-  path: { flex: 1.8, height: 42, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  headlines: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  headline: { maxWidth: '40%' },
+  path: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
+  captions: { flexDirection: 'row', gap: 8 },
+  caption: { flexGrow: 1, flexShrink: 1 },
 });
