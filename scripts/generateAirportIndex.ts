@@ -27,7 +27,10 @@ function readTable<TableRow>(name: string): TableRow[] {
 
 function listNameKeys({ name, alternate_names }: NamedRow): string[] {
   const names = [name, ...alternate_names.split('|')].filter((text) => LATIN_NAME.test(text));
-  return [...new Set(names.map(toPhraseKey))];
+  const keys = names.map(toPhraseKey);
+  return [
+    ...new Set([...keys, ...keys.map((key) => key.replace(/^fort /, 'ft ').replace(/^saint /, 'st '))]),
+  ];
 }
 
 /** Reduces `aeroport de paris charles de gaulle` to `charles de gaulle`. */

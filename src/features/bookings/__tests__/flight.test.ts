@@ -29,6 +29,13 @@ describe('flight numbers', () => {
 });
 
 describe('airports', () => {
+  it.each(['PER', 'MRS', 'MAN', 'GOA', 'SAT', 'VIE', 'THE'])(
+    'reads the word %s as a code in a route',
+    (code) => {
+      expect(parseFlight(`BA 492 LHR - ${code} 14 Jul 2027`).segments[0].arrAirport).toBe(code);
+    },
+  );
+
   it('leaves the airport empty when the named city has several', () => {
     expect(parseFlight('KL1007 Amsterdam to London 4 Feb').segments).toMatchObject([
       { arrCityId: 'LON', arrAirport: undefined },

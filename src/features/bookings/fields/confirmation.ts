@@ -6,7 +6,7 @@ import { createMask, type SourceText, type Span } from '../text/sourceText';
 /** From the most to the least specific. */
 const LABEL_RANKS = ['locator', 'confirmation', 'booking', 'order', 'bare', 'ticket'] as const;
 
-export interface ConfirmationCandidate {
+interface ConfirmationCandidate {
   code: string;
   label: PhraseMatch<string>;
 }

@@ -12,6 +12,7 @@ import {
   countProseNeighbors,
   createMask,
   getTextAfter,
+  getTextBefore,
   getTextBetween,
   removeOverlaps,
   sortSpans,
@@ -21,7 +22,7 @@ import {
 import type { TimeToken } from '../tokens/times';
 
 /** A printed name or code, with every airport that it may mean, the busiest first. */
-export interface Mention extends Span {
+interface Mention extends Span {
   airports: IndexedAirport[];
   hasCode: boolean;
   hasName: boolean;
@@ -118,11 +119,20 @@ function mergeMentions(source: SourceText, mentions: Mention[]): Mention[] {
   return merged;
 }
 
-/** `MAN` is Manchester's code rather than the town of Man, and `GOA` is Goa rather than Genoa's code. */
-function isBusierAsCode(source: SourceText, { start, end, value }: PhraseMatch<IndexedAirport[]>): boolean {
-  const text = source.text.slice(start, end);
+/** Lists the airports whose code stands beside `span`, with at most a time and punctuation between them. */
+function listNeighborAirports(source: SourceText, span: Span): IndexedAirport[] {
+  const before = /\b([a-z]{3})[\W\d]{1,12}$/.exec(getTextBefore(source, span))?.[1];
+  const after = /^[\W\d]{1,12}\b([a-z]{3})\b/.exec(getTextAfter(source, span))?.[1];
+  return [before, after].flatMap((word = '') => listAirportsForCode(word.toUpperCase()));
+}
+
+/** `MAN` is Manchester's code rather than the town of Man. `GOA` is Genoa's only beside another code. */
+function isLikelierAsCode(source: SourceText, name: PhraseMatch<IndexedAirport[]>): boolean {
+  const text = source.text.slice(name.start, name.end);
   const [airport] = listAirportsForCode(source.hasMixedCase ? text : text.toUpperCase());
-  return airport !== undefined && value.every(({ trafficRank }) => trafficRank >= airport.trafficRank);
+  if (!airport) return false;
+  const isBusier = name.value.every(({ trafficRank }) => trafficRank >= airport.trafficRank);
+  return isBusier || listNeighborAirports(source, name).some((neighbor) => !name.value.includes(neighbor));
 }
 
 /** Finds the airport codes and the names of cities and airports that are not themselves a label. */
@@ -130,16 +140,18 @@ export function findMentions(source: SourceText, labels: Span[], claimed: Span[]
   const labelEnds = new Map(labels.map(({ start, end }) => [start, end]));
   const names = findPhrases(source.words, getAirportNameTable())
     .filter(({ start }) => !source.hasMixedCase || !/[a-z]/.test(source.text.charAt(start)))
-    .filter((name) => !isBusierAsCode(source, name))
+    .filter((name) => !isLikelierAsCode(source, name))
     .map((name) => extendName(source, name));
   const codes = findCodes(source);
   const enclosedCodes = codes.filter(
     ({ start, end }) => source.text[start - 1] === '(' && source.text[end] === ')',
   );
-  const candidates = [...enclosedCodes, ...names, ...codes].filter(
-    ({ start, end }) => (labelEnds.get(start) ?? 0) < end,
+  const isLabel = ({ start, end }: Span): boolean => (labelEnds.get(start) ?? 0) >= end;
+  const candidates = [...enclosedCodes, ...names.filter((name) => !isLabel(name)), ...codes];
+  // PER and MRS are words of labels, unless their city's name or another code stands beside them.
+  return mergeMentions(source, removeOverlaps(source, candidates, claimed)).filter(
+    (mention) => !isLabel(mention) || listNeighborAirports(source, mention).length > 0,
   );
-  return mergeMentions(source, removeOverlaps(source, candidates, claimed));
 }
 
 function getBaseWeight(source: SourceText, mention: Mention, tokenMask: Uint8Array): number {

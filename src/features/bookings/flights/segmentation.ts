@@ -4,7 +4,7 @@ import type { LocationToken } from './locations';
 import { findRoute, isSameCity, type Route } from './route';
 
 /** A run of consecutive tokens, read as one flight. */
-export interface TokenRun {
+interface TokenRun {
   tokens: Token[];
   locations: LocationToken[];
   route: Route;

@@ -22,14 +22,16 @@ export const getTimeVocabulary = createLazyValue(() =>
       fim|fecho|encerramento do|da embarque|porta, chiusura del| gate|imbarco`,
     duration: `duration, flight|travel|flying|journey|connection|elapsed time, layover, stopover, dauer,
       flugdauer, flugzeit, reisezeit, durée, duración, duração, durata`,
-    unrelated: `${UNRELATED_LABELS}, issue, émission, emisión, emissão, emissione, nvb, nva, not valid before|after, valid until`,
+    unrelated: `${UNRELATED_LABELS}, issue, émission, emisión, emissão, emissione, nvb, nva,
+      not valid before|after, valid until`,
   }),
 );
 
 export const getLocationVocabulary = createLazyValue(() =>
   createVocabulary<LocationRole>({
     origin: `${DEPARTURE_LABELS}, from, origin, von, ab, de, desde, origen, origem, da`,
-    destination: `${ARRIVAL_LABELS}, arrive|arrives|arriving|arrival|landing|lands|ankunft in|at, to, destination, nach, an, ziel, a, vers, destino, para, per`,
+    destination: `${ARRIVAL_LABELS}, arrive|arrives|arriving|arrival|landing|lands|ankunft in|at, to,
+      destination, nach, an, ziel, a, vers, destino, para, per`,
     connection: `via, stop|stops|stopover|layover|transfer|connection|change|change-planes in|at, layover,
       1 stop, über, umstieg|umsteigen|zwischenstopp|aufenthalt in,
       escale|correspondance|escala|conexión|conexão|scalo a|en|em`,

@@ -22,7 +22,7 @@ export interface DateToken extends Span {
 type Groups = Partial<Record<string, string>>;
 
 const MAX_YEAR_DISTANCE = 2;
-const ROUTE_START = /\b([a-z]{3})(?:(?: \d\d:\d\d)? ?-?[>→»✈] ?|-)$/;
+const ROUTE_START = /\b([a-z]{3})(?:(?: \d\d:\d\d)? ?[->→»✈]{1,2} ?|(?<=\d [a-z]{3}) )$/;
 
 function joinNames(names: Map<string, number>): string {
   return [...names.keys()].sort((a, b) => b.length - a.length).join('|');
