@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { BareTextInput } from '../../../components/BareTextInput';
 import { createStylesHook } from '../../../theme/createStylesHook';
-import { radii } from '../../../theme/metrics';
 import { getNextSignInCode, SIGN_IN_CODE_LENGTH } from '../signInCode';
 
 interface CodeInputProps {
@@ -61,7 +60,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     borderWidth: 1,
     borderColor: colors.inputBorder,
-    borderRadius: radii.input,
+    borderRadius: 12,
     backgroundColor: colors.surface,
   },
   activeBox: { borderWidth: 2, borderColor: colors.link },

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { WaitlistForm } from './WaitlistForm';
 import { Button } from '../../../components/Button';
-import { IconTile } from '../../../components/IconTile';
 import { StackScreen } from '../../../components/StackScreen';
 import { StatusMessage } from '../../../components/StatusMessage';
 
@@ -36,9 +35,14 @@ export function InvalidInvite({ isMember }: { isMember: boolean }): ReactNode {
   }
   return (
     <WaitlistForm
-      title={t('invalidInvite.title')}
-      message={t('invalidInvite.guestMessage')}
-      header={<IconTile shape="disc" icon="ticket" tone="neutral" />}
+      heading={
+        <StatusMessage
+          icon="ticket"
+          tone="neutral"
+          title={t('invalidInvite.title')}
+          message={t('invalidInvite.guestMessage')}
+        />
+      }
       footer={
         <Button variant="text" isCompact label={t('enterAnotherInvite')} onPress={enterAnotherInvite} />
       }

@@ -26,7 +26,7 @@ export function InviteDetails({ invite, isMember }: { invite: InvitePreview; isM
       <View style={styles.ticket}>
         <View style={styles.heading}>
           <Logo height={32} />
-          <AppText role="heading" variant="screenTitle" color="onSolid" maxFontSizeMultiplier={1.3}>
+          <AppText role="heading" variant="sheetTitle" color="onSolid" maxFontSizeMultiplier={1.3}>
             {name === null ? t('operatorTitle') : t(isMember ? 'memberTitle' : 'title', { name })}
           </AppText>
         </View>

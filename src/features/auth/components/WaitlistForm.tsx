@@ -3,24 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailField } from './EmailField';
 import { SubmitButton } from './RequestFeedback';
-import { StepHeading } from './StepHeading';
 import { StackScreen } from '../../../components/StackScreen';
 import { useEmailForm } from '../hooks/useEmailForm';
 import { useJoinWaitlist } from '../hooks/useEmailRequests';
 import { useSignupStore } from '../signupStore';
 
 interface WaitlistFormProps {
-  title: string;
-  message: string;
+  heading: ReactNode;
   autoFocus?: boolean;
-  /** Content above the title. */
-  header?: ReactNode;
   /** Content below the submit button. */
   footer?: ReactNode;
 }
 
 /** A whole screen: heading, e-mail field and the submit button. */
-export function WaitlistForm({ title, message, autoFocus, header, footer }: WaitlistFormProps): ReactNode {
+export function WaitlistForm({ heading, autoFocus, footer }: WaitlistFormProps): ReactNode {
   const { t } = useTranslation('auth');
   const verifiedEmail = useSignupStore((state) => state.identity?.email);
   const joinWaitlist = useJoinWaitlist();
@@ -34,8 +30,7 @@ export function WaitlistForm({ title, message, autoFocus, header, footer }: Wait
         </>
       }
     >
-      {header}
-      <StepHeading title={title} message={message} />
+      {heading}
       <EmailField form={form} autoFocus={autoFocus} />
     </StackScreen>
   );

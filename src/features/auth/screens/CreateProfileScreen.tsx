@@ -6,6 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { api, unwrapResponse } from '../../../api/client';
 import { Button } from '../../../components/Button';
+import { Group } from '../../../components/Group';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { StackScreen } from '../../../components/StackScreen';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
@@ -27,6 +30,7 @@ import { resetSignup, useSignupStore } from '../signupStore';
 
 export function CreateProfileScreen({ navigation }: ScreenProps<'CreateProfile'>): ReactNode {
   const { t } = useTranslation('auth');
+  const isFocused = useIsFocused();
   const { signIn } = useSessionControls();
   const { identity, inviteCode } = useSignupStore();
   const [isDiscoverable, setIsDiscoverable] = useState(true);
@@ -47,7 +51,7 @@ export function CreateProfileScreen({ navigation }: ScreenProps<'CreateProfile'>
     validationSchema: profileFormSchema,
     onSubmit: (values) => signup.mutate(values),
   });
-  useDiscardPrompt(useIsFocused() && form.dirty && !signup.isPending);
+  useDiscardPrompt(isFocused && form.dirty && !signup.isPending);
   // The form stays mounted while the user replaces the invite or the token, which makes the error obsolete.
   useFocusEffect(signup.reset);
 
@@ -83,7 +87,15 @@ export function CreateProfileScreen({ navigation }: ScreenProps<'CreateProfile'>
       <StepHeading title={t('createProfile.title')} message={t('createProfile.message')} />
       <NameField form={form} />
       <HomeCityField form={form} />
-      <DiscoverableSwitch isOn={isDiscoverable} onChange={setIsDiscoverable} />
+      <Group>
+        <DiscoverableSwitch isOn={isDiscoverable} onChange={setIsDiscoverable} />
+        <ListRow
+          leading={<IconTile icon="mail-outline" />}
+          title={t('email.label')}
+          subtitle={identity?.email}
+          onPress={() => navigation.push('SignIn')}
+        />
+      </Group>
     </StackScreen>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { useDialogStore } from '../../../components/dialogs';
 import { Group } from '../../../components/Group';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
@@ -50,10 +51,13 @@ export function AccountSection(): ReactNode {
 
 function ActionRow({ action, ...rowProps }: ListRowProps & { action: AccountAction }): ReactNode {
   const { colors } = useAppTheme();
+  // An action is also pending while it waits for its confirmation dialog.
+  const isDialogOpen = useDialogStore((state) => state.dialog !== null);
+  const isBusy = action.isPending && !isDialogOpen;
   return (
     <ListRow
-      disabled={action.isPending}
-      trailing={action.isPending ? <ActivityIndicator aria-hidden color={colors.link} /> : undefined}
+      disabled={isBusy}
+      trailing={isBusy ? <ActivityIndicator aria-hidden color={colors.link} /> : undefined}
       onPress={action.mutate}
       {...rowProps}
     />

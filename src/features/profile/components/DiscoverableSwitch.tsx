@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Group } from '../../../components/Group';
+import { IconTile } from '../../../components/IconTile';
 import { SwitchRow } from '../../../components/SwitchRow';
 
 interface DiscoverableSwitchProps {
@@ -12,8 +12,11 @@ interface DiscoverableSwitchProps {
 export function DiscoverableSwitch(props: DiscoverableSwitchProps): ReactNode {
   const { t } = useTranslation('profile', { keyPrefix: 'discoverable' });
   return (
-    <Group>
-      <SwitchRow title={t('title')} subtitle={t('subtitle')} {...props} />
-    </Group>
+    <SwitchRow
+      leading={<IconTile icon="search-outline" />}
+      title={t('title')}
+      subtitle={t('subtitle')}
+      {...props}
+    />
   );
 }

@@ -3,12 +3,12 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscoverableSwitch } from './DiscoverableSwitch';
+import { UnitsRow } from './UnitsRow';
 import { type Profile } from '../../../api/types';
 import { Group } from '../../../components/Group';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { PushPermissionPrompt } from '../../notifications/components/PushPermissionPrompt';
 import { useOptimisticProfile, useUpdateProfile } from '../hooks/useUpdateProfile';
@@ -42,31 +42,17 @@ export function SettingsSections({ profile }: { profile: Profile }): ReactNode {
       </Section>
       <Section title={t('preferences.title')}>
         <Group>
-          <ListRow
-            leading={<IconTile icon="thermometer-outline" />}
-            title={t('preferences.units')}
-            trailing={
-              <SegmentedControl
-                accessibilityLabel={t('preferences.units')}
-                options={[
-                  { value: 'metric', label: t('preferences.metric') },
-                  { value: 'imperial', label: t('preferences.imperial') },
-                ]}
-                value={settings.units}
-                onChange={(units) => updateProfile({ units })}
-              />
-            }
-          />
+          <UnitsRow value={settings.units} onChange={(units) => updateProfile({ units })} />
           <ListRow
             leading={<IconTile icon="calendar-outline" />}
             title={t('subscription.title')}
             onPress={() => navigation.navigate('CalendarSubscription')}
           />
+          <DiscoverableSwitch
+            isOn={settings.isDiscoverable}
+            onChange={(isDiscoverable) => updateProfile({ isDiscoverable })}
+          />
         </Group>
-        <DiscoverableSwitch
-          isOn={settings.isDiscoverable}
-          onChange={(isDiscoverable) => updateProfile({ isDiscoverable })}
-        />
       </Section>
     </>
   );

@@ -32,7 +32,7 @@ export function CalendarSubscriptionScreen(): ReactNode {
 
   if (!feed) {
     return (
-      <StackScreen title={t('title')} isCentered={error !== null}>
+      <StackScreen title={t('screenTitle')} isCentered={error !== null}>
         {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape="card" />}
       </StackScreen>
     );
@@ -44,7 +44,7 @@ export function CalendarSubscriptionScreen(): ReactNode {
     <Button icon="link" label={t('create')} isLoading={isPending} onPress={() => setFeedEnabled(true)} />
   );
   return (
-    <StackScreen title={t('title')} footer={footer}>
+    <StackScreen title={t('screenTitle')} footer={footer}>
       <SyncNotice />
       {feed.url ? (
         <CalendarLinkCard url={feed.url} />
