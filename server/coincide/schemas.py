@@ -4,11 +4,12 @@ import re
 from datetime import date
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, model_validator
 from pydantic.alias_generators import to_camel
 
 # Every C0 control character except tab, line feed and carriage return.
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
+MAX_KEYS_PER_OBJECT = 50
 
 
 class Schema(BaseModel):
@@ -22,6 +23,14 @@ class Schema(BaseModel):
 
 class RequestSchema(Schema):
     model_config = ConfigDict(extra="forbid", str_strip_whitespace=True, from_attributes=False)
+
+    @model_validator(mode="before")
+    @classmethod
+    def limit_key_count(cls, value: object) -> object:
+        """Pydantic reports each unknown key, which turns a 1 MB body into 100,000 errors in memory."""
+        if isinstance(value, dict) and len(value) > MAX_KEYS_PER_OBJECT:
+            raise ValueError(f"an object may have at most {MAX_KEYS_PER_OBJECT} keys")
+        return value
 
 
 def reject_control_characters(text: str) -> str:
