@@ -14,13 +14,7 @@ import {
 } from './support/documents';
 import { createFriend, createMember, createTrip, listOwnTrips, updateTrip } from './support/members';
 import { disableAirplaneMode, enableAirplaneMode } from './support/network';
-import {
-  addAnotherTrip,
-  openAppWithCache,
-  openOwnTripOffline,
-  renameTrip,
-  waitUntilSynced,
-} from './support/offlineTrips';
+import { addAnotherTrip, openAppWithCache, openOwnTripOffline, renameTrip } from './support/offlineTrips';
 
 /** Counts the entries of the preview's file store. */
 function countStoredFiles(page: Page) {

@@ -63,7 +63,10 @@ export class MutationQueue {
   constructor(private readonly options: QueueOptions) {}
 
   async restoreEntries(): Promise<void> {
-    const { values, unreadableNames } = await this.options.storage.readValues<QueueEntry>(NAME_PREFIX);
+    const { values, unreadableNames } = await this.options.storage.readValues<QueueEntry>(
+      NAME_PREFIX,
+      (entry) => 'kind' in entry.mutation,
+    );
     const names = [...values.keys(), ...unreadableNames];
     this.lastSequence = Math.max(0, ...names.map((name) => Number(name.slice(NAME_PREFIX.length)) || 0));
     this.store.setState({ unreadableNames });

@@ -104,7 +104,11 @@ export async function openAccount(
     if (isAvailable) scheduler.scheduleFullRefetch();
   }
 
-  await Promise.all([persister.restoreQueries(), queue.restoreEntries(), files.scanStoredFiles()]);
+  await Promise.all([
+    persister.restoreQueries(),
+    queue.restoreEntries(),
+    files.scanStoredFiles().catch(reportError),
+  ]);
   const unsubscribeFunctions = [
     persister.subscribeToQueries(),
     files.subscribeToDocuments(),

@@ -14,10 +14,18 @@ import { addDays, getMonthStart, getToday } from '../utils/dates';
 
 const OUTAGE_REFETCH_INTERVAL_MS = 30_000;
 
-type OfflineQuery<Data> = typeof PERSISTED_QUERY & { queryKey: QueryKey; queryFn: () => Promise<Data> };
+// These lists can be megabytes long, and the RefetchScheduler already covers changes, focus and reconnection.
+const OFFLINE_QUERY_OPTIONS = {
+  ...PERSISTED_QUERY,
+  staleTime: 10 * 60_000,
+  refetchOnWindowFocus: false,
+  refetchOnReconnect: false,
+};
+
+type OfflineQuery<Data> = typeof OFFLINE_QUERY_OPTIONS & { queryKey: QueryKey; queryFn: () => Promise<Data> };
 
 function defineQuery<Data>(queryKey: QueryKey, queryFn: () => Promise<Data>): OfflineQuery<Data> {
-  return { queryKey, queryFn, ...PERSISTED_QUERY };
+  return { queryKey, queryFn, ...OFFLINE_QUERY_OPTIONS };
 }
 
 /** The queries that stay current on the device, whether or not a screen shows them. */
@@ -51,7 +59,7 @@ export function getFriendTripsQuery(userId: string): OfflineQuery<SharedTrip[]> 
   );
 }
 
-/** Keeps the offline queries active, so that every invalidation refetches them. Returns the unsubscribe function. */
+/** Makes every invalidation refetch the offline queries. Returns the unsubscribe function. */
 export function observeOfflineQueries(queryClient: QueryClient, userId: string): () => void {
   const queries: QueryObserverOptions[] = [getFriendTripsQuery(userId), ...Object.values(offlineQueries)];
   const unsubscribeFunctions = queries.map((query) =>

@@ -90,7 +90,9 @@ function findLaterAudience(entries: QueueEntry[], entry: QueueEntry): Audience |
 export function applyLaterAudience(entries: QueueEntry[], entry: QueueEntry): Mutation {
   const { mutation } = entry;
   const audience = findLaterAudience(entries, entry);
-  if (audience?.visibility !== 'private' && getAudience(mutation)?.visibility !== 'everyone') return mutation;
+  const isSharing = (getAudience(mutation) ?? PRIVATE_AUDIENCE).visibility !== 'private';
+  const isRestricted = audience?.visibility === 'private' || (audience?.visibility === 'circle' && isSharing);
+  if (!isRestricted) return mutation;
   if (mutation.kind === 'createTrip') return { ...mutation, trip: { ...mutation.trip, ...audience } };
   if (mutation.kind === 'updateTrip') return { ...mutation, changes: { ...mutation.changes, ...audience } };
   return mutation;

@@ -16,27 +16,33 @@ const CONNECTION_ICONS = {
 interface StatusDescription {
   tone: Tone;
   icon: IconName;
-  /** The most urgent line comes first. */
-  lines: string[];
+  message: string;
 }
 
-function describeConnection({ connection, updatedAt }: SyncStatus, nowMs: number): string | false {
-  if (connection === 'online') return false;
-  const text = t(`connection.${connection}`);
-  return updatedAt === 0
-    ? text
-    : `${text} · ${t('lastUpdated', { timeAgo: formatTimeAgo(updatedAt, nowMs) })}`;
+function joinTexts(separator: string, ...texts: (string | false)[]): string {
+  return texts.filter(Boolean).join(separator);
 }
 
+/** Describes the two most urgent facts, one per line. The sheet has the rest. */
 export function describeSyncStatus(status: SyncStatus, nowMs: number): StatusDescription {
-  const { connection, isExpired, waitingCount, refusedCount } = status;
-  const lines = [
-    isExpired && `${t('expired')} · ${t('signInAgain')}`,
-    refusedCount > 0 && t('refusedCount', { count: refusedCount }),
-    describeConnection(status, nowMs),
-    waitingCount > 0 && t('waitingCount', { count: waitingCount }),
-  ].filter((line) => line !== false);
-  if (isExpired) return { tone: 'info', icon: 'log-in-outline', lines };
-  if (refusedCount > 0) return { tone: 'error', icon: 'alert-circle', lines };
-  return { tone: 'neutral', icon: CONNECTION_ICONS[connection], lines };
+  const { connection, isExpired, updatedAt, waitingCount, refusedCount } = status;
+  const updateText = updatedAt > 0 && t('lastUpdated', { timeAgo: formatTimeAgo(updatedAt, nowMs) });
+  const connectionText =
+    connection !== 'online' && joinTexts(' · ', t(`connection.${connection}`), updateText);
+  const waitingText = waitingCount > 0 && t('waitingCount', { count: waitingCount });
+
+  if (isExpired) {
+    const message = joinTexts('\n', t('expired'), waitingText || connectionText || updateText);
+    return { tone: 'info', icon: 'log-in-outline', message };
+  }
+  if (refusedCount > 0) {
+    const message = joinTexts(
+      '\n',
+      t('refusedCount', { count: refusedCount }),
+      connectionText || waitingText,
+    );
+    return { tone: 'error', icon: 'alert-circle', message };
+  }
+  const message = joinTexts('\n', connectionText, waitingText);
+  return { tone: 'neutral', icon: CONNECTION_ICONS[connection], message };
 }

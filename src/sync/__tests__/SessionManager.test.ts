@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { advanceTime, createDeviceWithTrip, createSignedInDevice } from './TestDevice';
-import { buildProfile, USER_ID } from '../../testing/builders';
+import { buildProfile } from '../../testing/builders';
 import { type FakeApi } from '../../testing/FakeApi';
 import { deleteStoredSession, readStoredSession } from '../storedSession';
 

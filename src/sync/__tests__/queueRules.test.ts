@@ -149,3 +149,14 @@ it.each([
 
   expect(device.api.listRequests('POST /trips')).toMatchObject([{ body: { visibility: 'private' } }]);
 });
+
+it('never shows a trip to a circle that was replaced before it synced', async () => {
+  const device = await createSignedInDevice();
+  await device.setOnline(false);
+  const trip = await device.createTrip({ visibility: 'circle', circleId: 'circle-work' });
+  await device.updateTrip(trip.id, { visibility: 'circle', circleId: 'circle-uni' });
+
+  await device.setOnline(true);
+
+  expect(device.api.listRequests('POST /trips')).toMatchObject([{ body: { circleId: 'circle-uni' } }]);
+});

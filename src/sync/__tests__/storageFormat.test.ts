@@ -70,6 +70,7 @@ it('applies the migrations after the stored version, in order', () => {
 
 describe.each([
   ['is corrupt', '{"version":1,"shap'],
+  ['has no mutation', '{"version":1,"shapes":[["id"]],"root":[0,"key"]}'],
   ['has a newer format version', '{"version":99,"shapes":[],"root":null}'],
 ])('a queue entry that %s', (_, text) => {
   const key = `account/${USER_ID}/queue/2`;

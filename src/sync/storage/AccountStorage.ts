@@ -25,13 +25,19 @@ export class AccountStorage {
       .map((key) => key.slice(this.keyPrefix.length));
   }
 
-  async readValues<Value>(namePrefix: string): Promise<ReadResult<Value>> {
+  async readValues<Value>(
+    namePrefix: string,
+    isValid: (value: Value) => boolean,
+  ): Promise<ReadResult<Value>> {
     const result: ReadResult<Value> = { values: new Map(), unreadableNames: [] };
     // On Android, one bad row would fail a whole multiGet.
     const reads = (await this.listNames(namePrefix)).map(async (name) => {
       try {
         const text = await AsyncStorage.getItem(this.keyPrefix + name);
-        if (text !== null) result.values.set(name, decodeValue(name, text) as Value);
+        if (text === null) return;
+        const value = decodeValue(name, text) as Value;
+        if (isValid(value)) result.values.set(name, value);
+        else result.unreadableNames.push(name);
       } catch {
         result.unreadableNames.push(name);
       }

@@ -30,8 +30,8 @@ export class QueryPersister {
 
   async restoreQueries(): Promise<void> {
     const [headers, shards] = await Promise.all([
-      this.storage.readValues<QueryHeader>(HEADER_PREFIX),
-      this.storage.readValues<ListItem[] | null>(SHARD_PREFIX),
+      this.storage.readValues<QueryHeader>(HEADER_PREFIX, (header) => Array.isArray(header.queryKey)),
+      this.storage.readValues<ListItem[] | null>(SHARD_PREFIX, Array.isArray),
     ]);
     this.storedShards = shards.values;
     shards.unreadableNames.forEach((name) => this.storedShards.set(name, null));

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildOwnTrip, USER_ID } from '../../../testing/builders';
 import { createErrorResponse, FakeApi } from '../../../testing/FakeApi';
@@ -97,7 +97,7 @@ it('discards a refused edit after a confirmation', async () => {
   await openRefusedEdit(422, 'end_before_start');
 
   await pressButton('Discard: Edited');
-  await userEvent.press(within(await screen.findByLabelText('Discard this change?')).getByText('Discard'));
+  await userEvent.press(await screen.findByLabelText('Discard'));
 
   await waitFor(() => expect(screen.queryByText(REFUSED_TEXT, { includeHiddenElements: true })).toBeNull());
 });

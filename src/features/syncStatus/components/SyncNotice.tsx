@@ -38,7 +38,6 @@ export function SyncNotice({ isFloating = false, style }: SyncNoticeProps): Reac
 function StatusNotice({ status, onOpenSheet }: { status: SyncStatus; onOpenSheet: () => void }): ReactNode {
   const navigation = useNavigation();
   const [nowMs, setNowMs] = useState(Date.now);
-  const { tone, icon, lines } = describeSyncStatus(status, nowMs);
 
   useEffect(() => {
     const timer = setInterval(() => setNowMs(Date.now()), CLOCK_INTERVAL_MS);
@@ -50,7 +49,7 @@ function StatusNotice({ status, onOpenSheet }: { status: SyncStatus; onOpenSheet
     return status.waitingCount + status.refusedCount > 0 ? onOpenSheet : undefined;
   }
 
-  return <Notice tone={tone} icon={icon} message={lines.join('\n')} onPress={getPressHandler()} />;
+  return <Notice {...describeSyncStatus(status, nowMs)} onPress={getPressHandler()} />;
 }
 
 const useStyles = createStylesHook((colors) => ({
