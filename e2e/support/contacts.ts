@@ -34,7 +34,7 @@ export async function sendFriendRequest(sender: Member, recipient: Member) {
   await sender.api.POST('/friend-requests', { body: { matchToken: matches![0]!.matchToken } });
 }
 
-/** Gives `member` a British number that no other test uses, and returns it in national format. */
+/** Gives `member` a random British mobile number, and returns it in national format. */
 export async function setRandomPhoneNumber(member: Member) {
   const digits = String(randomInt(100_000, 900_000));
   await member.api.PATCH('/me', { body: { phoneNumber: `+447700${digits}` } });

@@ -66,3 +66,11 @@ it('names the limit of open invites', async () => {
 
   expect(await screen.findByText(/limit of 100 open invites/)).toBeOnTheScreen();
 });
+
+it('opens the form for a code that someone sent', async () => {
+  await openInvites();
+
+  await pressButton(/^Enter an invite code/);
+
+  expect(await screen.findByLabelText('Invite link or code')).toBeVisible();
+});

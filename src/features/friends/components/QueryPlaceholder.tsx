@@ -2,6 +2,7 @@ import { type UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode } from 'react';
 
 import { ErrorState } from '../../../components/ErrorState';
+import { Group } from '../../../components/Group';
 import { Skeleton } from '../../../components/Skeleton';
 
 interface QueryPlaceholderProps {
@@ -11,6 +12,10 @@ interface QueryPlaceholderProps {
 
 /** The loading or error state of a list whose `query` has no data. */
 export function QueryPlaceholder({ query, rowCount }: QueryPlaceholderProps): ReactNode {
-  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
-  return <Skeleton shape="row" count={rowCount} />;
+  if (!query.error) return <Skeleton shape="row" count={rowCount} />;
+  return (
+    <Group>
+      <ErrorState error={query.error} onRetry={query.refetch} />
+    </Group>
+  );
 }
