@@ -34,6 +34,17 @@ test("a wallet pass is kept as the trip's flight document", async ({ page, brows
   );
 });
 
+test('a screenshot is imported offline', async ({ page, context, browser }) => {
+  await openImport(page);
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+
+  await pickFile(page, 'Choose a screenshot', await createPng(browser, ONE_WAY_FLIGHT));
+  await getButton(page, 'Save trip').click();
+
+  await expect(getDocumentCard(page, 'Flight BA 492')).toContainText('Waiting to sync');
+});
+
 test('a multi-city PDF becomes one trip per stay', async ({ page, browser }) => {
   const member = await openImport(page);
 

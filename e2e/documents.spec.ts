@@ -5,6 +5,7 @@ import { HOTEL_CONFIRMATION } from './support/bookingPages';
 import {
   createDamagedPdf,
   createPdf,
+  createPng,
   getDocumentCard,
   listDocuments,
   pickFile,
@@ -96,6 +97,20 @@ test('a confirmed deletion reaches the server', async ({ page }) => {
 
   await expect(getVisibleText(page, 'No documents yet')).toBeVisible();
   await expect.poll(() => listDocuments(owner)).toEqual([]);
+});
+
+test('a double tap zooms the original image', async ({ page, browser }) => {
+  const { owner, trip } = await openNewTrip(page);
+  await uploadDocument(owner, trip.id, { type: 'hotel', file: await createPng(browser, HOTEL_CONFIRMATION) });
+  await page.reload();
+  await getButton(page, 'Open original').click();
+  const image = page.getByLabel('The original document');
+
+  await image.dblclick();
+
+  await expect
+    .poll(async () => (await image.boundingBox())?.width)
+    .toBeCloseTo(3 * page.viewportSize()!.width);
 });
 
 test('a departure saved in Europe/Berlin reads the same in America/Denver', async ({ browser }) => {

@@ -1,16 +1,37 @@
-import { createWorker, type Line, OEM, PSM, type Word } from 'tesseract.js';
+import { createWorker, type Line, OEM, PSM, type Word, type Worker } from 'tesseract.js';
 
 import { type RecognizedLine, type TextRecognizer } from '../../src/services/textRecognizer';
 
-// dev/public/node_modules links to these packages. Without a path, tesseract.js fetches from a CDN.
-const WORKER_OPTIONS = {
-  workerPath: '/node_modules/tesseract.js/dist/worker.min.js',
-  corePath: '/node_modules/tesseract.js-core',
-  langPath: '/node_modules/@tesseract.js-data/eng/4.0.0_best_int',
-  cacheMethod: 'none',
-  // Without a handler, a failed job also throws an uncaught error after rejecting its promise.
-  errorHandler: () => undefined,
-};
+/** Resolves to a blob URL of the file, which dev/public/node_modules links to, or else to its address. */
+async function preloadFile(packagePath: string): Promise<string> {
+  const url = `/node_modules/${packagePath}`;
+  try {
+    return URL.createObjectURL(await (await fetch(url)).blob());
+  } catch {
+    return url;
+  }
+}
+
+// Loaded at start-up so that recognition works offline, as ML Kit does.
+const preloadedUrls = Promise.all([
+  preloadFile('tesseract.js/dist/worker.min.js'),
+  preloadFile('tesseract.js-core/tesseract-core-simd-lstm.wasm.js'),
+  preloadFile('@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz'),
+]);
+
+async function startWorker(): Promise<Worker> {
+  const [workerUrl, coreUrl, languageUrl] = await preloadedUrls;
+  // tesseract.js appends a file name to corePath and langPath, which "#" turns into an ignored fragment.
+  // For a path that is omitted, it uses a CDN.
+  return createWorker('eng', OEM.LSTM_ONLY, {
+    workerPath: workerUrl,
+    corePath: `${coreUrl}#`,
+    langPath: `${languageUrl}#`,
+    cacheMethod: 'none',
+    // Without a handler, a failed job also throws an uncaught error after rejecting its promise.
+    errorHandler: () => undefined,
+  });
+}
 
 // Other modes skip large airport codes, and an estimated resolution loses the cells of ruled tables.
 const PAGE_PARAMETERS = { tessedit_pageseg_mode: PSM.SPARSE_TEXT, user_defined_dpi: '300' };
@@ -43,7 +64,7 @@ function joinWords(words: Word[]): RecognizedLine {
 
 export const textRecognizer: TextRecognizer = {
   async recognizeLines(imageUri) {
-    const worker = await createWorker('eng', OEM.LSTM_ONLY, WORKER_OPTIONS);
+    const worker = await startWorker();
     try {
       await worker.setParameters(PAGE_PARAMETERS);
       const { data } = await worker.recognize(imageUri, {}, { blocks: true });
