@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, FakeApi } from '../../../testing/FakeApi';
 import { enterText, pressButton, renderApp } from '../../../testing/renderApp';
@@ -12,10 +12,15 @@ async function openPicker() {
   return api;
 }
 
+function waitForPickerToClose() {
+  return waitFor(() => expect(screen.queryAllByText('Choose a circle').length).toBe(0));
+}
+
 it('selects an existing circle for the trip', async () => {
   await openPicker();
 
   await userEvent.press(await screen.findByRole('radio', { name: /Uni/ }));
+  await waitForPickerToClose();
 
   expect(await screen.findByRole('radio', { name: /A circle/, checked: true })).toHaveTextContent(/Uni/);
 });
@@ -25,6 +30,7 @@ it('keeps the draft and names the limit when the server refuses a new circle', a
   api.setHandler('POST /circles', () => createErrorResponse(409, 'circle_limit_reached'));
 
   await pressButton('New circle');
+  await waitForPickerToClose();
   await enterText('Circle name', 'Family');
   await pressButton('Create circle');
 

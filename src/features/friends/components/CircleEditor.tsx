@@ -12,7 +12,6 @@ import { StackScreen } from '../../../components/StackScreen';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import { SyncNotice } from '../../syncStatus/components/SyncNotice';
-import { type CircleForm } from '../hooks/useCircleForm';
 import { useFriends } from '../hooks/useFriends';
 import { useFriendSearch } from '../hooks/useFriendSearch';
 

@@ -26,11 +26,11 @@ interface NewCircleSheetProps {
 export function NewCircleSheet({ isOpen, onCreated, onClose }: NewCircleSheetProps): ReactNode {
   const { t } = useTranslation('friends');
   const creation = useCreateCircle();
-  const form = useCircleForm(EMPTY_CIRCLE, (fields) =>
+  const form = useCircleForm(EMPTY_CIRCLE, (fields, { resetForm }) =>
     creation.mutate(fields, {
       onSuccess(circle) {
         playConfirmationHaptic();
-        form.resetForm();
+        resetForm();
         onClose();
         onCreated(circle.id);
       },

@@ -1,4 +1,4 @@
-import { type FormikProps, useFormik } from 'formik';
+import { type FormikHelpers, type FormikProps, useFormik } from 'formik';
 import { useCallback } from 'react';
 
 import { useFriends } from './useFriends';
@@ -6,7 +6,7 @@ import { applyMembership, type CircleFields, circleFormSchema } from '../circleF
 
 export interface CircleForm extends Pick<
   FormikProps<CircleFields>,
-  'values' | 'initialValues' | 'dirty' | 'handleSubmit' | 'resetForm'
+  'values' | 'initialValues' | 'dirty' | 'handleSubmit'
 > {
   nameError: string | undefined;
   setName: (name: string) => void;
@@ -16,14 +16,14 @@ export interface CircleForm extends Pick<
 /** The form state that the circle screen and the circle picker share. */
 export function useCircleForm(
   initialValues: CircleFields,
-  onSubmit: (fields: CircleFields) => void,
+  onSubmit: (fields: CircleFields, helpers: FormikHelpers<CircleFields>) => void,
 ): CircleForm {
   const { data: friends } = useFriends();
   const form = useFormik({
     initialValues,
     validationSchema: circleFormSchema,
-    onSubmit: ({ name, memberIds }) =>
-      onSubmit({ name: name.trim(), memberIds: memberIds.filter(isStillFriend) }),
+    onSubmit: ({ name, memberIds }, helpers) =>
+      onSubmit({ name: name.trim(), memberIds: memberIds.filter(isStillFriend) }, helpers),
   });
   const { setValues } = form;
 
