@@ -108,3 +108,17 @@ test('swiping left shows the next month', async ({ page }) => {
   await expect(getDayButton(page, addDays(startDate, 31))).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('the friend chips scroll to the last friend', async ({ page }) => {
+  const { member, trip } = await createFriendWithTrip();
+  for (const name of ['Benedict', 'Charlotte', 'Dominic', 'Zacharias']) {
+    await createTrip(await createFriend(member, name), { startDate: trip.startDate, endDate: trip.endDate });
+  }
+  await openAppAs(page, member);
+  await openCalendarMonth(page, trip.startDate);
+
+  await page.getByRole('checkbox', { name: 'Ana Duarte' }).hover();
+  await page.mouse.wheel(1000, 0);
+
+  await expect(page.getByRole('checkbox', { name: 'Zacharias' })).toBeInViewport();
+});

@@ -1,4 +1,5 @@
-import { type DayLayout, type TripSegment } from './monthLayout';
+import { type TripSegment } from './lanes';
+import { type DayLayout } from './monthLayout';
 import { i18n } from '../../i18n/i18n';
 import { formatDate } from '../../utils/dateFormats';
 import { type DateRange, hasSharedDate } from '../../utils/dates';

@@ -34,3 +34,7 @@ export function listWeeks(gridRange: DateRange): DateRange[] {
 export function listWeekDates(weekStart: string): string[] {
   return Array.from({ length: DAYS_IN_WEEK }, (_, index) => addDays(weekStart, index));
 }
+
+export function includesDate(range: DateRange, date: string): boolean {
+  return range.startDate <= date && date <= range.endDate;
+}

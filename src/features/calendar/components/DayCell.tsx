@@ -6,7 +6,10 @@ import { AppText } from '../../../components/AppText';
 import { type ColorName } from '../../../theme/colors';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { radii } from '../../../theme/metrics';
+import { textVariants } from '../../../theme/typography';
 import { MAX_GRID_FONT_SCALE } from '../hooks/useGridMetrics';
+
+const DISC_SIZE = 26;
 
 /** `marked` means an overlap, and `inactive` a date of an adjacent month. */
 export type DayMarking = NonNullable<CalendarProps['markedDates']>[string];
@@ -25,6 +28,18 @@ function getNumberColor({ marked, today, inactive }: DayMarking): ColorName {
 
 export function DayCell({ date, marking = {}, onPress }: DayCellProps): ReactNode {
   const styles = useStyles();
+  const hasDisc = marking.today || marking.marked;
+  const dayNumber = (
+    <AppText
+      variant="secondary"
+      weight={marking.inactive ? 'regular' : 'semibold'}
+      color={getNumberColor(marking)}
+      maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+      style={!hasDisc && styles.plainNumber}
+    >
+      {date?.day}
+    </AppText>
+  );
   // A month mounts up to 42 cells at once, which is too many for the animated Touchable.
   return (
     <Pressable
@@ -33,16 +48,13 @@ export function DayCell({ date, marking = {}, onPress }: DayCellProps): ReactNod
       onPress={() => onPress?.(date)}
       style={({ pressed }) => [styles.cell, pressed && styles.pressedCell]}
     >
-      <View style={[styles.disc, marking.today && styles.todayDisc, marking.marked && styles.overlapDisc]}>
-        <AppText
-          variant="secondary"
-          weight={marking.inactive ? 'regular' : 'semibold'}
-          color={getNumberColor(marking)}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-        >
-          {date?.day}
-        </AppText>
-      </View>
+      {hasDisc ? (
+        <View style={[styles.disc, marking.today && styles.todayDisc, marking.marked && styles.overlapDisc]}>
+          {dayNumber}
+        </View>
+      ) : (
+        dayNumber
+      )}
     </Pressable>
   );
 }
@@ -57,9 +69,10 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.divider,
   },
   pressedCell: { backgroundColor: colors.neutralContainer },
+  plainNumber: { marginTop: (DISC_SIZE - textVariants.secondary.lineHeight) / 2 },
   disc: {
-    minWidth: 26,
-    minHeight: 26,
+    minWidth: DISC_SIZE,
+    minHeight: DISC_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

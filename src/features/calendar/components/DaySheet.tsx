@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { StatusMessage } from '../../../components/StatusMessage';
 import { formatDay } from '../../../utils/dateFormats';
+import { PagedList } from '../../map/components/PagedList';
 import { type OverlapIndex } from '../../overlaps/overlapIndex';
 import { TripCard } from '../../trips/components/TripCard';
-import { type Trip } from '../../trips/localTrips';
 import { formatTripCounts } from '../calendarTexts';
 import { type DayLayout } from '../monthLayout';
-
-// A sheet's content is not virtualized.
-const PAGE_SIZE = 8;
 
 interface DaySheetProps {
   day: DayLayout;
@@ -50,27 +47,11 @@ export function DaySheet({ day, overlapIndex, hasAllTrips, isOpen, onClose }: Da
           message={t(hasAllTrips ? 'empty' : 'emptyPartial')}
         />
       ) : (
-        <DayTrips trips={day.trips} overlapIndex={overlapIndex} />
-      )}
-    </Sheet>
-  );
-}
-
-function DayTrips({ trips, overlapIndex }: { trips: Trip[]; overlapIndex: OverlapIndex }): ReactNode {
-  const { t } = useTranslation('calendar', { keyPrefix: 'day' });
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  return (
-    <>
-      {trips.slice(0, visibleCount).map((trip) => (
-        <TripCard key={trip.id} trip={trip} overlapIndex={overlapIndex} />
-      ))}
-      {trips.length > visibleCount && (
-        <Button
-          variant="text"
-          label={t('showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        <PagedList
+          items={day.trips}
+          renderItem={(trip) => <TripCard key={trip.id} trip={trip} overlapIndex={overlapIndex} />}
         />
       )}
-    </>
+    </Sheet>
   );
 }

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FilterSheet } from './FilterSheet';
 import { AppText } from '../../../components/AppText';
-import { Avatar } from '../../../components/Avatar';
+import { Avatar, type Person } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useDisclosure } from '../../../hooks/useDisclosure';
@@ -20,9 +20,24 @@ const CHIP_HEIGHT = 36;
 const CHIP_GAP = 6;
 
 interface FilterOption {
-  kind: 'self' | 'friend' | 'circle';
   id: string;
-  name: string;
+  label: string;
+  accessibilityLabel: string;
+  /** Absent for a circle. */
+  person?: Person;
+}
+
+/** Labels each friend with a first name, or with the full name where two share one. */
+function buildFriendOptions(friends: Person[]): FilterOption[] {
+  const firstNames = friends.map((friend) => getFirstName(friend.displayName));
+  const countsByFirstName = new Map<string, number>();
+  firstNames.forEach((name) => countsByFirstName.set(name, (countsByFirstName.get(name) ?? 0) + 1));
+  return friends.map((person) => {
+    const { id, displayName } = person;
+    const firstName = getFirstName(displayName);
+    const label = countsByFirstName.get(firstName) === 1 ? firstName : displayName;
+    return { id, label, accessibilityLabel: displayName, person };
+  });
 }
 
 interface FilterChipsProps {
@@ -31,27 +46,26 @@ interface FilterChipsProps {
   trips: Trip[];
 }
 
-export function FilterChips({ filter, trips }: FilterChipsProps): ReactNode {
-  const { t } = useTranslation('calendar');
+export const FilterChips = memo(function FilterChips({ filter, trips }: FilterChipsProps) {
+  const { t } = useTranslation(['calendar', 'common']);
   const styles = useStyles();
   const sheet = useDisclosure();
   const { data: profile } = useProfile();
   const { friends, circles, selectedIds } = filter;
 
-  const options = useMemo(() => {
-    const ownerIds = new Set([...trips.map((trip) => trip.ownerId), ...selectedIds]);
-    const people = [...(profile ? [profile] : []), ...friends.filter(({ id }) => ownerIds.has(id))];
+  const options = useMemo((): FilterOption[] => {
+    const shownIds = new Set([...trips.map((trip) => trip.ownerId), ...selectedIds]);
+    const ownLabel = t('common:you');
     return [
       ...circles
-        .filter(({ id }) => selectedIds.includes(id))
-        .map(({ id, name }): FilterOption => ({ kind: 'circle', id, name })),
-      ...people.map(({ id, displayName }): FilterOption => ({
-        kind: id === profile?.id ? 'self' : 'friend',
-        id,
-        name: displayName,
-      })),
+        .filter(({ id }) => shownIds.has(id))
+        .map(({ id, name }) => ({ id, label: name, accessibilityLabel: name })),
+      ...(profile
+        ? [{ id: profile.id, label: ownLabel, accessibilityLabel: ownLabel, person: profile }]
+        : []),
+      ...buildFriendOptions(friends.filter(({ id }) => shownIds.has(id))),
     ];
-  }, [trips, profile, friends, circles, selectedIds]);
+  }, [trips, profile, friends, circles, selectedIds, t]);
 
   if (friends.length === 0 && !filter.isActive) return null;
   return (
@@ -70,36 +84,38 @@ export function FilterChips({ filter, trips }: FilterChipsProps): ReactNode {
         )}
         showsHorizontalScrollIndicator={false}
         maintainVisibleContentPosition={{ disabled: true }}
+        style={styles.list}
         contentContainerStyle={styles.chips}
       />
       <FilterSheet filter={filter} isOpen={sheet.isOpen} onClose={sheet.close} />
     </View>
   );
-}
+});
 
 interface FilterChipProps extends FilterOption {
   isSelected: boolean;
   onToggle: (id: string) => void;
 }
 
-const FilterChip = memo(function FilterChip({ kind, id, name, isSelected, onToggle }: FilterChipProps) {
-  const { t } = useTranslation();
+const FilterChip = memo(function FilterChip({
+  id,
+  label,
+  accessibilityLabel,
+  person,
+  isSelected,
+  onToggle,
+}: FilterChipProps) {
   const styles = useStyles();
-  const fullLabel = kind === 'self' ? t('you') : name;
   return (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      aria-label={fullLabel}
+      aria-label={accessibilityLabel}
       onPress={() => onToggle(id)}
       style={styles.chip}
     >
       <View style={[styles.pill, styles.labeledPill, isSelected && styles.selectedPill]}>
-        {kind === 'circle' ? (
-          <Icon name="people-circle" size={24} color="link" />
-        ) : (
-          <Avatar person={{ id, displayName: name }} size={24} />
-        )}
+        {person ? <Avatar person={person} size={24} /> : <Icon name="people-circle" size={24} color="link" />}
         <AppText
           variant="secondary"
           weight="semibold"
@@ -108,7 +124,7 @@ const FilterChip = memo(function FilterChip({ kind, id, name, isSelected, onTogg
           maxFontSizeMultiplier={1.5}
           style={styles.label}
         >
-          {kind === 'friend' ? getFirstName(name) : fullLabel}
+          {label}
         </AppText>
       </View>
     </Touchable>
@@ -124,6 +140,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingLeft: SCREEN_MARGIN,
   },
   sheetButton: { width: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  list: { flex: 1 },
   chips: { paddingRight: SCREEN_MARGIN - CHIP_GAP },
   chip: { height: MIN_TOUCH_SIZE, justifyContent: 'center', paddingRight: CHIP_GAP },
   pill: {

@@ -19,7 +19,8 @@ import { formatTripCounts } from '../calendarTexts';
 import { type CalendarTrips } from '../hooks/useCalendarTrips';
 import { type GridMetrics, MAX_GRID_FONT_SCALE, useGridMetrics } from '../hooks/useGridMetrics';
 import { type PeopleFilter } from '../hooks/usePeopleFilter';
-import { buildMonthLayout, LANE_COUNT, type WeekLayout } from '../monthLayout';
+import { LANE_COUNT } from '../lanes';
+import { buildMonthLayout, type WeekLayout } from '../monthLayout';
 import { addMonths, getMonthRange, listWeekDates } from '../months';
 
 const CARD_PADDING = 6;
@@ -71,6 +72,11 @@ export function MonthView({
     AccessibilityInfo.announceForAccessibility(formatDate(nextMonth, 'monthYear'));
   }
 
+  function getSummary(): string {
+    if (isLoading) return t('common:loading');
+    return isIncomplete ? t('month.incomplete') : formatTripCounts(trips, overlapIndex, getMonthRange(month));
+  }
+
   function renderNotice(): ReactNode {
     if (isIncomplete) return <EarlierTripsNotice onRetry={calendar.refetch} />;
     if (isLoading || trips.length > 0) return null;
@@ -91,13 +97,7 @@ export function MonthView({
       contentContainerStyle={[styles.content, { paddingBottom: contentInset }]}
     >
       <View style={[styles.card, { width: metrics.gridWidth + 2 * CARD_PADDING }]}>
-        <MonthToolbar
-          month={month}
-          summary={
-            isLoading ? t('common:loading') : formatTripCounts(trips, overlapIndex, getMonthRange(month))
-          }
-          onChangeMonth={changeMonth}
-        />
+        <MonthToolbar month={month} summary={getSummary()} onChangeMonth={changeMonth} />
         {renderNotice()}
         <View aria-hidden style={styles.weekdays}>
           {listWeekDates(gridRange.startDate).map((date, column) => (

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { EarlierTripsNotice } from './EarlierTripsNotice';
 import { EmptyListMessage } from './EmptyListMessage';
@@ -12,7 +12,8 @@ import { StaggeredEntrance } from '../../../components/StaggeredEntrance';
 import { useTabBarLayout } from '../../../hooks/useTabBarLayout';
 import { useToday } from '../../../hooks/useToday';
 import { useRefreshControl } from '../../../sync/useRefreshControl';
-import { SCREEN_MARGIN } from '../../../theme/metrics';
+import { createStylesHook } from '../../../theme/createStylesHook';
+import { radii, SCREEN_MARGIN } from '../../../theme/metrics';
 import { TripCard } from '../../trips/components/TripCard';
 import { type CalendarTrips } from '../hooks/useCalendarTrips';
 import { type PeopleFilter } from '../hooks/usePeopleFilter';
@@ -27,6 +28,7 @@ interface TripListProps {
 
 export function TripList({ period, calendar, filter, onChangePeriod }: TripListProps): ReactNode {
   const { t } = useTranslation('calendar', { keyPrefix: 'list' });
+  const styles = useStyles();
   const today = useToday();
   const { contentInset } = useTabBarLayout();
   const refreshControl = useRefreshControl();
@@ -67,7 +69,11 @@ export function TripList({ period, calendar, filter, onChangePeriod }: TripListP
       ListFooterComponent={
         <View>
           {calendar.isLoading && <Skeleton shape="card" count={4} />}
-          {isEmpty && !calendar.isIncomplete && <EmptyListMessage period={period} filter={filter} />}
+          {isEmpty && !calendar.isIncomplete && (
+            <View style={styles.emptyCard}>
+              <EmptyListMessage period={period} filter={filter} />
+            </View>
+          )}
           {period === 'recentPast' && !calendar.isLoading && !calendar.isIncomplete && (
             <Button
               variant="text"
@@ -86,4 +92,7 @@ export function TripList({ period, calendar, filter, onChangePeriod }: TripListP
   );
 }
 
-const styles = StyleSheet.create({ card: { marginBottom: 10 } });
+const useStyles = createStylesHook((colors) => ({
+  card: { marginBottom: 10 },
+  emptyCard: { marginVertical: 8, borderRadius: radii.card, backgroundColor: colors.surface },
+}));

@@ -7,7 +7,8 @@ import { usePersonColor } from '../../../hooks/usePersonColor';
 import { isOwnTrip } from '../../trips/localTrips';
 import { formatSegmentLabel } from '../calendarTexts';
 import { type GridMetrics, MAX_GRID_FONT_SCALE } from '../hooks/useGridMetrics';
-import { LANE_COUNT, type TripSegment, type WeekLayout } from '../monthLayout';
+import { LANE_COUNT, type TripSegment } from '../lanes';
+import { type WeekLayout } from '../monthLayout';
 
 const BAR_GAP = 2;
 const BAR_RADIUS = 12;
@@ -27,7 +28,7 @@ export function WeekBars({ week, visitTripIds, metrics }: WeekBarsProps): ReactN
       {week.lanes.flatMap((lane, laneIndex) =>
         lane.map((segment) => (
           <TripBar
-            key={segment.trip.id}
+            key={`${laneIndex}/${segment.firstColumn}`}
             segment={segment}
             top={dayNumberHeight + laneIndex * laneHeight}
             isVisit={visitTripIds.has(segment.trip.id)}

@@ -54,6 +54,7 @@ export function useCalendarTrips(range: DateRange): CalendarTrips {
         overlaps: findOverlaps(trips),
         visits,
         ownTrips: trips.filter(isOwnTrip),
+        // The index drops what ended before this date.
         today: range.startDate,
       }),
     [trips, visits, range],

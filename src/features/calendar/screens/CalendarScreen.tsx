@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -44,6 +44,8 @@ export function CalendarScreen(): ReactNode {
   );
   const calendar = useCalendarTrips(range);
   const filter = usePeopleFilter();
+  // Lets a new month paint before its chips are measured.
+  const legendTrips = useDeferredValue(calendar.trips);
   const listTitle = t(period === 'upcoming' ? 'list.upcoming' : 'list.past');
 
   function renderContent(): ReactNode {
@@ -81,7 +83,7 @@ export function CalendarScreen(): ReactNode {
         />
       }
     >
-      <FilterChips filter={filter} trips={calendar.trips} />
+      <FilterChips filter={filter} trips={legendTrips} />
       {!calendar.error && <SyncNotice style={styles.syncNotice} />}
       {renderContent()}
     </TabScreen>

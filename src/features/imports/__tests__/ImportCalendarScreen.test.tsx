@@ -107,13 +107,14 @@ it('saves a ticked event as a private trip', async () => {
   );
 });
 
-it('leaves imported and home-city events out of "Select all"', async () => {
+it('leaves imported and home-city events out of the likely trips', async () => {
   const api = createApi({ ownTrips: [buildOwnTrip({ city: PARIS, ...DATES })] });
-  await openImport(createReader('granted', [WEDDING, CONFERENCE, DENTIST]), api);
+  await openImport(createReader('granted', [WEDDING, { ...WEDDING, id: '4' }, CONFERENCE, DENTIST]), api);
 
-  await pressButton('Select all');
+  await pressButton('Tick all likely trips');
 
-  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/Wedding/);
+  expect(screen.getAllByRole('checkbox', { name: /Wedding/, checked: true })).toHaveLength(2);
+  expect(screen.getByRole('button', { name: 'Review 2 trips' })).toBeEnabled();
 });
 
 it('asks for the city in the draft when matching fails', async () => {

@@ -1,55 +1,30 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CalendarCandidateRow } from './CalendarCandidateRow';
-import { GroupItem } from '../../../components/Group';
-import { Section } from '../../../components/Section';
+import { Button } from '../../../components/Button';
+import { GroupList } from '../../../components/GroupList';
 import { useRefreshControl } from '../../../sync/useRefreshControl';
-import { SCREEN_MARGIN } from '../../../theme/metrics';
 import { useProfile } from '../../profile/hooks/useProfile';
 import { type CalendarCandidate } from '../calendarCandidates';
 
-type SectionName = 'likely' | 'other' | 'all' | 'imported';
+// Events in other cities come first, ahead of the many recurring appointments at home.
+const SECTIONS = ['likely', 'other', 'imported'] as const;
 
-type Row =
-  | { kind: 'heading'; key: SectionName; candidateIds: string[] }
-  | { kind: 'candidate'; key: string; candidate: CalendarCandidate; isFirst: boolean; isLast: boolean };
-
-function buildSectionRows(name: SectionName, candidates: CalendarCandidate[]): Row[] {
-  if (candidates.length === 0) return [];
-  return [
-    { kind: 'heading', key: name, candidateIds: candidates.map(({ id }) => id) },
-    ...candidates.map((candidate, index): Row => ({
-      kind: 'candidate',
-      key: candidate.id,
-      candidate,
-      isFirst: index === 0,
-      isLast: index === candidates.length - 1,
-    })),
-  ];
-}
-
-/** Puts events in other cities first, where weekly appointments at home cannot outnumber them. */
-function buildRows(candidates: CalendarCandidate[], homeCityId: string | null): Row[] {
-  const isLikelyTrip = ({ city }: CalendarCandidate): boolean => city !== null && city.id !== homeCityId;
-  const imported = candidates.filter((candidate) => candidate.isImported);
-  const available = candidates.filter((candidate) => !candidate.isImported);
-  const likely = available.filter(isLikelyTrip);
-  const unlikely = available.filter((candidate) => !isLikelyTrip(candidate));
-  return [
-    ...buildSectionRows('likely', likely),
-    ...buildSectionRows(likely.length > 0 ? 'other' : 'all', unlikely),
-    ...buildSectionRows('imported', imported),
-  ];
+function getSection(
+  { city, isImported }: CalendarCandidate,
+  homeCityId?: string | null,
+): (typeof SECTIONS)[number] {
+  if (isImported) return 'imported';
+  return city && city.id !== homeCityId ? 'likely' : 'other';
 }
 
 interface CalendarCandidateListProps {
   candidates: CalendarCandidate[];
   selectedIds: ReadonlySet<string>;
   onSelect: (ids: string[], isSelected: boolean) => void;
-  header: ReactElement;
+  header: ReactNode;
 }
 
 export function CalendarCandidateList({
@@ -60,45 +35,51 @@ export function CalendarCandidateList({
 }: CalendarCandidateListProps): ReactNode {
   const { t } = useTranslation('calendarImport');
   const refreshControl = useRefreshControl();
-  const homeCityId = useProfile().data?.homeCityId ?? null;
-  const rows = useMemo(() => buildRows(candidates, homeCityId), [candidates, homeCityId]);
+  const homeCityId = useProfile().data?.homeCityId;
+  const items = useMemo(
+    () =>
+      SECTIONS.flatMap((section) =>
+        candidates.filter((candidate) => getSection(candidate, homeCityId) === section),
+      ),
+    [candidates, homeCityId],
+  );
+  const likelyIds = items.filter((item) => getSection(item, homeCityId) === 'likely').map(({ id }) => id);
+  const areLikelySelected = likelyIds.every((id) => selectedIds.has(id));
 
-  function renderRow({ item }: { item: Row }): ReactElement {
-    if (item.kind === 'candidate') {
-      return (
-        <GroupItem isFirst={item.isFirst} isLast={item.isLast}>
-          <CalendarCandidateRow
-            candidate={item.candidate}
-            isSelected={selectedIds.has(item.key)}
-            onSelect={onSelect}
-          />
-        </GroupItem>
-      );
-    }
-    const areAllSelected = item.candidateIds.every((id) => selectedIds.has(id));
-    const selectAllAction = {
-      label: t(areAllSelected ? 'deselectAll' : 'selectAll'),
-      onPress: () => onSelect(item.candidateIds, !areAllSelected),
-    };
-    return (
-      <Section
-        title={t(`sections.${item.key}`)}
-        action={item.key === 'likely' ? selectAllAction : undefined}
-      />
-    );
+  function getSectionTitle(candidate: CalendarCandidate): string {
+    const section = getSection(candidate, homeCityId);
+    return t(`sections.${section === 'other' && likelyIds.length === 0 ? 'all' : section}`);
   }
 
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
-      renderItem={renderRow}
-      ListHeaderComponent={header}
+    <GroupList
+      items={items}
+      getSectionTitle={getSectionTitle}
+      renderRow={(candidate) => (
+        <CalendarCandidateRow
+          candidate={candidate}
+          isSelected={selectedIds.has(candidate.id)}
+          onSelect={onSelect}
+        />
+      )}
+      header={
+        <>
+          {header}
+          {likelyIds.length > 1 && (
+            <Button
+              variant="tonal"
+              isCompact
+              icon="checkmark-done"
+              label={t(areLikelySelected ? 'deselectLikely' : 'selectLikely')}
+              onPress={() => onSelect(likelyIds, !areLikelySelected)}
+              style={styles.selectButton}
+            />
+          )}
+        </>
+      }
       refreshControl={refreshControl}
-      contentContainerStyle={styles.content}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 } });
+const styles = StyleSheet.create({ selectButton: { alignSelf: 'flex-start' } });

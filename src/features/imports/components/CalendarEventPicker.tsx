@@ -1,6 +1,5 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { CalendarCandidateList } from './CalendarCandidateList';
 import { CalendarImportMessage } from './CalendarImportMessage';
@@ -59,18 +58,16 @@ export function CalendarEventPicker({
         selectedIds={selectedIds}
         onSelect={updateSelection}
         header={
-          <View style={styles.header}>
+          <>
             <AppText variant="secondary" color="textSecondary">
               {t(available.length > 0 ? 'intro' : 'allImported')}
             </AppText>
             {hasMatchFailed && (
               <Notice icon="cloud-offline-outline" message={t('matchFailed')} onPress={refetch} />
             )}
-          </View>
+          </>
         }
       />
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: 10, paddingVertical: 4 } });
