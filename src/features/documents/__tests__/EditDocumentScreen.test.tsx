@@ -4,7 +4,7 @@ import { Button } from 'react-native';
 import { arrangeTrip, buildDocument, confirmRemoval } from './fixtures';
 import { type TripDocument } from '../../../api/types';
 import { type MapViewProps } from '../../../services/mapView';
-import { type FakeApi } from '../../../testing/FakeApi';
+import { createErrorResponse, type FakeApi } from '../../../testing/FakeApi';
 import { chooseDateTime, enterText, pressButton } from '../../../testing/renderApp';
 
 const HOTEL = buildDocument('hotel', { name: 'Le Marais', checkInDate: '2031-05-05', checkInTime: '15:00' });
@@ -93,4 +93,22 @@ it('deletes a document with unsaved edits without a discard prompt', async () =>
 
   expect(await screen.findByText('No documents yet')).toBeVisible();
   await waitFor(() => expect(api.data.documents).toEqual([]));
+});
+
+it('sends a rejected edit again together with its correction', async () => {
+  const api = await openForm(HOTEL);
+  api.setHandler('PATCH /documents/{document_id}', () => createErrorResponse(422, 'invalid_input'));
+  await enterText('Hotel name', 'Le Temple');
+  await saveChanges(api);
+  await pressButton(/^“Le Temple” wasn't saved/);
+
+  await enterText('Confirmation code', 'HX-204');
+  await pressButton('Save document');
+
+  await waitFor(() =>
+    expect(api.listRequests('PATCH /documents/{document_id}')[1]?.body.fields).toEqual({
+      name: 'Le Temple',
+      confirmation: 'HX-204',
+    }),
+  );
 });
