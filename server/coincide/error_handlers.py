@@ -31,6 +31,14 @@ def create_error_response(
     return JSONResponse(ErrorResponse(code=code, detail=detail).model_dump(), status_code, headers)
 
 
+def break_reference_cycles(error: RequestValidationError) -> None:
+    """Free the parsed body now. It can take 10 MB without triggering a garbage collection."""
+    error.__traceback__ = None
+    for item in error.errors():
+        # "ctx" holds a validator's ValueError, whose traceback leads back to `item`.
+        item.pop("ctx", None)
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
@@ -51,6 +59,7 @@ def register_error_handlers(app: FastAPI) -> None:
             f"{'.'.join(map(str, item['loc']))}: {item['msg']}"
             for item in error.errors()[:MAX_REPORTED_VALIDATION_ERRORS]
         ]
+        break_reference_cycles(error)
         return create_error_response(422, "invalid_input", "; ".join(messages))
 
     @app.exception_handler(OperationalError)
