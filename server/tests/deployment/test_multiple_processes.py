@@ -47,7 +47,7 @@ def deployment(s3_client, tmp_path_factory):
         run_deployment(tmp_path_factory.mktemp("deployment"), extra_environment=environment) as deployment,
         run_worker(deployment.settings, deployment.launch_options),
     ):
-        deployment.wait_for_log(" ready.", count=2)
+        deployment.wait_for_workers(2)
         yield deployment
 
 

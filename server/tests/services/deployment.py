@@ -120,6 +120,9 @@ class Deployment:
     def wait_for_log(self, text, count=1):
         wait_until(lambda: self.read_log().count(text) >= count)
 
+    def wait_for_workers(self, count):
+        self.wait_for_log('"logger": "celery.apps.worker"', count)
+
 
 def create_http_client(base_url):
     return httpx2.Client(base_url=base_url, timeout=TIMEOUT_SECONDS, trust_env=False)
@@ -135,6 +138,7 @@ def run_deployment(directory, *, python_executable=sys.executable, extra_environ
             deployment.postgres.start()
             deployment.run_command("migrate-database")
             deployment.start_services()
+            deployment.wait_for_workers(1)
             yield deployment
         finally:
             deployment.close()
