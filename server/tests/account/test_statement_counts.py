@@ -23,7 +23,7 @@ def count_statements(client, factory, *, method, path, row_count):
     url = path.format(user=user, friend=friends[0], circle=circles[0], trip=trips[0])
     headers = factory.create_auth_headers(user)
 
-    with record_statements(factory.context) as statements:
+    with record_statements() as statements:
         client.request(method, url, json=bodies.get(f"{method} {path}"), headers=headers).raise_for_status()
     return len(statements)
 
