@@ -30,6 +30,8 @@ interface RenderOptions {
 }
 
 beforeEach(() => AsyncStorage.clear());
+// Sheets and flash messages do not cancel their timers when they unmount.
+afterEach(() => jest.clearAllTimers());
 
 /** Renders the whole app against the in-memory API. */
 export async function renderApp({
@@ -39,6 +41,7 @@ export async function renderApp({
   ...options
 }: RenderOptions = {}) {
   const services = { ...createFakeServices(), ...options.services };
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   api.install();
   onlineManager.setOnline(isOnline);
   useDialogStore.setState({ dialog: null });
