@@ -1,0 +1,34 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { pressButton, renderApp } from '../testing/renderApp';
+
+it('returns to the tabs from the error boundary', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const MapView = jest.fn(() => {
+    throw new Error('MapView failed to render');
+  });
+  await renderApp({ services: { MapView } });
+  await screen.findByText('Something went wrong');
+  MapView.mockImplementation(() => null);
+  consoleError.mockRestore();
+
+  await pressButton('Back to Coincide');
+
+  expect(await screen.findByRole('tab', { name: 'Map' })).toBeVisible();
+});
+
+it('closes only the top sheet on Android back', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp();
+  await pressButton('New trip');
+  await pressButton(/^Destination:/);
+  await screen.findByLabelText('City or airport');
+  // Android calls the newest handler first and stops at the first one that returns true.
+  const handlers = addEventListener.mock.calls.map(([, handler]) => handler).reverse();
+
+  await act(async () => handlers.some((handler) => handler()));
+
+  await waitFor(() => expect(screen.queryByLabelText('City or airport')).toBeNull());
+  expect(screen.getByText('Where to?')).toBeVisible();
+});
