@@ -4,6 +4,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const SHARED_LAYERS = [
   'api',
   'components',
+  'forms',
   'hooks',
   'i18n',
   'services',

@@ -50,8 +50,6 @@ test('map filters', async ({ page }) => {
   await captureScreen(page, 'map-date-filter');
   await page.getByRole('radio', { name: 'Choose dates' }).click();
   await chooseDate(page, 'From', getFutureDate(200));
-  // Playwright scrolls the body to reach the picker's input while its sheet is still sliding in.
-  await page.evaluate(() => document.body.scrollTo(0, 0));
   await captureScreen(page, 'map-custom-range-invalid');
   await chooseDate(page, 'To', getFutureDate(240));
   await getButton(page, 'Show trips').click();

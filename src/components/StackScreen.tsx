@@ -46,8 +46,10 @@ export function StackScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  // Without a footer, content scrolls under the home indicator and ends above it.
+  const contentInset = isScrollable && !footer ? insets.bottom : 0;
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom - contentInset }]}>
       {variant === 'close' ? (
         <LargeTitleRow
           title={title}
@@ -73,7 +75,11 @@ export function StackScreen({
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          contentContainerStyle={[styles.content, isCentered && styles.centeredContent]}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: contentInset + 20 },
+            isCentered && styles.centeredContent,
+          ]}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -102,7 +108,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   title: { flex: 1 },
   action: { minWidth: MIN_TOUCH_SIZE },
-  content: { flexGrow: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 20 },
+  content: { flexGrow: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
   centeredContent: { justifyContent: 'center', paddingBottom: 68 },
   footer: {
     gap: 8,

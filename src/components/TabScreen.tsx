@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { useTabBarLayout } from '../hooks/useTabBarLayout';
 import { SCREEN_MARGIN } from '../theme/metrics';
 import { useAppTheme } from '../theme/theme';
 
@@ -18,6 +19,7 @@ interface TabScreenProps {
 export function TabScreen({ title, action, children }: TabScreenProps): ReactNode {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const { contentInset } = useTabBarLayout();
   return (
     <LinearGradient
       colors={[colors.backgroundGradient, colors.background]}
@@ -27,6 +29,11 @@ export function TabScreen({ title, action, children }: TabScreenProps): ReactNod
     >
       {title !== undefined && <LargeTitleRow title={title} action={action} />}
       {children}
+      <LinearGradient
+        colors={[colors.transparentBackground, colors.background]}
+        locations={[0, 0.55]}
+        style={[styles.bottomFade, { height: contentInset }]}
+      />
     </LinearGradient>
   );
 }
@@ -50,6 +57,7 @@ export function LargeTitleRow({ title, action }: { title: string; action: ReactN
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  bottomFade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

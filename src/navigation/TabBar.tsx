@@ -68,6 +68,8 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: 4,
     paddingHorizontal: 6,
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radii.round,
     backgroundColor: colors.surface,
     boxShadow: shadows.large,

@@ -1,5 +1,6 @@
 export const lightColors = {
   background: '#F2F4F7',
+  transparentBackground: '#F2F4F700',
   backgroundGradient: '#DBEAFF',
   surface: '#FFFFFF',
   text: '#101828',
@@ -48,6 +49,7 @@ export type ColorName = keyof typeof lightColors;
 export const darkColors: Record<ColorName, string> = {
   ...lightColors,
   background: '#0C111D',
+  transparentBackground: '#0C111D00',
   backgroundGradient: '#11213A',
   surface: '#182230',
   text: '#F9FAFB',

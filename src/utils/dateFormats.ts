@@ -1,6 +1,8 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { type DateRange, getToday } from './dates';
+import { countRangeDays, type DateRange, getToday } from './dates';
+
+const MIN_DAYS_FOR_START_YEAR = 300;
 
 const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'short' },
@@ -31,6 +33,7 @@ export function getDeviceLocale(): string {
 function getFormatter(style: DateStyle): Intl.DateTimeFormat {
   formatters[style] ??= new Intl.DateTimeFormat(getDeviceLocale(), {
     ...DATE_STYLES[style],
+    calendar: 'gregory',
     timeZone: 'UTC',
   });
   return formatters[style];
@@ -66,7 +69,9 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   if (isSameMonth && endText.match(endDayPattern)?.length === 1) {
     return endText.replace(endDayPattern, `${getDayOfMonth(startDate)}–$&`);
   }
-  return `${formatDate(startDate, 'dayMonth')} – ${endText}`;
+  // "30 Dec – 2 Jan 2028" implies its start year, but "9 Jan – 9 Jan 2028" does not.
+  const isStartYearImplied = countRangeDays({ startDate, endDate }) < MIN_DAYS_FOR_START_YEAR;
+  return `${formatDate(startDate, isStartYearImplied ? 'dayMonth' : 'dayMonthYear')} – ${endText}`;
 }
 
 export function getDayOfMonth(date: string): number {

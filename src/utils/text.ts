@@ -1,8 +1,19 @@
 /** Matches the control characters that the server rejects: all but tab, line feed and carriage return. */
 export const CONTROL_CHARACTER_PATTERN = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f]/;
 
+/** Letters that Unicode normalization does not decompose. */
+export const BASE_LETTERS: Record<string, string> = { ß: 's', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ð: 'd' };
+
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
+
+/** A right-to-left name is wrapped in Unicode isolates, so that it does not reorder the text around it. */
 export function getFirstName(displayName: string): string {
-  return displayName.trim().split(/\s+/)[0] ?? displayName;
+  const firstName = displayName.trim().split(/\s+/)[0] ?? displayName;
+  return RIGHT_TO_LEFT_PATTERN.test(firstName) ? `\u2068${firstName}\u2069` : firstName;
+}
+
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
 }
 
 export function getInitial(displayName: string): string {
@@ -20,6 +31,7 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
+    .replace(/[øłđðıß]/g, (letter) => BASE_LETTERS[letter] ?? letter)
     .trim();
 }
 

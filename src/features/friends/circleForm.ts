@@ -1,8 +1,8 @@
-import { object, string } from 'yup';
+import { object } from 'yup';
 
 import { type Circle } from '../../api/types';
+import { createTextSchema } from '../../forms/createTextSchema';
 import { i18n } from '../../i18n/i18n';
-import { CONTROL_CHARACTER_PATTERN, countCharacters } from '../../utils/text';
 
 export const MAX_NAME_LENGTH = 40;
 export const MAX_MEMBER_COUNT = 50;
@@ -14,16 +14,7 @@ export const EMPTY_CIRCLE: CircleFields = { name: '', memberIds: [] };
 const t = i18n.getFixedT(null, 'friends', 'circle');
 
 export const circleFormSchema = object({
-  name: string()
-    .ensure()
-    .trim()
-    .required(t('nameRequired'))
-    .test(
-      'length',
-      t('nameTooLong', { max: MAX_NAME_LENGTH }),
-      (name) => countCharacters(name) <= MAX_NAME_LENGTH,
-    )
-    .test('characters', t('nameControlCharacter'), (name) => !CONTROL_CHARACTER_PATTERN.test(name)),
+  name: createTextSchema(MAX_NAME_LENGTH).required(t('nameRequired')),
 });
 
 export function isCircleFull({ memberIds }: CircleFields): boolean {

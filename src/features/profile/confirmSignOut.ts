@@ -6,7 +6,11 @@ const t = i18n.getFixedT(null, 'profile', 'signOut');
 
 /** Resolves to true once the user has agreed and every entry of `queue` is synced or knowingly discarded. */
 export async function confirmSignOut(queue: MutationQueue): Promise<boolean> {
-  const countEntries = (): number => queue.store.getState().entries.length;
+  function countEntries(): number {
+    const { entries, unreadableNames } = queue.store.getState();
+    return entries.length + unreadableNames.length;
+  }
+
   if (countEntries() === 0) {
     return confirmAction({
       icon: 'log-out',

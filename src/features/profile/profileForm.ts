@@ -2,10 +2,10 @@ import { getLocales } from 'expo-localization';
 import { object, string } from 'yup';
 
 import { type City, type Profile } from '../../api/types';
+import { createTextSchema } from '../../forms/createTextSchema';
 import { getErrorCodeText } from '../../i18n/getErrorText';
 import { i18n } from '../../i18n/i18n';
 import { normalizePhoneNumber } from '../../utils/phoneNumbers';
-import { CONTROL_CHARACTER_PATTERN, countCharacters } from '../../utils/text';
 
 const MAX_NAME_LENGTH = 50;
 
@@ -22,16 +22,7 @@ function normalizeInDeviceRegion(phoneNumber: string): string | null {
 }
 
 export const profileFormSchema = object({
-  displayName: string()
-    .ensure()
-    .trim()
-    .required(t('nameRequired'))
-    .test(
-      'length',
-      t('nameTooLong', { max: MAX_NAME_LENGTH }),
-      (name) => countCharacters(name) <= MAX_NAME_LENGTH,
-    )
-    .test('characters', t('nameControlCharacter'), (name) => !CONTROL_CHARACTER_PATTERN.test(name)),
+  displayName: createTextSchema(MAX_NAME_LENGTH).required(t('nameRequired')),
   phoneNumber: string()
     .trim()
     .test(

@@ -1,12 +1,12 @@
-import { mixed, object, string, type StringSchema } from 'yup';
+import { mixed, object, string } from 'yup';
 
 import { type City, type OwnTrip } from '../../api/types';
+import { createTextSchema } from '../../forms/createTextSchema';
 import { getErrorCodeText } from '../../i18n/getErrorText';
 import { i18n } from '../../i18n/i18n';
 import { type TripChanges } from '../../sync/mutations';
 import { countRangeDays } from '../../utils/dates';
 import { getChangedFields } from '../../utils/getChangedFields';
-import { CONTROL_CHARACTER_PATTERN, countCharacters } from '../../utils/text';
 
 export const MAX_TITLE_LENGTH = 80;
 const MAX_NOTES_LENGTH = 1000;
@@ -23,14 +23,6 @@ export interface TripFormValues extends Pick<OwnTrip, 'title' | 'visibility' | '
 
 /** The editable fields of a trip, validated. */
 export type TripFields = Required<TripChanges>;
-
-function createTextSchema(max: number): StringSchema<string> {
-  return string()
-    .ensure()
-    .trim()
-    .test('length', t('tooLong', { max }), (text) => countCharacters(text) <= max)
-    .test('characters', t('controlCharacter'), (text) => !CONTROL_CHARACTER_PATTERN.test(text));
-}
 
 export const tripFormSchema = object({
   title: createTextSchema(MAX_TITLE_LENGTH).required(t('titleRequired')),

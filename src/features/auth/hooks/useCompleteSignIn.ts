@@ -55,7 +55,6 @@ export function useCompleteSignIn(): (result: SignedIn | SignupRequired) => Prom
     if (!account) return startSession(result);
     if (account.userId !== result.user.id) return switchAccount(result);
     await signIn(result);
-    void account.queryClient.invalidateQueries();
     navigation.dispatch(StackActions.popToTop());
   };
 }

@@ -3,10 +3,10 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { PagedList } from '../../../components/PagedList';
 import { Sheet } from '../../../components/Sheet';
 import { StatusMessage } from '../../../components/StatusMessage';
 import { formatDay } from '../../../utils/dateFormats';
-import { PagedList } from '../../map/components/PagedList';
 import { type OverlapIndex } from '../../overlaps/overlapIndex';
 import { TripCard } from '../../trips/components/TripCard';
 import { formatTripCounts } from '../calendarTexts';

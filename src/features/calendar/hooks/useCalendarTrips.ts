@@ -3,16 +3,12 @@ import { useMemo } from 'react';
 
 import { useToday } from '../../../hooks/useToday';
 import { useAccount } from '../../../sync/AccountContext';
+import { fetchFriendTrips, getFriendTripsStartDate } from '../../../sync/offlineQueries';
 import { addDays, compareStartDates, type DateRange, hasSharedDate } from '../../../utils/dates';
 import { removeDuplicateIds } from '../../../utils/removeDuplicateIds';
 import { useOverlaps } from '../../overlaps/hooks/useOverlaps';
 import { buildOverlapIndex, type OverlapIndex } from '../../overlaps/overlapIndex';
-import {
-  fetchFriendTrips,
-  getFriendTripsStartDate,
-  type TripsResult,
-  useAllTrips,
-} from '../../trips/hooks/useTrips';
+import { type TripsResult, useAllTrips } from '../../trips/hooks/useTrips';
 import { isOwnTrip, type Trip } from '../../trips/localTrips';
 import { findOverlaps } from '../findOverlaps';
 

@@ -2,8 +2,8 @@ import { applyMembership, circleFormSchema } from '../circleForm';
 
 it.each([
   ['   ', 'Give the circle a name'],
-  ['a'.repeat(41), 'A name can have at most 40 characters'],
-  ['U\u0000ni', 'Remove the hidden characters from the name'],
+  ['a'.repeat(41), 'Use at most 40 characters'],
+  ['U\u0000ni', "This has a hidden character that can't be saved. Try typing it again."],
 ])('rejects the name %j', async (name, expectedMessage) => {
   await expect(circleFormSchema.validate({ name })).rejects.toThrow(expectedMessage);
 });

@@ -3,17 +3,13 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { type ListMutation, useListMutation } from './useListMutation';
 import { api, unwrapResponse } from '../../../api/client';
 import { type Circle, type Schemas } from '../../../api/types';
-import { PERSISTED_QUERY } from '../../../sync/queryClient';
+import { offlineQueries } from '../../../sync/offlineQueries';
 import { removeDuplicateIds } from '../../../utils/removeDuplicateIds';
 
-const CIRCLES_KEY = ['circles', 'list'];
+const CIRCLES_KEY = offlineQueries.circles.queryKey;
 
 export function useCircles(): UseQueryResult<Circle[]> {
-  return useQuery({
-    queryKey: CIRCLES_KEY,
-    queryFn: () => unwrapResponse(api.GET('/circles')),
-    ...PERSISTED_QUERY,
-  });
+  return useQuery(offlineQueries.circles);
 }
 
 export function useCreateCircle(): ListMutation<Schemas['CircleCreate'], Circle> {

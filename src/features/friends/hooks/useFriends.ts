@@ -3,16 +3,12 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { type ListMutation, useListMutation } from './useListMutation';
 import { api, unwrapResponse } from '../../../api/client';
 import { type Friend } from '../../../api/types';
-import { PERSISTED_QUERY } from '../../../sync/queryClient';
+import { offlineQueries } from '../../../sync/offlineQueries';
 
-const FRIENDS_KEY = ['friends', 'list'];
+const FRIENDS_KEY = offlineQueries.friends.queryKey;
 
 export function useFriends(): UseQueryResult<Friend[]> {
-  return useQuery({
-    queryKey: FRIENDS_KEY,
-    queryFn: () => unwrapResponse(api.GET('/friends')),
-    ...PERSISTED_QUERY,
-  });
+  return useQuery(offlineQueries.friends);
 }
 
 export function useSetTripsHidden(friendId: string): ListMutation<boolean, Friend> {

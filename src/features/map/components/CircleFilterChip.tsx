@@ -8,8 +8,8 @@ import { IconTile } from '../../../components/IconTile';
 import { OptionRow } from '../../../components/OptionRow';
 import { Sheet } from '../../../components/Sheet';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useCircles } from '../../friends/hooks/useCircles';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 interface CircleFilterChipProps {
   circle: Circle | undefined;

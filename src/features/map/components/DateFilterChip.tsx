@@ -7,10 +7,10 @@ import { FilterChip } from './FilterChip';
 import { OptionRow } from '../../../components/OptionRow';
 import { Sheet } from '../../../components/Sheet';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useToday } from '../../../hooks/useToday';
 import { formatDateRange, formatDay } from '../../../utils/dateFormats';
 import { DATE_PRESETS, type DateFilter, getBoundedRange, getFilterRange } from '../dateFilter';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 interface DateFilterChipProps {
   filter: DateFilter;

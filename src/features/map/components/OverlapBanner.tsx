@@ -3,15 +3,16 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PagedList } from './PagedList';
 import { AppText } from '../../../components/AppText';
 import { Avatar, AvatarStack } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { PagedList } from '../../../components/PagedList';
 import { Sheet } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useToday } from '../../../hooks/useToday';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { MIN_TOUCH_SIZE, radii, shadows } from '../../../theme/metrics';
@@ -20,7 +21,6 @@ import { type OverlapIndex } from '../../overlaps/overlapIndex';
 import { useProfile } from '../../profile/hooks/useProfile';
 import { getOwner } from '../../trips/localTrips';
 import { type BannerItem, formatBannerItem, listBannerItems } from '../bannerItems';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 /** Shows the soonest overlap or visit, whatever the filters, and lists all of them in a sheet. */
 export const OverlapBanner = memo(function OverlapBanner({ overlapIndex }: { overlapIndex: OverlapIndex }) {

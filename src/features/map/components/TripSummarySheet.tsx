@@ -1,9 +1,9 @@
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PagedList } from './PagedList';
 import { formatPinTitle } from './PinMap';
 import { type City } from '../../../api/types';
+import { PagedList } from '../../../components/PagedList';
 import { Sheet } from '../../../components/Sheet';
 import { compareStartDates } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { api, unwrapResponse } from '../../../api/client';
 import { type Overlap, type OwnTrip } from '../../../api/types';
 import { useToday } from '../../../hooks/useToday';
-import { PERSISTED_QUERY } from '../../../sync/queryClient';
+import { offlineQueries } from '../../../sync/offlineQueries';
 import { useOwnTrips } from '../../trips/hooks/useTrips';
 import { buildOverlapIndex, type OverlapIndex } from '../overlapIndex';
 
@@ -12,16 +12,8 @@ import { buildOverlapIndex, type OverlapIndex } from '../overlapIndex';
 export function useOverlaps(): OverlapIndex {
   const today = useToday();
   const { trips: ownTrips } = useOwnTrips();
-  const { data: overlaps } = useQuery({
-    queryKey: ['trips', 'overlaps'],
-    queryFn: () => unwrapResponse(api.GET('/overlaps')),
-    ...PERSISTED_QUERY,
-  });
-  const { data: visits } = useQuery({
-    queryKey: ['trips', 'visits'],
-    queryFn: () => unwrapResponse(api.GET('/visits')),
-    ...PERSISTED_QUERY,
-  });
+  const { data: overlaps } = useQuery(offlineQueries.overlaps);
+  const { data: visits } = useQuery(offlineQueries.visits);
   return useMemo(
     () => buildOverlapIndex({ overlaps: overlaps ?? [], visits: visits ?? [], ownTrips, today }),
     [overlaps, visits, ownTrips, today],

@@ -3,8 +3,8 @@ import { confirmSignOut } from '../confirmSignOut';
 
 jest.mock('../../../components/dialogs');
 
-function createQueue({ entryCount = 1, canSend = true } = {}) {
-  const state = { entries: Array.from({ length: entryCount }) };
+function createQueue({ entryCount = 1, canSend = true, unreadableNames = [] } = {}) {
+  const state = { entries: Array.from({ length: entryCount }), unreadableNames };
   async function sendEntries() {
     if (canSend) state.entries = [];
   }
@@ -42,4 +42,12 @@ it('asks again when entries remain after sending', async () => {
   expect(chooseAction).toHaveBeenLastCalledWith(
     expect.objectContaining({ message: expect.stringContaining("Syncing didn't finish") }),
   );
+});
+
+it('counts an unreadable entry as unsynced', async () => {
+  jest.mocked(chooseAction).mockResolvedValueOnce(null);
+
+  await confirmSignOut(createQueue({ entryCount: 0, unreadableNames: ['queue/1'] }));
+
+  expect(chooseAction).toHaveBeenCalledTimes(1);
 });

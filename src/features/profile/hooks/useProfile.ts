@@ -1,16 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { api, unwrapResponse } from '../../../api/client';
 import { type Profile } from '../../../api/types';
-import { PERSISTED_QUERY } from '../../../sync/queryClient';
-import { PROFILE_KEY } from '../../../sync/queryKeys';
+import { offlineQueries } from '../../../sync/offlineQueries';
 
 export function useProfile(): UseQueryResult<Profile> {
-  return useQuery({
-    queryKey: PROFILE_KEY,
-    queryFn: () => unwrapResponse(api.GET('/me')),
-    ...PERSISTED_QUERY,
-  });
+  return useQuery(offlineQueries.profile);
 }
 
 export function useUnits(): Profile['units'] {

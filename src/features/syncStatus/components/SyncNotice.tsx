@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { SyncSheet } from './SyncSheet';
 import { Notice } from '../../../components/Notice';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useNow } from '../../../hooks/useNow';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { radii, shadows } from '../../../theme/metrics';
 import { describeSyncStatus } from '../describeSyncStatus';
 import { type SyncStatus, useSyncStatus } from '../hooks/useSyncStatus';
-
-const CLOCK_INTERVAL_MS = 20_000;
 
 interface SyncNoticeProps {
   /** Adds an opaque background and a shadow, for use over the map. */
@@ -37,12 +36,7 @@ export function SyncNotice({ isFloating = false, style }: SyncNoticeProps): Reac
 
 function StatusNotice({ status, onOpenSheet }: { status: SyncStatus; onOpenSheet: () => void }): ReactNode {
   const navigation = useNavigation();
-  const [nowMs, setNowMs] = useState(Date.now);
-
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const nowMs = useNow();
 
   function getPressHandler(): (() => void) | undefined {
     if (status.isExpired) return () => navigation.navigate('SignIn');

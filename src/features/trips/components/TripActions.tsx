@@ -27,7 +27,7 @@ export function TripActions({ trip }: { trip: OwnTrip }): ReactNode {
       icon: 'trash',
       title: t('deleteTitle'),
       message: t('deleteMessage', { title: trip.title, count: documents.length }),
-      confirmLabel: t('delete'),
+      confirmLabel: t('confirmDelete'),
     });
     if (!isConfirmed) return;
     navigation.goBack();

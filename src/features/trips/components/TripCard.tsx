@@ -7,13 +7,14 @@ import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { usePersonColor } from '../../../hooks/usePersonColor';
 import { useToday } from '../../../hooks/useToday';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { radii, shadows } from '../../../theme/metrics';
 import { formatDate, formatDateRange, getDayOfMonth } from '../../../utils/dateFormats';
 import { countRangeDays } from '../../../utils/dates';
-import { getFirstName, joinDetails } from '../../../utils/text';
+import { getFirstName, joinDetails, preventLineBreaks } from '../../../utils/text';
 import { type OverlapIndex } from '../../overlaps/overlapIndex';
 import { formatVisitTitle } from '../../overlaps/overlapTexts';
 import { getOwner, isOwnTrip, type Trip } from '../localTrips';
@@ -42,6 +43,7 @@ export const TripCard = memo(function TripCard({
   const styles = useStyles();
   const { tint } = usePersonColor(trip.ownerId);
   const today = useToday();
+  const isNarrowScreen = useIsNarrowScreen();
 
   const badge = getStatusBadge(trip, overlapIndex) ?? getCountdownBadge(trip, today);
   const name = isOwnTrip(trip) ? t('common:you') : getFirstName(trip.ownerName);
@@ -51,7 +53,10 @@ export const TripCard = memo(function TripCard({
     overlapIndex.visitTripIds.has(trip.id) && trip.startDate > today
       ? formatVisitTitle(trip.ownerName, trip.city.name)
       : joinDetails(name, trip.city.name);
-  const details = context === 'city' ? joinDetails(name, dates, length) : joinDetails(summary, length);
+  const details = joinDetails(
+    context === 'city' ? joinDetails(name, dates) : summary,
+    preventLineBreaks(length),
+  );
 
   return (
     <Touchable
@@ -78,7 +83,7 @@ export const TripCard = memo(function TripCard({
           <Badge {...badge} />
         </View>
       </View>
-      <Avatar person={getOwner(trip)} size={36} />
+      {!isNarrowScreen && <Avatar person={getOwner(trip)} size={36} />}
     </Touchable>
   );
 });

@@ -7,6 +7,7 @@ import { Badge, type BadgeProps } from '../../../components/Badge';
 import { useToday } from '../../../hooks/useToday';
 import { formatDateRange } from '../../../utils/dateFormats';
 import { countRangeDays } from '../../../utils/dates';
+import { preventLineBreaks } from '../../../utils/text';
 import { formatCity } from '../../cities/cityNames';
 import { SyncNotice } from '../../syncStatus/components/SyncNotice';
 import { WeatherTile } from '../../weather/components/WeatherTile';
@@ -42,7 +43,7 @@ export function TripSummary({ trip, badges }: TripSummaryProps): ReactNode {
         <AppText color="textSecondary" style={styles.details}>
           {formatCity(trip.city)} · {formatDateRange(trip)} ·{' '}
           <AppText color="textSecondary" weight="bold" style={styles.details}>
-            {t('length', { count: countRangeDays(trip) })}
+            {preventLineBreaks(t('length', { count: countRangeDays(trip) }))}
           </AppText>
         </AppText>
       </View>

@@ -9,8 +9,6 @@ import { usePendingMutations } from '../../../sync/useQueueEntries';
 import { compareStartDates } from '../../../utils/dates';
 import { getLocalTrips, type LocalTrip, type Trip } from '../localTrips';
 
-export { fetchFriendTrips, getFriendTripsStartDate } from '../../../sync/offlineQueries';
-
 export interface TripsResult<Item> {
   /** Sorted by start date. */
   trips: Item[];

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
+import { Button } from './Button';
 
 const FIRST_PAGE_SIZE = 6;
 const PAGE_SIZE = 20;
@@ -14,7 +14,7 @@ interface PagedListProps<Item> {
 
 /** Renders `items` a page at a time, because a Sheet's scroll view is not virtualized. */
 export function PagedList<Item>({ items, renderItem }: PagedListProps<Item>): ReactNode {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation();
   const [itemCount, setItemCount] = useState(FIRST_PAGE_SIZE);
   return (
     <>
