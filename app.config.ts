@@ -2,10 +2,12 @@
 import 'tsx/cjs';
 import { type ExpoConfig } from 'expo/config';
 
+import { withAsyncStorageSize } from './plugins/withAsyncStorageSize';
 import { darkColors, lightColors } from './src/theme/colors';
 
 const bundleId = process.env.APP_BUNDLE_ID ?? 'app.coincide';
-const iosUrlScheme = process.env.GOOGLE_IOS_URL_SCHEME;
+// Google's redirect scheme on iOS is the client id with its components reversed.
+const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
 
 // Invite links are served by the API, and only an HTTPS host can be associated with the app.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -57,7 +59,10 @@ const config: ExpoConfig = {
       { image: './assets/mark.png', imageWidth: 220, backgroundColor: darkColors.background },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: lightColors.accent }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: lightColors.accent, defaultChannel: 'default' },
+    ],
     [
       'expo-calendar',
       {
@@ -86,4 +91,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withAsyncStorageSize(config);

@@ -24,6 +24,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromiumPath() },
   },
   projects: [
+    { name: 'benchmark', testDir: 'benchmarks', timeout: 1_800_000 },
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000, use: { deviceScaleFactor: 1.5 } },
   ],

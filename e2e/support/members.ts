@@ -47,8 +47,7 @@ export async function createInvite(inviter: Member) {
 }
 
 export async function createFriendship(member: Member, friend: Member) {
-  const { code } = await createInvite(member);
-  await friend.api.POST('/invites/{code}/redeem', { params: { path: { code } } });
+  await requestDevRoute(`/accounts/${friend.id}/friends/${member.id}`, {});
 }
 
 export async function createFriend(member: Member, displayName: string, homeCityId: string | null = 'BER') {

@@ -10,7 +10,9 @@ from sqlalchemy import select
 from coincide.auth.sessions import create_session_token
 from coincide.context import Context
 from coincide.errors import NotFoundError
+from coincide.friends.service import create_friendship
 from coincide.schemas import RequestSchema, Schema
+from coincide.users.locks import lock_users
 from coincide.users.models import User
 from dev.fake_email_sender import FakeEmailSender
 from dev.fake_push_sender import FakePushSender
@@ -67,6 +69,13 @@ def create_dev_router(message_log: MessageLog) -> APIRouter:
             user = User(**body.model_dump())
             session.add(user)
         return DevAccount.model_validate(user)
+
+    @router.post("/accounts/{user_id}/friends/{friend_id}")
+    def add_friend(context: Context, user_id: UUID, friend_id: UUID) -> None:
+        """Create a friendship without an invite, whose look-ups are rate limited."""
+        with context.begin_transaction() as session:
+            lock_users(session, user_id, friend_id)
+            create_friendship(session, user_id=user_id, friend_id=friend_id)
 
     @router.post("/accounts/{user_id}/sessions")
     def create_session(context: Context, user_id: UUID) -> DevSession:
