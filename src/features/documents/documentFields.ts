@@ -1,33 +1,26 @@
-import { array, number, object, type ObjectSchema, string, type StringSchema } from 'yup';
+import { array, type Lazy, lazy, number, object, type ObjectSchema, string } from 'yup';
 
 import { type DocumentContent, type DocumentOf, type DocumentType } from './documentTypes';
 import { type Segment } from './flightSegments';
+import { createTextSchema } from '../../forms/createTextSchema';
 import { i18n } from '../../i18n/i18n';
-import { CONTROL_CHARACTER_PATTERN, countCharacters } from '../../utils/text';
 
 export const MAX_SEGMENT_COUNT = 50;
 const MAX_TEXT_LENGTH = 200;
 const MAX_ADDRESS_LENGTH = 500;
 
-const t = i18n.getFixedT(null, ['documents', 'trips']);
-
-type OptionalTextSchema = StringSchema<string | null, object, null, 'd'>;
+const t = i18n.getFixedT(null, 'documents');
 
 const optionalString = string().defined().nullable().default(null);
 const optionalNumber = number().nullable().default(null);
 
-function createOptionalTextSchema(max: number): OptionalTextSchema {
-  return optionalString
-    .transform((text: string | null) => text?.trim() || null)
-    .test('length', t('trips:validation.tooLong', { max }), (text) => !text || countCharacters(text) <= max)
-    .test(
-      'characters',
-      t('trips:validation.controlCharacter'),
-      (text) => !text?.match(CONTROL_CHARACTER_PATTERN),
-    );
+function createOptionalTextSchema(max: number): Lazy<string | null> {
+  const filledText = createTextSchema(max);
+  const blankText = optionalString.transform(() => null);
+  return lazy((text?: string | null) => (text?.trim() ? filledText : blankText));
 }
 
-function createEndDateSchema(startFieldName: string, message: string): OptionalTextSchema {
+function createEndDateSchema(startFieldName: string, message: string): typeof optionalString {
   return optionalString.test(
     'order',
     message,
@@ -49,7 +42,7 @@ const segmentSchema = object({
   boardingTime: optionalString,
 });
 
-export const EMPTY_SEGMENT: Segment = segmentSchema.getDefault();
+export const EMPTY_SEGMENT: Segment = segmentSchema.cast({});
 
 export const FIELD_SCHEMAS: { [Type in DocumentType]: ObjectSchema<DocumentOf<Type>['fields']> } = {
   flight: object({
