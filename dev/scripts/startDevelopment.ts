@@ -37,7 +37,10 @@ async function runProcesses(lanHost: string | undefined): Promise<void> {
         command: `${POETRY_RUN} uvicorn dev.main:app --host ${listenAddress} --port ${API_PORT} --no-access-log --reload --reload-dir coincide --reload-dir dev`,
         env: lanHost ? { PUBLIC_URL: phoneApiUrl } : {},
       },
-      { name: 'worker', command: `${POETRY_RUN} celery --quiet --app dev.worker worker --pool threads` },
+      {
+        name: 'worker',
+        command: `${POETRY_RUN} celery --quiet --app dev.worker worker --pool threads --without-gossip --without-mingle`,
+      },
       { name: 'beat', command: `${POETRY_RUN} celery --quiet --app dev.worker beat` },
       {
         name: 'metro',
