@@ -6,7 +6,11 @@ import { parseArgs } from 'node:util';
 
 import { parse } from 'csv-parse/sync';
 
-import { AIRPORT_TYPE_WORDS, NAME_PARTICLES } from '../src/features/bookings/airports/airportWords';
+import {
+  AIRPORT_NAME_SUFFIXES,
+  AIRPORT_TYPE_WORDS,
+  NAME_PARTICLES,
+} from '../src/features/bookings/airports/airportWords';
 import { splitWords } from '../src/features/bookings/text/foldText';
 import { toPhraseKey } from '../src/features/bookings/text/phrases';
 
@@ -79,11 +83,13 @@ function createIndex(): string {
       ]),
   );
 
+  const countries = readTable<NamedRow & Row<'code'>>('countries');
+  // What remains of an airport's name may be a country, which identifies no airport.
+  const countryKeys = new Set(countries.map(({ name }) => toPhraseKey(name)));
+
   const index = {
     timezones: timezones.map((timezone) => joinFields(timezone, getUtcOffsetMinutes(timezone))),
-    countries: readTable<NamedRow & Row<'code'>>('countries').map((country) =>
-      joinFields(country.code, country.name, ...listNameKeys(country)),
-    ),
+    countries: countries.map((country) => joinFields(country.code, country.name, ...listNameKeys(country))),
     airlines: readTable<Row<'iata_code' | 'icao_code'>>('airlines').map((airline) =>
       joinFields(airline.iata_code, airline.icao_code, airline.name),
     ),
@@ -96,19 +102,21 @@ function createIndex(): string {
         lat,
         lng,
         timezones.indexOf(timezone),
-        ...(keysByCityId.get(id) ?? []),
+        ...(keysByCityId.get(id) ?? []).map((key) => (key === name.toLowerCase() ? '' : key)),
       ),
     ),
     airports: airports.map((airport) => {
       const { iata_code, city_id, name, timezone, size } = airport;
       const keys = size === 'small' ? [] : listNameKeys(airport);
       const shortKeys = keys.map((key) => removeCommonWords(key, keysByCityId.get(city_id) ?? []));
+      const suffix = AIRPORT_NAME_SUFFIXES.find((text) => name.endsWith(text)) ?? '';
       return joinFields(
         iata_code,
         city_id,
-        name,
+        name.slice(0, name.length - suffix.length),
+        AIRPORT_NAME_SUFFIXES.indexOf(suffix),
         timezones.indexOf(timezone),
-        ...new Set(shortKeys.filter(Boolean)),
+        ...new Set(shortKeys.filter((key) => key && !countryKeys.has(key))),
       );
     }),
   };

@@ -8,14 +8,15 @@ import { getTransportVocabulary } from './flights/vocabulary';
 import { findPhrases } from './text/phrases';
 import { getLinesBefore, type SourceText, type Span } from './text/sourceText';
 import { type DateToken, findDateRange } from './tokens/dates';
-import { resolveDates } from './tokens/resolveDates';
-import type { FlightBooking, ParseOptions } from './types';
+import { type DateOptions, resolveDates } from './tokens/resolveDates';
+import type { FlightBooking } from './types';
 
 const AIRLINE_LOCATOR = /^(?=.*[a-z])[a-z\d]{5,7}$/i;
 /** Reservation systems print a locator as `EK/HX2MRB`. */
 const CARRIER_PREFIX = /^[A-Z\d]{2}\//;
 const RETURN_LABEL =
   /\b(return(ing)?|inbound|ruckflug|retour|vuelta|regreso|volta|ritorno)( date| flight)?( on| am| le| el| il)?\W{0,4}$/;
+const MAX_ROUTE_CONTEXT_LINES = 4;
 const MIN_CERTAIN_FLIGHT_WEIGHT = 2;
 const MIN_CERTAIN_ROUTE_WEIGHT = 4;
 
@@ -23,11 +24,14 @@ const MIN_CERTAIN_ROUTE_WEIGHT = 4;
 function isAirTravel(source: SourceText, legs: Leg[]): boolean {
   const words = findPhrases(source.words, getTransportVocabulary());
   const airWordCount = words.filter(({ value }) => value === 'air').length;
-  const groundWordCount = words.length - airWordCount;
   return legs.some(({ flight, route, depTime }) => {
+    // The terms and advertising further down mention every kind of transport.
+    const nearbyWords = words.filter(({ line }) => line <= route.to.line + MAX_ROUTE_CONTEXT_LINES);
+    const isGroundTravel =
+      nearbyWords.filter(({ value }) => value === 'ground').length * 2 > nearbyWords.length;
     const hasFlightNumber = (flight?.weight ?? 0) >= MIN_CERTAIN_FLIGHT_WEIGHT;
     const hasCodes = route.from.hasCode && route.to.hasCode && route.weight >= MIN_CERTAIN_ROUTE_WEIGHT;
-    if (groundWordCount > airWordCount) return hasFlightNumber && (hasCodes || airWordCount > 0);
+    if (isGroundTravel) return hasFlightNumber && (hasCodes || airWordCount > 0);
     const isRouteInProse = Math.min(route.from.weight, route.to.weight) < 1;
     if (isRouteInProse) return hasFlightNumber && airWordCount > 0;
     return hasFlightNumber || hasCodes || (airWordCount > 0 && Boolean(depTime));
@@ -59,7 +63,7 @@ function findReturnDate(source: SourceText, legs: Leg[], dates: DateToken[]): Da
   );
 }
 
-export function readFlightBooking(source: SourceText, options: ParseOptions): FlightBooking | null {
+export function readFlightBooking(source: SourceText, options: DateOptions): FlightBooking | null {
   const { tokens, dates } = findFlightTokens(source, options.referenceDate);
   const legs = findLegs(source, tokens);
   if (!isAirTravel(source, legs)) return null;

@@ -3,6 +3,7 @@ import { readHotelBooking } from './hotel';
 import { readReservation } from './reservation';
 import { isDayFirstLanguage } from './text/language';
 import { createSourceText, type SourceText } from './text/sourceText';
+import type { DateOptions } from './tokens/resolveDates';
 import type { ParseOptions } from './types';
 import { readVisa } from './visa';
 
@@ -18,13 +19,12 @@ export const MAX_BOOKING_TEXT_LENGTH = 100_000;
 type Parser<Result> = (text: string, options: ParseOptions) => Result | null;
 
 function createParser<Result>(
-  read: (source: SourceText, options: ParseOptions) => Result | null,
+  read: (source: SourceText, options: DateOptions) => Result | null,
 ): Parser<Result> {
   return (text, options) => {
     if (text.length > MAX_BOOKING_TEXT_LENGTH) return null;
     const source = createSourceText(text);
-    // The undetermined locale reads numeric dates day first.
-    return read(source, isDayFirstLanguage(source) ? { ...options, locale: 'und' } : options);
+    return read(source, isDayFirstLanguage(source) ? { ...options, dateOrder: 'dayFirst' } : options);
   };
 }
 

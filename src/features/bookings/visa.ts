@@ -5,15 +5,17 @@ import { findLabeledValue } from './fields/labeledValues';
 import { createVocabulary, findPhrases } from './text/phrases';
 import { createMask, getTextAfter, getTextBefore, sortSpans, type SourceText } from './text/sourceText';
 import { type DateToken, findDateRange, findDates } from './tokens/dates';
-import { resolveDates } from './tokens/resolveDates';
+import { type DateOptions, getLocaleOrder, resolveDates } from './tokens/resolveDates';
 import { assignRoles } from './tokens/roles';
-import type { ParseOptions, Visa } from './types';
+import type { Visa } from './types';
 
-/** Words beside a country that make it the holder's, or the location of the consulate. */
+/** Words beside a country that make it the holder's. */
 const HOLDER_WORD =
-  /\b(nationalit|citizen|passport|passeport|pasaporte|passaport|reisepass|birth|naissance|nacionalidad|nazionalita|cittadinanza|staatsangehorigkeit|residen|issued (in|at)|travel document)/;
+  /\b(nationalit|citizen|passport|passeport|pasaporte|passaport|reisepass|birth|naissance|nacionalidad|nazionalita|cittadinanza|staatsangehorigkeit|residen|travel document)/;
+const CONSULATE_LABEL = /\bissued (in|at)\b/;
 const PASSPORT_WORD = /\b(passport|passeport|pasaporte|passaport[eo]|reisepass|travel document)\b/;
-const VISA_WORD = /\b(e?visas?|visum|visado|visto|eta|esta|nzeta|authori[sz]ation|permit|entry clearance)\b/;
+const VISA_WORD =
+  /\b(e?visas?|visum|visado|visto|eta|esta|nzeta|auth?ori[sz]+a(tion|cion|cao|zione)|permit|entry clearance)\b/;
 /** The issuer's ISO 3166-1 alpha-3 code, in the machine-readable zone or beside the sticker's number. */
 const ISSUER_CODE = /^v[a-z<]([a-z<]{3})[a-z]*<|\b([a-z]{3}) {0,2}(\d{8,9})\b/gm;
 const STICKER_NUMBER =
@@ -26,11 +28,13 @@ const getDateVocabulary = createLazyValue(() =>
     issue: `issued, issue, issuance, grant, granted, approval, approved on, ausgestellt, ausstellungsdatum,
       am, délivré, délivrance, le on, expedido, expedición, emisión, emitido, emissão, rilasciato, rilascio`,
     validFrom: `valid|validity| from, start, starts, effective, not before, válido|válida desde, gültig ab,
-      vom, von, du, à partir du|de, del, desde, dal, début de| validité|,
+      vom, von, từ ngày, du, à partir du|de, del, desde, dal, début de| validité|,
       inicio|inizio de|da|di| validade|validità|vigencia|`,
     validTo: `until, till, valid to|through|thru, expiry, expiration, expires, expire, end date,
-      enter|entry|use|used|utilized by, before, must not arrive after, last date to arrive|enter, bis,
-      ablaufdatum, au, al, válido|válida| hasta, vencimiento, caducidad, fin de validité|vigencia|validez,
+      enter|entry|use|used|utilized by, before, must not arrive after, no|not later than, validity, validité,
+      gültigkeit, vigencia, validez, validità, đến ngày, last date to arrive|enter, bis,
+      ablaufdatum, läuft ab, expira, vence, caduca, scade, fino al, au,
+      al, válido|válida| hasta, vencimiento, caducidad, fin de validité|vigencia|validez,
       expiración, até, validade, scadenza`,
     unrelated: `birth, dob, born, application|payment|arrival|print date, date of application|arrival,
       applied, submitted, printed,
@@ -41,14 +45,18 @@ const getDateVocabulary = createLazyValue(() =>
 
 const getNumberVocabulary = createLazyValue(() =>
   createVocabulary({
-    visa: `visa|evisa|eta|esta|nzeta|permit|grant|authorization|authorisation|approval|sticker|vignette reference| number|no|nr|id|n,
-      visumnummer, visanummer, visum nr, numéro|número|n|no de|du|do|del|di| visa|evisa|e-visa|visado|visto,
+    visa: `visa|evisa|eta|esta|nzeta|permit|grant|authorization|authorisation|approval|sticker|vignette
+      reference| number|no|nr|id|n,
+      visumnummer, visanummer, visum nr, numéro|número|n|no de-referencia|de-référence|di-riferimento|
+      de|de-la|de-l|du|do|da|del|di|dell| visa|evisa|e-visa|visado|visto|eta,
+      numéro|n|no d-ave|d-autorisation, número|n|no de|da|di autorización|autorização|autorizzazione,
       visado|visto n|no|número`,
-    document:
-      'reference|ref|document|application|registration number|no|id, reference, visa, visum, visado, visto',
-    bare: 'number, no, nr, numéro, número',
-    unrelated: `passport|control|phone|receipt|id|transaction|transaction-reference|travel-document number|no|nr,
-      numéro|número|n|no de|do|di|del passeport|pasaporte|passaporte|passaporto, pass|reisepass nr`,
+    document: `reference|ref|document|application|registration number|no|id, reference, visa, visum, visado,
+      visto, antragsnummer, numéro|número|n de|da|do|di|della la| demande|solicitud|solicitação|domanda`,
+    bare: 'number, no, nr, numéro, número, số',
+    unrelated: `passport|control|phone|order|receipt|id|transaction|transaction-reference|travel-document
+      number|no|nr,
+      numéro|número|n|no de|do|di|del passeport|pasaporte|passaporte|passaporto|commande, pass|reisepass nr`,
   }),
 );
 
@@ -61,25 +69,37 @@ const getHolderVocabulary = createLazyValue(() =>
 );
 
 const getIssuerCodes = createLazyValue(() => {
-  const pairs = `aut:AT bel:BE bgr:BG bra:BR can:CA che:CH chn:CN cze:CZ d<<:DE deu:DE dnk:DK esp:ES est:EE fin:FI
+  const pairs = `aut:AT bel:BE bgr:BG bra:BR can:CA che:CH chn:CN cze:CZ d<<:DE deu:DE dnk:DK esp:ES est:EE
+  fin:FI
     fra:FR gbr:GB grc:GR hrv:HR hun:HU ind:IN irl:IE isl:IS ita:IT jpn:JP kor:KR ltu:LT lux:LU lva:LV mex:MX
     mlt:MT nld:NL nor:NO pol:PL prt:PT rou:RO rus:RU svk:SK svn:SI swe:SE tha:TH tur:TR usa:US zaf:ZA`;
   return new Map(pairs.split(/\s+/).map((pair) => [pair.slice(0, 3), pair.slice(4)]));
 });
 
+const ISSUER_NOUNS = 'visa|evisa|e-visa|eta|government|embassy|immigration';
+
 /** Names of issuers that the country table lacks. */
 const getIssuerNames = createLazyValue(() =>
   createVocabulary({
-    AU: 'australian government',
-    CN: 'chinese visa',
-    IN: 'indian visa|e-visa',
+    AU: `australian ${ISSUER_NOUNS}`,
+    BR: `brazilian ${ISSUER_NOUNS}`,
+    CA: `canadian ${ISSUER_NOUNS}`,
+    CN: `chinese ${ISSUER_NOUNS}`,
+    EG: `egyptian ${ISSUER_NOUNS}`,
+    ID: `indonesian ${ISSUER_NOUNS}`,
+    IN: `indian ${ISSUER_NOUNS}`,
+    KE: `kenyan ${ISSUER_NOUNS}`,
+    TR: `turkish ${ISSUER_NOUNS}`,
     KR: 'k-eta',
     GB: 'home office, ukvi',
-    US: 'esta application|authorization|status, electronic system for travel authorization, homeland security, u s customs|department',
+    US: `esta application|authorization|status, electronic system for travel authorization, homeland security,
+      u s customs|department, cbp, vereinigten staaten`,
     MX: 'estados unidos mexicanos',
+    KG: 'kyrgyz republic',
+    LA: 'lao people|pdr',
     VN: 'viet nam',
     RU: 'russian federation',
-    TH: 'thai e-visa|evisa|embassy',
+    TH: `thai ${ISSUER_NOUNS}`,
     FR: 'république française',
     IT: 'repubblica italiana',
     PT: 'república portuguesa',
@@ -108,7 +128,9 @@ function findIssuer(source: SourceText): string | undefined {
       /^ (passport|citizen\b)/.test(getTextAfter(source, country)),
   );
   const holderCodes = new Set(holderCountries.map(({ value }) => value));
-  return countries.find(({ value }) => !holderCodes.has(value))?.value;
+  return countries.find(
+    (country) => !holderCodes.has(country.value) && !CONSULATE_LABEL.test(getTextBefore(source, country)),
+  )?.value;
 }
 
 function isInPassportBlock(source: SourceText, { start }: DateToken): boolean {
@@ -148,12 +170,14 @@ function findNumber(source: SourceText, dates: DateToken[]): string | undefined 
   return findByRank('visa') ?? stickerNumber ?? findByRank('document') ?? findByRank('bare');
 }
 
-export function readVisa(source: SourceText, options: ParseOptions): Visa | null {
+export function readVisa(source: SourceText, options: DateOptions): Visa | null {
   const dates = findDates(source, options.referenceDate);
   const country = findIssuer(source);
   // The issuer prints the dates in its own order, whatever the holder's device uses.
-  const locale = country ? `und-${country}` : options.locale;
-  const [validFrom, validTo] = resolveDates(findValidity(source, dates), dates, { ...options, locale });
+  const dateOrder = country
+    ? getLocaleOrder(`und-${country}`)
+    : (options.dateOrder ?? getLocaleOrder(options.locale));
+  const [validFrom, validTo] = resolveDates(findValidity(source, dates), dates, { ...options, dateOrder });
   const number = findNumber(source, dates);
   if (!validTo && !(VISA_WORD.test(source.folded) && (validFrom || number))) return null;
   const isReversed = validFrom && validTo && validTo < validFrom;

@@ -33,6 +33,36 @@ describe('parseHotelBooking', () => {
     expect(parseHotelBooking(`View booking\n${name}\n${stayText}`, options).name).toBe(name);
   });
 
+  it.each([
+    ['3 - 10 PM', '15:00'],
+    ['11:30 - 2 PM', '11:30'],
+    ['15-20 Uhr', '15:00'],
+  ])('starts the check-in window %s at %s', (timeWindow, checkInTime) => {
+    expect(parseHotelBooking(`${stayText}\nCheck-in ${timeWindow}`, options).checkInTime).toBe(checkInTime);
+  });
+
+  it('reads times that precede their labels', () => {
+    expect(parseHotelBooking(`${stayText}\n3:00 PM check-in\n11:00 AM check-out`, options)).toMatchObject({
+      checkInTime: '15:00',
+      checkOutTime: '11:00',
+    });
+  });
+
+  it.each(['2 nights', 'two nights', 'Nights: 2', 'Nights  Guests\n2  3'])(
+    'derives checkOutDate from %j',
+    (text) => {
+      expect(parseHotelBooking(`Check-in 14 July 2027\n${text}`, options).checkOutDate).toBe('2027-07-16');
+    },
+  );
+
+  it('reads a confirmation code that precedes its label', () => {
+    expect(parseHotelBooking('7K44188 is your confirmation number', options).confirmation).toBe('7K44188');
+  });
+
+  it('reads a label with a misrecognised letter', () => {
+    expect(parseHotelBooking('Check-ln 14 July 2027', options).checkInDate).toBe('2027-07-14');
+  });
+
   it('ignores coordinates that are out of range', () => {
     expect(parseHotelBooking(`${stayText}\n98.7100, -9.1350`, options).lat).toBeUndefined();
   });

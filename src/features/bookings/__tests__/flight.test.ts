@@ -127,3 +127,7 @@ describe('text length', () => {
     expect(parseFlight(flightText.padStart(MAX_BOOKING_TEXT_LENGTH + 1, 'terms '))).toBeNull();
   });
 });
+
+it.each(['L1S', 'LlS'])('reads the misrecognised airport code %s as LIS', (code) => {
+  expect(parseFlight(`LH1166 FRA ${code} 14 May 2027`).segments[0].arrAirport).toBe('LIS');
+});

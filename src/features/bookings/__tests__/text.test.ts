@@ -37,6 +37,8 @@ describe('cleanLines', () => {
   it.each([
     ['a status bar', '21:47 5G 64%\nGate A26'],
     ['a mail envelope', 'From: desk@example.com\nDate: 7 Jan 2027\nGate A26'],
+    ['a forwarding separator', '----- Forwarded message -----\nGate A26'],
+    ['recommendations', 'Gate A26\nYou might also like\nHotel Adler'],
     ['quoting and emphasis', '> *Gate A26*'],
     ['an advertisement', 'Gate A26\nRome from £35'],
     ['opening hours', 'Gate A26\nCall us Mon-Fri 08:00 - 20:00'],
@@ -46,6 +48,21 @@ describe('cleanLines', () => {
 
   it('keeps the From and Date fields of an itinerary', () => {
     expect(cleanLines('From: London\nDate: 14 Jul')).toEqual(['From: London', 'Date: 14 Jul']);
+  });
+
+  it('keeps a labelled field below recommendations', () => {
+    expect(cleanLines('You might also like\nHotel Adler\nGate: A26')).toEqual(['Gate: A26']);
+  });
+
+  it('separates a time from an adjoining word', () => {
+    expect(cleanLines('Lisbon11:30')).toEqual(['Lisbon 11:30']);
+  });
+
+  it('rejoins a hard-wrapped paragraph', () => {
+    const fullLine = 'we hope that you have a pleasant journey and that you come back to';
+    const lines = [fullLine, fullLine, fullLine, fullLine, 'Lisbon.'];
+
+    expect(cleanLines(lines.join('\n'))).toEqual([lines.join(' ')]);
   });
 
   it('writes every column gap as two spaces', () => {

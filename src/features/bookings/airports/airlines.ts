@@ -1,5 +1,6 @@
 import index from './airportIndex.generated.json';
 import { createLazyValue } from '../createLazyValue';
+import { splitWords } from '../text/foldText';
 import { createPhraseTable, toPhraseKey } from '../text/phrases';
 
 export interface AirlineName {
@@ -7,7 +8,8 @@ export interface AirlineName {
   isShortName: boolean;
 }
 
-const COMPANY_SUFFIX = / (international )?(airlines?|air lines|airways|air)$/;
+const COMPANY_SUFFIX =
+  / (international )?(royal dutch )?(airlines?|air lines|airways|air( shuttle)?|transportes aereos|com)$/;
 
 const getAirlines = createLazyValue(() =>
   index.airlines.map((record) => {
@@ -33,8 +35,17 @@ export const getAirlineTable = createLazyValue(() => {
   const shortNames = fullNames.map(
     ([key, airline]) => [key.replace(COMPANY_SUFFIX, ''), { ...airline, isShortName: true }] as const,
   );
-  return createPhraseTable<AirlineName>([...shortNames, ...fullNames]);
+  // The short name of GB Airways also begins a VAT number.
+  return createPhraseTable<AirlineName>([...shortNames.filter(([key]) => key.length > 2), ...fullNames]);
 });
+
+/** Returns the airline whose name begins `text`, as in `Azul Linhas Aéreas`. */
+export function findAirlineByPrefix(text: string): AirlineName | undefined {
+  const words = splitWords(text);
+  return words
+    .flatMap((_, wordIndex) => getAirlineTable().get(words.slice(0, wordIndex + 1).join(' ')) ?? [])
+    .at(-1);
+}
 
 /** Returns the IATA code of the airline whose IATA or ICAO code is `code`. */
 export function findAirlineCode(code: string): string | undefined {

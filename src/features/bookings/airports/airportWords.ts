@@ -8,3 +8,6 @@ export const AIRPORT_TYPE_WORDS = new Set(
 );
 
 export const NAME_PARTICLES = new Set(splitWords('d da das de del dell della di do dos du of the am'));
+
+/** The generated index stores the end of an airport's name as an index into this list, to stay small. */
+export const AIRPORT_NAME_SUFFIXES = [' International Airport', ' Airport', ''];

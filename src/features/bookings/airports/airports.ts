@@ -1,4 +1,5 @@
 import index from './airportIndex.generated.json';
+import { AIRPORT_NAME_SUFFIXES } from './airportWords';
 import { findCountryName } from './countries';
 import type { City } from '../../../api/types';
 import { createLazyValue } from '../createLazyValue';
@@ -20,7 +21,7 @@ const EARTH_RADIUS_KM = 6371;
 /** Travellers know only a busy airport by its own name, without the city's. */
 export const MAX_WELL_KNOWN_RANK = 1800;
 const DEPENDENT_NAME =
-  /^(.{1,3}|city|north|south|east|west|nord|norte|central|county|field|national|capital|island|nuevo|neuer)$/;
+  /^(.{1,3}|city|north|south|east|west|nord|norte|central|county|field|national|capital|island|nuevo|neuer|express|gateway|grand|greater|state|love)$/;
 
 const getTimezones = createLazyValue(() => index.timezones.map((record) => record.split('|')));
 
@@ -42,7 +43,8 @@ const getCitiesById = createLazyValue(
           lng: Number(lng),
           timezone,
         };
-        return [id, { city, nameKeys }];
+        // An empty key stands for the name in lower case.
+        return [id, { city, nameKeys: nameKeys.map((key) => key || name.toLowerCase()) }];
       }),
     ),
 );
@@ -51,13 +53,14 @@ const getCitiesById = createLazyValue(
 const getAirportsByCode = createLazyValue(() => {
   const airports = new Map<string, IndexedAirport>();
   for (const record of index.airports) {
-    const [code = '', cityId = '', name = '', timezoneIndex, ...nameKeys] = record.split('|');
+    const [code = '', cityId = '', nameStem = '', suffixIndex, timezoneIndex, ...nameKeys] =
+      record.split('|');
     const [timezone = '', utcOffset] = getTimezones()[Number(timezoneIndex)] ?? [];
     const cityEntry = getCitiesById().get(cityId);
     if (!cityEntry) throw new Error(`Airport ${code} refers to the unknown cityId ${cityId}.`);
     airports.set(code, {
       code,
-      name,
+      name: nameStem + (AIRPORT_NAME_SUFFIXES[Number(suffixIndex)] ?? ''),
       cityId,
       timezone,
       nameKeys,

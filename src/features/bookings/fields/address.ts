@@ -26,6 +26,7 @@ const LEADING_STREET_TYPE = [
 
 const NUMBERED_STREET = new RegExp(String.raw`\b\d+[a-z]?,? (?:[\w'.-]+ ){0,4}(${ENGLISH_STREET_TYPE})\b`);
 const UNNUMBERED_STREET = /[a-z] (street|road|avenue|lane|drive|square|way|quay|parade)(,|$)/;
+const UNNUMBERED_ADDRESS = /^(\p{Lu}[^,]{2,25}, ){3,5}[^,]+$/u;
 const STREET_TYPE_FIRST = new RegExp(String.raw`(^\W*|\d[a-z]?,? |[,-] )(${LEADING_STREET_TYPE})[./ ]`);
 const STREET_TYPE_SUFFIX =
   /(stras?se|str\.?|gasse|weg|platz|allee|damm|ufer|ring|markt|kai|straat|gracht|kade|plein|gade|gatan?|vej|utca) \d/;
@@ -35,19 +36,19 @@ const POSTAL_CODE = new RegExp(
     String.raw`(\p{L}{2},? (?!20[23]\d\b)|NSW )(\d{4,6}(-\d{3,4})?|\d{3}-\d{4})(,|$| \p{Lu})`,
     String.raw`\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z][A-Z\d]\b|\b\d{5}-\d{3}\b`,
   ].join('|'),
-  'u',
+  'mu',
 );
 const CONTACT_DETAILS =
-  /\b(tel\w{0,6}|phone|ph|fon|fax|t|e-?mail)\b[.:]{0,2} ?[+(\d]|\+\d|\(\d{3}\) ?\d|\b\d{3}[-.]\d{3}[-.]\d{4}|\bwww\.|[\w.]+@|\b(get|show|view|see)( on)? (directions|map)/;
+  /\b(tel\w{0,6}|phone|ph|fon|fax|t|e-?mail)\b([.:]{0,2} ?[+(\d]|[.:]$)|\+\d|\(\d{3}\) ?\d|\b\d{3}[-.]\d{3}[-.]\d{4}|\bwww\.|[\w.]+@|\b(get|show|view|see)( on)? (directions|map)/;
 const CAPTION_LEAD_IN =
-  /^(.{0,40} (located at|address is)|location|address|adresse|lage|dirección|endereço|morada|indirizzo) ?:? /i;
+  /^(.{0,40}[ '](located at|address is|adresse (ist|lautet|est)|dirección es|(endereço|morada) é|indirizzo è)|location|address|\w*adresse|\w*anschrift|lage|dirección|endereço|morada|indirizzo) ?:? /i;
 const NAME_LEAD_IN =
   /^[^\d,]{3,30} [^\d,()]{2,30}?(,| [-·•]) (?=\d{1,3},? \D|\d{4,5} [^,]+ (St|Ave|Blvd|Rd|Road|Dr|Way|Hwy|Pkwy)|\D{4,40} \d{1,3}\b|(Rua|Largo|Praça|Av|Via|Piazza|Calle|Plaza|Rue|Place)\b)/;
 const OTHER_FIELD =
-  /[:€£$]|\b(eur|usd|gbp|total|confirm\w*|booking|reserv\w*|number|ref|reference|id|order|itinerary|member|ending|nights?|guests?|adults?|minutes?|min|points)\b/;
+  /[:€£$]|\b(eur|usd|gbp|total|confirm\w*|booking|reserv\w*|number|ref|reference|id|order|itinerary|member|ending|nights?|nachte|nuits|noches|noites|notti|guests?|adult\w*|vat|minutes?|min|points|seats?|reihe|fila)\b|^(platz|place|row) \w{1,3}$/;
 /** Marks the address of the guest or of the company that sent the confirmation. */
 const OTHER_PARTY =
-  /^(mr|mrs|ms|miss|herrn?|frau|m(?=\.)|mme|monsieur|madame|sra?|sig)\b|\b(ltd|limited|inc|llc|plc|gmbh|b\.v|s\.a|s\.l|sas|s\.?r\.?l|uc|registered|copyright|billing|bill to|rechnungsadresse|facturation|unsubscribe)\b|© ?\d{4}/;
+  /^(mr|mrs|ms|miss|herrn?|frau|m(?=\.)|mme|monsieur|madame|sra?|sig)\b|\b(ltda?|lda|sarl|limited|inc|llc|plc|gmbh|b\.v|s\.a|s\.l|sas|s\.?r\.?l|uc|registered|copyright|billing|bill to|rechnungsadresse|facturation|unsubscribe)\b|© ?\d{4}/;
 const SALUTATION_LINE = /^(herrn?|frau|familie)$/;
 
 const getVocabulary = createLazyValue(() =>
@@ -93,13 +94,14 @@ function readAddress(source: SourceText, first: Cell, tokenMask: Uint8Array): Ad
   let lineCount = 1;
   for (let cell = first; cells.length < MAX_LINE_COUNT && !findCountryEnd(cell.text);) {
     const next = findNextCell(source, cell);
-    if (!next || !canHoldAddress(next, tokenMask)) break;
+    if (!next || /\p{L}{5}\.$/u.test(cell.text) || !canHoldAddress(next, tokenMask)) break;
     const text = trimSymbols(readAddressText(next));
     const hasPostalCode = POSTAL_CODE.test(text);
-    if (hasPostalCode && lines.some((line) => POSTAL_CODE.test(line.replace(/^\d+/, '')))) break;
+    if (hasPostalCode && POSTAL_CODE.test(lines.join('\n').replace(/^\d+/, ''))) break;
     cells.push(next);
     lines.push(text);
-    if (cell.text.endsWith(',') || hasPostalCode || findCountryEnd(text)) lineCount = cells.length;
+    const isContinuation = cell.text.endsWith(',') && lineCount === cells.length - 1;
+    if (isContinuation || hasPostalCode || findCountryEnd(text)) lineCount = cells.length;
     else if (!text || text.split(' ').length > 3) break;
     cell = next;
   }
@@ -115,6 +117,7 @@ function startsAddress(source: SourceText, cell: Cell): boolean {
   const folded = foldText(text);
   const hasLocality = /[,·•]| - /.test(text) && (POSTAL_CODE.test(text) || Boolean(findCountryEnd(text)));
   if (/\d/.test(text) && (hasLocality || hasStreet(folded))) return true;
+  if (hasLocality && UNNUMBERED_ADDRESS.test(text)) return true;
 
   const textBelow = findCellBelow(source, cell)?.text.slice(0, MAX_LINE_LENGTH) ?? '';
   const hasLocalityBelow = POSTAL_CODE.test(textBelow) && !hasStreet(foldText(textBelow));

@@ -20,20 +20,50 @@ export interface NameRules {
   keywords: RegExp;
 }
 
-interface NameCandidate {
+interface NameContext {
+  addresses: Address[];
+  /** Marks the dates and times. */
+  tokenMask: Uint8Array;
+  /** The line of the booked date. */
+  dateLine?: number;
+}
+
+interface BusinessName {
   text: string;
   line: number;
-  score: number;
+}
+
+type Evidence = keyof typeof EVIDENCE_SCORES;
+
+interface NameCandidate extends BusinessName {
+  evidence: Partial<Record<Evidence, boolean>>;
 }
 
 const MAX_NAME_LENGTH = 80;
-const MAX_CANDIDATE_COUNT = 200;
+const MAX_CANDIDATE_COUNT = 100;
 const HEADING_LINE_COUNT = 10;
-const SCORES = { inSentence: 3.5, aboveAddress: 3, keyword: 2.25, heading: 2, repeated: 1, minimum: 2 };
+/** Beyond this many lines below the booked date, a name is more often advertised than booked. */
+const BOOKING_LINE_COUNT = 6;
+const MIN_SCORE = 2;
+const EVIDENCE_SCORES = {
+  followsBusinessPreposition: 3.5,
+  precedesAddress: 3.25,
+  precedesSubtitle: 3,
+  isSender: 2.5,
+  hasKeyword: 2.25,
+  followsOtherPreposition: 2,
+  isHeading: 2,
+  isRepeated: 1,
+  isBesideDate: 1,
+  isBelowBooking: -2,
+};
 
+/** What booking sites print directly below a listing's name. */
+const SUBTITLE =
+  /\b(hosted by|entire (home|place|rental|flat|apartment)|gastgeber|logement entier|hote ?:|anfitri|intero alloggio|\d (reviews|bewertungen|avis|opiniones|avaliacoes|recensioni))/;
 const BOOKING_WORD = new RegExp(
   [
-    'book|reserv|confirm|stay|table|room|night|welcom|see you|thank|appointment|ticket|visit',
+    'book|reserv|confirm|stay|table|room|night|welcom|see you|thank|appointment|ticket|visit|order',
     'buchung|gebucht|aufenthalt|tisch|sejour|chambre|attendons|merci|estancia|estadia|mesa|esperamos',
     'gracias|obrigad|prenot|soggiorno|tavolo|aspettiamo|grazie',
   ].join('|'),
@@ -56,14 +86,14 @@ const GREETING_SUBJECT = /^(L'établissement|La struttura|El alojamiento|O aloja
 const GREETING_VERB =
   / (is expecting you|erwartet (sie|dich)|vous attend|te espera|ti aspetta|esta a sua espera|is confirmed)/;
 
-function findLabeledName(source: SourceText, rules: NameRules): NameCandidate | undefined {
+function findLabeledName(source: SourceText, rules: NameRules): BusinessName | undefined {
   const labels = findPhrases(source.words, rules.labels);
   for (const rank of ['primary', 'secondary']) {
     for (const label of labels.filter(({ value }) => value === rank)) {
       const cell = findLabeledValue(source, label);
-      // A label's value may go on with the address: `Lyric Theatre, 29 Shaftesbury Avenue`.
-      const text = trimSymbols(removeCitySuffix(cell?.text.replace(/(,| -) [^,]*(, )?\d.*/, '') ?? ''));
-      if (cell && canBeName(text)) return { text, line: cell.line, score: Infinity };
+      // A label's value may go on with an id or the address: `Lyric Theatre, 29 Shaftesbury Avenue`.
+      const text = trimSymbols(removeCitySuffix(cell?.text.replace(/(, | - | \()[^,]*(, )?\d.*/, '') ?? ''));
+      if (cell && canBeName(text)) return { text, line: cell.line };
     }
   }
   return undefined;
@@ -91,7 +121,17 @@ function findSentenceNames(source: SourceText, rules: NameRules, tokenMask: Uint
 
     const isBusiness = BUSINESS_PREPOSITIONS.includes(preposition) || rules.keywords.test(foldText(text));
     if (!isBusiness && !text.includes(' ')) return [];
-    return [{ text, line: span.line, score: isBusiness ? SCORES.inSentence : SCORES.minimum }];
+    return [
+      {
+        text,
+        line: span.line,
+        evidence: {
+          followsBusinessPreposition: isBusiness,
+          followsOtherPreposition: !isBusiness,
+          isSender: source.senderNames.includes(text),
+        },
+      },
+    ];
   });
 }
 
@@ -110,6 +150,18 @@ function readTitle(cell: Cell, tokenMask: Uint8Array): string | undefined {
     .find((part) => canBeName(part) && !text.endsWith(':'));
 }
 
+/** Returns whether a label beside or above `cell` makes it the value of another field, such as the guest. */
+function isFieldValue(source: SourceText, { line, column }: Cell): boolean {
+  const textBeside = source.rows[line]?.[column - 1]?.text ?? '';
+  const textAbove = source.rows[line - 1]?.[column]?.text ?? '';
+  return isLabelText(textBeside) || (isLabelText(textAbove) && !isBoilerplate(textAbove));
+}
+
+/** Returns whether `row` is a tab bar or a row of buttons, such as `Mobile Key  Chat  Call`. */
+function isButtonRow(row: Cell[]): boolean {
+  return row.length >= 3 && row.length <= 6 && row.every(({ text }) => /^\p{L}+( \p{L}+)?$/u.test(text));
+}
+
 function findTitles(source: SourceText, addresses: Address[], tokenMask: Uint8Array): NameCandidate[] {
   const addressMask = createMask(
     source,
@@ -117,48 +169,80 @@ function findTitles(source: SourceText, addresses: Address[], tokenMask: Uint8Ar
   );
   const addressLines = new Set(addresses.map(({ cells }) => cells[0]?.line));
   const titles = listSentences(source).flatMap((cell) => {
-    const caption = source.rows[cell.line]?.[cell.column - 1] ?? source.rows[cell.line - 1]?.[cell.column];
-    const isFieldValue = caption && isLabelText(caption.text) && !isBoilerplate(caption.text);
     const addressOffset = addressMask.subarray(cell.start, cell.end).indexOf(1);
     const title =
       addressOffset < 0 ? cell : { ...cell, text: trimSymbols(cell.text.slice(0, addressOffset)) };
-    const text = isFieldValue ? undefined : readTitle(title, tokenMask);
+    const text =
+      isFieldValue(source, cell) || isButtonRow(source.rows[cell.line] ?? [])
+        ? undefined
+        : readTitle(title, tokenMask);
     return text ? [{ text, line: cell.line }] : [];
   });
   return titles.map(({ text, line }, index) => {
-    const isAboveAddress =
-      addressLines.has(line) ||
-      addressLines.has(line + 1) ||
-      (addressLines.has(line + 2) && titles[index + 1]?.line !== line + 1);
+    const nextTitleLine =
+      titles.slice(index + 1, index + 4).find((title) => title.line > line)?.line ?? Infinity;
+    const precedesAddress = [line, line + 1, line + 2].some(
+      (addressLine) => addressLines.has(addressLine) && addressLine < nextTitleLine,
+    );
     const isHeading = index === 0 && line < HEADING_LINE_COUNT;
-    return {
-      text,
-      line,
-      score: Number(isAboveAddress) * SCORES.aboveAddress + Number(isHeading) * SCORES.heading,
-    };
+    const precedesSubtitle = SUBTITLE.test(
+      foldText(source.rows[line + 1]?.[0]?.text.slice(0, MAX_NAME_LENGTH) ?? ''),
+    );
+    return { text, line, evidence: { precedesAddress, precedesSubtitle, isHeading } };
   });
+}
+
+/** A sender whose name is one word is usually a booking site. */
+function findSenderName(source: SourceText): NameCandidate[] {
+  const text = source.senderNames.at(-1) ?? '';
+  return text.includes(' ') && canBeName(text) ? [{ text, line: 0, evidence: { isSender: true } }] : [];
+}
+
+/** Adds the evidence that titles and names in sentences have in common. */
+function addSharedEvidence(
+  source: SourceText,
+  candidate: NameCandidate,
+  rules: NameRules,
+  dateLine = Infinity,
+): NameCandidate {
+  const { text, line } = candidate;
+  const folded = foldText(text);
+  const evidence = {
+    ...candidate.evidence,
+    // `Museum visit with guide` describes a ticket, and `Museum Ludwig` names a venue.
+    hasKeyword: rules.keywords.test(folded) && /.\p{Lu}|^\S+$/u.test(text),
+    isRepeated: source.folded.indexOf(folded) !== source.folded.lastIndexOf(folded),
+    isBesideDate: Math.abs(line - dateLine) <= 1,
+    isBelowBooking: line > dateLine + BOOKING_LINE_COUNT && !candidate.evidence.precedesAddress,
+  };
+  return { text, line, evidence };
+}
+
+function scoreCandidate({ evidence }: NameCandidate): number {
+  const keys = Object.keys(evidence) as Evidence[];
+  return keys.reduce((score, key) => score + (evidence[key] ? EVIDENCE_SCORES[key] : 0), 0);
 }
 
 /** Returns the labelled name of the hotel or venue, or else the one with the most evidence. */
 export function findBusinessName(
   source: SourceText,
   rules: NameRules,
-  addresses: Address[],
-  tokenMask: Uint8Array,
-): NameCandidate | undefined {
+  { addresses, tokenMask, dateLine }: NameContext,
+): BusinessName | undefined {
   const labeledName = findLabeledName(source, rules);
   if (labeledName) return labeledName;
 
   const candidates = [
     ...findTitles(source, addresses, tokenMask).slice(0, MAX_CANDIDATE_COUNT),
     ...findSentenceNames(source, rules, tokenMask).slice(0, MAX_CANDIDATE_COUNT),
-  ];
-  for (const candidate of candidates) {
-    const folded = foldText(candidate.text);
-    // `Museum visit with guide` describes a ticket, and `Museum Ludwig` names a venue.
-    const hasKeyword = rules.keywords.test(folded) && /.\p{Lu}|^\S+$/u.test(candidate.text);
-    const isRepeated = source.folded.indexOf(folded) !== source.folded.lastIndexOf(folded);
-    candidate.score += Number(hasKeyword) * SCORES.keyword + Number(isRepeated) * SCORES.repeated;
-  }
-  return candidates.filter(({ score }) => score >= SCORES.minimum).sort((a, b) => b.score - a.score)[0];
+    ...findSenderName(source),
+  ]
+    .map((candidate) => addSharedEvidence(source, candidate, rules, dateLine))
+    .filter((candidate) => scoreCandidate(candidate) >= MIN_SCORE)
+    .sort((a, b) => scoreCandidate(b) - scoreCandidate(a));
+  const [best] = candidates;
+  if (!best) return undefined;
+  // A greeting may name only the chain, where the title adds the branch.
+  const titles = candidates.filter(({ evidence }) => evidence.precedesAddress === true || evidence.isHeading);
+  return titles.find(({ text }) => `${foldText(text)} `.startsWith(`${foldText(best.text)} `)) ?? best;
 }

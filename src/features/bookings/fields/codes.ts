@@ -10,6 +10,7 @@ const CODE_AFTER_WORDS = new RegExp(
   String.raw`^(?: ?:)?(?: ?[^\d\s.:!]){0,35}?(?:\s(?:is|ist|lautet|est|es|é|è)(?: le| el)?[:\s]\s?| ?[:#)])${SEPARATOR}${CODE}`,
   'iu',
 );
+const SENTENCE_SUBJECT = /\b([\w-]+) (is your|ist Ihre?|est votre|es [ts]u|é o seu|è il [ts]uo) $/;
 const CAPTION_END = /^( (is|ist|lautet|est|es|e|n|no|nr)| ?\([a-z ]*\))?\W{0,3}( {2}|$)/;
 const HEADING_WORD =
   /^(confirm|conferm|detail|detalle|dettagl|informa|summary|receipt|itinerar|complete|cancel|policy|pending|approved|please|thank|voucher|online|manage|outbound|return|economy|required|electronic|travel)/i;
@@ -18,6 +19,19 @@ function isCode(code: string, isAlphabeticAllowed: boolean): boolean {
   if (/\d/.test(code))
     return code.length >= 4 && code.length <= 30 && !/^\d+\.\d\d$|^\d+(st|nd|rd|th|kg)$/i.test(code);
   return isAlphabeticAllowed && /^[A-Z]{5,12}$/.test(code) && !HEADING_WORD.test(code) && !isLabelText(code);
+}
+
+/** Returns the code in `X7K2QP is your reference`, or the one that fills the cell above the caption `label`. */
+export function readCodeBefore(source: SourceText, label: Span, tokenMask: Uint8Array): string | undefined {
+  const textBefore = source.text.slice(Math.max(0, label.start - LOOKAHEAD_LENGTH), label.start);
+  const subject = SENTENCE_SUBJECT.exec(textBefore)?.[1];
+  if (subject && isCode(subject, true)) return subject;
+
+  const cell = findCell(source, label);
+  if (cell?.start !== label.start || cell.end !== label.end) return undefined;
+  const cellAbove = source.rows[label.line - 1]?.[cell.column];
+  if (!cellAbove || tokenMask[cellAbove.start]) return undefined;
+  return /^[A-Z\d]{6}$/.test(cellAbove.text) && isCode(cellAbove.text, true) ? cellAbove.text : undefined;
 }
 
 /**

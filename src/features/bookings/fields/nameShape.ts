@@ -10,12 +10,15 @@ const MAX_WORD_COUNT = 11;
 const BOILERPLATE_WORDS = `
   book, booked, booking, bookings, reservation, reservations, reserved, reserva, reservas, itinerary, summary,
   details, detalles, detalhes, dettagli, receipt, invoice, voucher, policy, policies, rules, reviews, address,
-  ticket, tickets, eintrittskarte, billet, billets, entrada, entradas, boleto, bilhete, ingresso, biglietto,
-  check in|out, checkin, checkout, total, adult, adults, party of, table for, host, hosted, team,
+  ticket, tickets, eintrittskarte, billet, billets, entrada, entradas, boleto, boletos, bilhete,
+  bilhetes, ingresso, ingressos, biglietto, biglietti,
+  check in|out, checkin, checkout, total, adult, adults, party of, table for, host, hosted, team, lda, ltda,
   double|twin|single|king|queen|standard|deluxe room|bed|suite,
   you, your, we, ihr, ihre, dein, deine, sie, votre, vos, vous, tu, tus, sua, seu, tua, tuo,
   thank, thanks, dank, danke, merci, gracias, obrigado, obrigada, grazie,
-  regards, wishes, sincerely, grüße, grüßen, grüsse, cordialement, saludos, saluti,
+  click, klicken, webansicht, browser, cliquez, clic, clique, clicca, offers, angebote, offres, ofertas,
+  offerte, image, logo,
+  regards, wishes, sincerely, grüße, grüßen, grüsse, cordialement, bientôt, équipe, saludos, saluti,
   airbnb, expedia, agoda, vrbo, hostelworld, hotels, bonvoy, honors, rewards, opentable, resy, thefork, quandoo,
   tock, sevenrooms, ticketmaster, eventbrite, eventim, getyourguide, viator, klook, tiqets, tripadvisor`;
 
@@ -23,10 +26,14 @@ const BOILERPLATE_WORDS = `
 const LEADING_WORDS = `
   add, back, calendar, change, contact, directions, done, download, get, help, manage, map, menu, modify, order,
   price, print, privacy, rated, reserve, see, share, show, terms, my| trip|trips, upcoming, view, welcome,
-  sent, subject, fwd, dear, hi, hello, mr, mrs, ms, hallo, liebe, lieber, sehr, bonjour, hola, olá, ciao, gentile`;
+  getting, find us, how to, web|online version, adresse, anfahrt, dirección, endereço, indirizzo,
+  cómo llegar|chegar, come arrivare, comment, erwachsene, adulte, adulto, tarif, tarifa,
+  sent, subject, fwd, dear, hi, hello, mr, mrs, ms, hallo, liebe, lieber, sehr, bonjour, hola, olá, ciao,
+  gentile`;
 
 const BOILERPLATE_STEM = /conf[ie]rm|bestatig|buchung|reservierung|prenotazion|informa|cancel/;
-const COUNT = /\b(\d+ ?(x|nights?|guests?|people|person\w*|rooms?)|(page|seite|pagina) \d+)\b/;
+const COUNT =
+  /\b(\d+ ?(x|nights?|guests?|people|person\w*|pessoas|adult\w*|erwachsene|rooms?)|(page|seite|pagina) \d+)\b/;
 const FIELD_CONTENT = /[:@€£$?#%]|\d{5}|20[23]\d|^\d{3,} |www\.|\.com\b/i;
 
 const getBoilerplatePattern = createLazyValue(() => {
@@ -49,8 +56,9 @@ function isCityOrCountry(text: string): boolean {
 
 /** Removes the end of `Lyric Theatre, London` and of `United Center - Chicago, Illinois`. */
 export function removeCitySuffix(text: string): string {
-  const suffix = /(?:,| [-·•](?=.*,)) ([^,]+)(,[^,]+)?$/.exec(text);
-  return suffix && isCityOrCountry(suffix[1] ?? '') ? text.slice(0, suffix.index) : text;
+  const suffix = /, ([^,]+)(,[^,]+)?$/.exec(text);
+  const name = text.replace(/ [-·•] [^,\d]+(, [^,\d]+| \([A-Z]{2}\))$/, '');
+  return name === text && suffix && isCityOrCountry(suffix[1] ?? '') ? text.slice(0, suffix.index) : name;
 }
 
 /** Returns whether `text` can be the name of a hotel or a venue. */

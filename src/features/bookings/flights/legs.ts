@@ -73,16 +73,38 @@ function removeSummaries(legs: Leg[]): Leg[] {
   });
 }
 
-/** Gives a leg without a date the last one printed since the previous leg, usually in a heading. */
+/** Returns whether `date` is on a line below the leg's route and times. */
+function isBelowLeg(date: FlightDate, { route, depTime, arrTime }: Leg): boolean {
+  return [route.from, route.to, depTime, arrTime].every((token) => !token || token.line < date.line);
+}
+
+/** Returns whether `leg` prints its departure date nowhere but above its departure time. */
+function hasDateHeading({ tokens, depDate, depTime }: Leg): boolean {
+  if (!depDate || !depTime) return true;
+  return tokens.every(
+    (token) => token.kind !== 'date' || token.day !== depDate.day || token.line < depTime.line,
+  );
+}
+
+/**
+ * Gives a leg without a date the last one printed since the previous leg. All legs share one layout, so
+ * where the first has its date in a heading, a date below a leg is the heading of the next.
+ */
 function inheritHeadingDates(legs: Leg[], tokens: Token[]): void {
+  const firstTimedLeg = legs.find(({ depTime }) => depTime);
+  const hasDateHeadings = firstTimedLeg !== undefined && hasDateHeading(firstTimedLeg);
   const legByToken = new Map(legs.flatMap((leg) => leg.tokens.map((token) => [token, leg] as const)));
+  const isHeading = (date: FlightDate): boolean => {
+    const leg = legByToken.get(date);
+    return !leg || (hasDateHeadings && date.role !== 'arrival' && isBelowLeg(date, leg));
+  };
   let headingDate: FlightDate | undefined;
   for (const token of tokens) {
     const leg = legByToken.get(token);
-    if (leg) {
-      leg.depDate ??= headingDate;
+    if (token === leg?.route.from) {
+      if (!leg.depDate || isHeading(leg.depDate)) leg.depDate = headingDate;
       headingDate = undefined;
-    } else if (token.kind === 'date') {
+    } else if (token.kind === 'date' && isHeading(token)) {
       headingDate = token;
     }
   }

@@ -1,4 +1,5 @@
-import type { LocationRole } from './vocabulary';
+import { type LocationRole, OPERATING_CARRIER } from './vocabulary';
+import { getAirlineTable } from '../airports/airlines';
 import {
   getAirportNameTable,
   type IndexedAirport,
@@ -6,8 +7,10 @@ import {
   MAX_WELL_KNOWN_RANK,
 } from '../airports/airports';
 import { AIRPORT_TYPE_WORDS, NAME_PARTICLES } from '../airports/airportWords';
-import { splitWords } from '../text/foldText';
-import { findPhrases, type PhraseMatch } from '../text/phrases';
+import { getCountryTable } from '../airports/countries';
+import { foldText, splitWords } from '../text/foldText';
+import { isLabelText } from '../text/labelBlocks';
+import { findPhrases, type PhraseMatch, toPhraseKey } from '../text/phrases';
 import {
   countProseNeighbors,
   createMask,
@@ -43,14 +46,23 @@ const CONNECTOR =
   /^\)?,?\s{0,2}(?:\(?t\d\)?)?\s?([-=~>»›→➔➜➝➞⟶⇒▸►✈]{1,4}|to|nach|a|vers|para|per)\s{0,2}\(?$/;
 const MERGEABLE_GAP = /^[^a-z\d]{0,4}((?:[a-z]{2}|t\d|terminal \w{1,3})[^a-z\d]{1,4}){0,2}$/;
 const PUNCTUATION_GAP = /^\W{0,4}$/;
+const CLAUSE_BOUNDARY = / {2}|[,.)·•]| (?:-|from|de|da) /;
 const AMOUNT = /^ ?\d+[.,]\d\d\b(?!\.)/;
+
+/** Reads `0SL` as OSL, and `L1S` or `LlS` beside another code as LIS. */
+function repairCode(source: SourceText, word: Span): string {
+  const text = source.text.slice(word.start, word.end).replace(/0(?=[a-z]+$)/i, 'O');
+  const hasMisreadI = /^[A-Z][1l][A-Z]$/.test(text) && listNeighborAirports(source, word).length > 0;
+  return hasMisreadI ? text.replace(/[1l]/, 'I') : text;
+}
 
 function findCodes(source: SourceText): Mention[] {
   return source.words.flatMap((word) => {
-    if (word.key.length !== 3 && word.key.length !== 6) return [];
-    if (source.hasMixedCase && /[a-z]/.test(source.text.slice(word.start, word.end))) return [];
+    if (word.key.length !== 3 && (word.key.length !== 6 || isLabelText(word.key))) return [];
+    const text = repairCode(source, word);
+    if (source.hasMixedCase && /[a-z]/.test(text)) return [];
     // Reservation systems print a route as one word: `LHRJFK`.
-    const mentions = (word.key.toUpperCase().match(/.../g) ?? []).map((code, index) => {
+    const mentions = (foldText(text).toUpperCase().match(/.../g) ?? []).map((code, index) => {
       const start = word.start + 3 * index;
       return {
         start,
@@ -135,12 +147,24 @@ function isLikelierAsCode(source: SourceText, name: PhraseMatch<IndexedAirport[]
   return isBusier || listNeighborAirports(source, name).some((neighbor) => !name.value.includes(neighbor));
 }
 
-/** Finds the airport codes and the names of cities and airports that are not themselves a label. */
+/** In `Tirana TIA, Albania`, the last word is the airport's country and not a name of Albany. */
+function isCountrySuffix(source: SourceText, mention: Mention, previous: Mention | undefined): boolean {
+  if (!previous || !/^\)?(, | \()$/.test(getTextBetween(source, previous, mention))) return false;
+  const countryCode = getCountryTable().get(toPhraseKey(source.text.slice(mention.start, mention.end)));
+  return previous.airports.some(({ city }) => city.countryCode === countryCode);
+}
+
+/** Finds the airport codes and the names of cities and airports outside labels and airline names. */
 export function findMentions(source: SourceText, labels: Span[], claimed: Span[]): Mention[] {
   const labelEnds = new Map(labels.map(({ start, end }) => [start, end]));
+  const airlines = findPhrases(source.words, getAirlineTable()).filter(({ value }) => !value.isShortName);
+  const airlineMask = createMask(source, airlines);
+  const isInAirlineName = (name: Span): boolean =>
+    airlineMask[name.start] === 1 ||
+    OPERATING_CARRIER.test(getTextBefore(source, name).split(CLAUSE_BOUNDARY).at(-1) ?? '');
   const names = findPhrases(source.words, getAirportNameTable())
     .filter(({ start }) => !source.hasMixedCase || !/[a-z]/.test(source.text.charAt(start)))
-    .filter((name) => !isLikelierAsCode(source, name))
+    .filter((name) => !isInAirlineName(name) && !isLikelierAsCode(source, name))
     .map((name) => extendName(source, name));
   const codes = findCodes(source);
   const enclosedCodes = codes.filter(
@@ -149,9 +173,9 @@ export function findMentions(source: SourceText, labels: Span[], claimed: Span[]
   const isLabel = ({ start, end }: Span): boolean => (labelEnds.get(start) ?? 0) >= end;
   const candidates = [...enclosedCodes, ...names.filter((name) => !isLabel(name)), ...codes];
   // PER and MRS are words of labels, unless their city's name or another code stands beside them.
-  return mergeMentions(source, removeOverlaps(source, candidates, claimed)).filter(
-    (mention) => !isLabel(mention) || listNeighborAirports(source, mention).length > 0,
-  );
+  return mergeMentions(source, removeOverlaps(source, candidates, claimed))
+    .filter((mention) => !isLabel(mention) || listNeighborAirports(source, mention).length > 0)
+    .filter((mention, index, mentions) => !isCountrySuffix(source, mention, mentions[index - 1]));
 }
 
 function getBaseWeight(source: SourceText, mention: Mention, tokenMask: Uint8Array): number {
@@ -197,7 +221,13 @@ export function weighMentions(
     const next = areAdjacent(span, spans[index + 1]) ? spans[index + 1] : undefined;
     const label = previous && 'value' in previous ? previous : undefined;
     if (label?.value !== 'connection' || label.line === span.line) span.role = label?.value;
-    span.hasTime = [previous, next].some((neighbor) => neighbor && 'time' in neighbor);
+    // The time below the row `LAS  DEN` is the first location's, although it follows the second.
+    const sharesLine = [previous, next].some(
+      (neighbor) => neighbor?.line === span.line && 'airports' in neighbor,
+    );
+    span.hasTime = [previous, next].some(
+      (neighbor) => neighbor && 'time' in neighbor && (neighbor.line === span.line || !sharesLine),
+    );
   });
   locations.forEach((location, index) => {
     const next = locations[index + 1];

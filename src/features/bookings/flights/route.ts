@@ -32,7 +32,8 @@ function weighRoute(first: LocationToken, second: LocationToken, skippedCount: n
   const isJoined = skippedCount === 0 && second.followsConnector;
   const layoutWeight =
     (isLabeled ? 3 : 1.5 * Number(isJoined) + Number(first.line === second.line)) +
-    2 * Number(first.hasTime && second.hasTime);
+    // A heading labels the ends of the whole journey, so times outweigh labels.
+    3.5 * Number(first.hasTime && second.hasTime);
   return (
     first.weight +
     second.weight +

@@ -4,8 +4,8 @@ import type { Leg } from './legs';
 import { addDays, countDaysBetween } from '../../../utils/dates';
 import { getDistanceKm } from '../airports/airports';
 import type { DateToken } from '../tokens/dates';
-import { resolveDates } from '../tokens/resolveDates';
-import type { FlightSegment, ParseOptions } from '../types';
+import { type DateOptions, resolveDates } from '../tokens/resolveDates';
+import type { FlightSegment } from '../types';
 
 const MAX_SPEED_KM_PER_MINUTE = 18;
 /** Daylight saving time moves each airport's offset by up to an hour. */
@@ -51,7 +51,7 @@ function getConnectionDate(previous: FlightSegment | undefined, { from, depTime 
 export function createSegments(
   legs: Leg[],
   documentDates: DateToken[],
-  options: ParseOptions,
+  options: DateOptions,
 ): FlightSegment[] {
   const printedDates = resolveDates(
     legs.flatMap((leg) => [leg.depDate, leg.arrDate]),

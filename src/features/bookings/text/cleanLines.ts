@@ -1,11 +1,7 @@
-import { removeSmallPrint } from './smallPrint';
+import { isMailEnvelope } from './mailEnvelope';
+import { removeRecommendations, removeSmallPrint } from './smallPrint';
+import { joinWrappedLines } from './wrappedLines';
 
-const MAIL_ADDRESS_HEADER = /^(from|to|cc|reply-to|von|an|de|à|a|para|da) ?:.*@/i;
-const MAIL_SUBJECT_HEADER = /^(subject|betreff|objet|asunto|assunto|oggetto) ?:/i;
-const MAIL_ENVELOPE_HEADER =
-  /^(from|to|cc|reply-to|date|sent|von|an|datum|gesendet|de|à|envoyé|para|fecha|enviad[oa]( el| em)?|data|da|a|inviato) ?:.{0,150}$/i;
-const MAIL_HEADER_BLOCK_LENGTH = 4;
-const REPLY_HEADER = /\b(wrote|schrieb.{0,80}|a écrit|escribió|escreveu|ha scritto) ?:$/i;
 const STAR_RATING = /^([^*]+) [1-5]\*$/;
 /** A clock followed only by what a recogniser makes of the signal and battery icons. */
 const STATUS_BAR = /^\d{1,2}[:.]\d\d( ?[ap]m)?( +(\S{1,3}|\S{1,4}%|wi-?fi|volte)){0,7}$/i;
@@ -20,6 +16,13 @@ function normalizeCharacters(text: string): string {
     .replace(/[‘’`]/g, "'");
 }
 
+/** Restores the spaces around a time that HTML conversion or recognition lost: `Lisbon11:30`, `09 : 20`. */
+function repairTimeSpacing(line: string): string {
+  return line
+    .replace(/\b([0-2]\d) : ([0-5]\d)\b(?![./-])/g, '$1:$2')
+    .replace(/(?<=\p{L}{3})(?=\d\d?:\d\d)|(?<=\d:\d\d)(?=\p{L}{3})/gu, ' ');
+}
+
 function removeMarkup(line: string): string {
   return line
     .replace(/^[>\s]+/, '')
@@ -31,29 +34,17 @@ function removeMarkup(line: string): string {
     .trim();
 }
 
-/** `From:` and `Date:` also label itineraries, so they are envelope only beside an address or subject. */
-function isMailEnvelope(line: string, index: number, lines: string[]): boolean {
-  if (!MAIL_ENVELOPE_HEADER.test(line)) return REPLY_HEADER.test(line);
-  return [-1, 1].some((direction) => {
-    for (let distance = 0; distance <= MAIL_HEADER_BLOCK_LENGTH; distance += 1) {
-      const neighbor = lines[index + direction * distance] ?? '';
-      if (MAIL_ADDRESS_HEADER.test(neighbor) || MAIL_SUBJECT_HEADER.test(neighbor)) return true;
-      if (!MAIL_ENVELOPE_HEADER.test(neighbor)) break;
-    }
-    return false;
-  });
-}
-
 /**
  * Splits `text` into non-empty lines without markup, mail envelope or status bar.
  * Exactly two spaces separate the cells of a line.
  */
 export function cleanLines(text: string): string[] {
-  const lines = normalizeCharacters(text)
+  const printedLines = normalizeCharacters(text)
     .split(/[\n\r\f\v\u0085\u2028\u2029]/)
     .map(removeMarkup)
-    .map(removeSmallPrint)
+    .map(repairTimeSpacing)
     .filter(Boolean);
+  const lines = removeRecommendations(joinWrappedLines(printedLines)).map(removeSmallPrint).filter(Boolean);
   // `08:45 LHR` above `11:30 ZRH` is an itinerary, although each line has the shape of a status bar.
   const [firstLine = '', secondLine = ''] = lines;
   const hasStatusBar =

@@ -12,16 +12,20 @@ const getLabelWords = createLazyValue(
         accommodation address adults airline airport amount application arrival arrive arrives baggage birth
         boarding booked booking by cabin carrier category check checkin checkout children class closes code
         confirmation country date dates depart departs departure destination document duration email entries
-        entry eta event expiration expires expiry first flight from full gate given group guest guests hotel id in issue
-        issued issuing last lead location mail meal name names nationality nights no number of on order origin
+        entry eta event expiration expires expiry first flight from full gate given group guest guests host
+        hotel
+        id in issue issued issuing last lead location mail meal name names nationality nights no number of
+        on order origin
         out party passenger passengers passport people phone pin place plan pnr price property rate ref
         reference reservation restaurant room rooms row seat seats section seq sex size start status stay
         surname table telephone terminal ticket tickets time to total type until valid venue visa visit zone
-        abflug abreise adresse ankunft anreise anschrift objekt bis buchungscode buchungsnummer datum flug flugnummer gast gäste
+        abflug abreise adresse ankunft anreise anschrift objekt bis buchungscode buchungsnummer datum flug
+        flugnummer gast gäste
         gültig nach nächte passagier personen preis reservierungsnummer sitzplatz uhrzeit unterkunft von zimmer
-        arrivée chambre client de du embarquement heure lieu n nom nuits numéro passager personnes porte siège vol
+        arrivée chambre client de du embarquement heure lieu n nom nuits numéro passager personnes porte
+        siège vol
         asiento código dirección entrada fecha habitación hora huésped llegada localizador lugar noches nombre
-        origen destino pasajero personas puerta reserva régimen salida tipo vuelo embarque
+        origen destino pasajero personas puerta reserva régimen salida tipo titular vuelo embarque
         assento chegada da data endereço horário hóspede local morada noites nome origem partida passageiro
         pessoas portão quarto saída voo
         arrivo camera codice di imbarco indirizzo luogo notti ora orario ospite ospiti partenza passeggero

@@ -2,6 +2,7 @@ import { joinCalendarTiles } from './calendarTiles';
 import { cleanLines } from './cleanLines';
 import { foldText } from './foldText';
 import { pairLabelBlocks } from './labelBlocks';
+import { findSenderNames } from './mailEnvelope';
 
 /** Bounds every look-around, which keeps the parser linear on a text without line breaks. */
 const CONTEXT_LENGTH = 60;
@@ -35,14 +36,17 @@ export interface SourceText {
   lineByOffset: Uint32Array;
   /** False when letter case cannot tell a code from a word, as in a text of capitals only. */
   hasMixedCase: boolean;
+  /** The names in the `From:` headers, which `text` lacks. */
+  senderNames: string[];
 }
 
 function repairRecognitionErrors(folded: string): string {
   const restoreDigits = (word: string): string =>
     /\d/.test(word) ? word.replace(/o/g, '0').replace(/[il]/g, '1') : word;
   return folded
-    .replace(/\b[\doil]{1,2}:[\doil]{2}(?=[ap]m|\b)|\b[\doil]{2,4}\b/g, restoreDigits)
-    .replace(/\b0(?=[a-z]{2,}\b)|(?<=\b[a-z]{1,12})0(?=[a-z]+\b)/g, 'o');
+    .replace(/\b[\doil]{1,2}[:h][\doil]{2}(?=[ap]m|\b)|\b[\doil]{2,4}\b/g, restoreDigits)
+    .replace(/\b0(?=[a-z]{2,}\b)|(?<=\b[a-z]{1,12})0(?=[a-z]+\b)/g, 'o')
+    .replace(/(?<=check.?)[l1](?=n\b)|(?<=at)[l1](?=on\b)/g, 'i');
 }
 
 export function createSourceText(rawText: string): SourceText {
@@ -67,7 +71,7 @@ export function createSourceText(rawText: string): SourceText {
     });
   });
   const hasMixedCase = /[A-Z]{2}/.test(text) && /[a-z]/.test(text);
-  return { text, folded, rows, words, lineByOffset, hasMixedCase };
+  return { text, folded, rows, words, lineByOffset, hasMixedCase, senderNames: findSenderNames(rawText) };
 }
 
 export function createSpan(source: SourceText, start: number, length: number): Span {

@@ -22,6 +22,7 @@ export interface DateToken extends Span {
 type Groups = Partial<Record<string, string>>;
 
 const MAX_YEAR_DISTANCE = 2;
+const TRAILING_WEEKDAY = /^ {0,2}\(?([a-z]{3})\b\)?(?![.,]{0,2} (\d\d?\b(?!:)|[a-z]{3}))/;
 const ROUTE_START = /\b([a-z]{3})(?:(?: \d\d:\d\d)? ?[->→»✈]{1,2} ?|(?<=\d [a-z]{3}) )$/;
 
 function joinNames(names: Map<string, number>): string {
@@ -30,15 +31,19 @@ function joinNames(names: Map<string, number>): string {
 
 const RANGE_WORDS = 'to|until|till|through|bis(?: zum)?|au|al|a|ate|hasta(?: el)?';
 const RANGE = String.raw`(?: ?- ?| (?:${RANGE_WORDS}) )`;
-const RANGE_GAP = new RegExp(String.raw`^[.,)]?\s*(?:-|~|-?>|→|${RANGE_WORDS}):?\s*$`);
+const RANGE_GAP = new RegExp(
+  String.raw`^[.,)]?(?: \([^()]{1,30}\)| \d\d?:\d\d)?\s*(?:-|~|-?>|→|${RANGE_WORDS}):?\s*$`,
+);
 const WEEKDAY_NAMES = joinNames(WEEKDAY_BY_NAME);
-const START = String.raw`(?<![a-z\d]|\d[:.,/])(?:(?<weekday>${WEEKDAY_NAMES})(?:-feira)?[.,]{0,2}(?: [-·•])?\s{0,2}(?:the |den |dia )?)?`;
+/** Only a weekday in the first column belongs to the date that starts the next line. */
+const WEEKDAY_GAP = String.raw`(?:\n(?<! {2}[a-z.,-]{2,14}\n)| {0,2})`;
+const START = String.raw`(?<![a-z\d]|\d[:.,/]|check[- ])(?:(?<weekday>${WEEKDAY_NAMES})(?:-feira)?[.,]{0,2}(?: [-·•])?${WEEKDAY_GAP}(?:the |den |dia )?)?`;
 const ORDINAL = String.raw`(?:st|nd|rd|th|er|o|°|\.)?`;
 const NOT_TIME = String.raw`(?![\da-z]|[:.]\d| ?[ap]m\b)`;
 const DAY = String.raw`(?<!(?:terminal|gate|flight) )(?<day>\d{1,2})${ORDINAL}`;
-const END_DAY = String.raw`(?<endDay>\d{1,2})${ORDINAL}`;
+const END_DAY = String.raw`(?:(?:${WEEKDAY_NAMES})[.,]{0,2} )?(?<endDay>\d{1,2})${ORDINAL}`;
 const MONTH = String.raw`(?<monthName>${joinNames(MONTH_BY_NAME)})(?![a-z])(?: ?/ ?[a-z]{3,4}(?= \d{4}))?\.?`;
-const YEAR = String.raw`(?:,?\s|,| del? |[-/])?(?<year>(?:19|20)\d\d)(?![\d:])`;
+const YEAR = String.raw`(?:,?\s|,| del? |[-/])?(?<year>(?:19|20)\d\d)(?!:?\d)`;
 const SHORT_YEAR = String.raw`(?:[-/]|,? '?|')?(?<year>\d\d)${NOT_TIME}`;
 const OF = '(?: de | of |[-/ ])?';
 
@@ -96,7 +101,10 @@ function isDayAndMonth(source: SourceText, span: Span): boolean {
     /(^|[-:·•] | {2}|\d |\b(on|date|in|out|to|for|para|per|pour|am|le|du|au|el|del|al|dia|em|il|dal) )$/.test(
       getTextBefore(source, span),
     );
-  return span.end - span.start >= 5 && (isIntroduced || /^.{1,8}\d[:h]\d\d/.test(getTextAfter(source, span)));
+  return (
+    span.end - span.start >= 5 &&
+    (isIntroduced || /^.{1,8}\d[:h]\d\d|^ ?(-|bis|al?) ?\d\d[./]\d\d/.test(getTextAfter(source, span)))
+  );
 }
 
 /** In `LHR > VIE 5 Jun`, the word that matched as a weekday is the destination. */
@@ -107,6 +115,14 @@ function removeAirportCode(source: SourceText, match: RegExpExecArray): { span: 
     groups.weekday?.length === 3 ? ROUTE_START.exec(getTextBefore(source, span))?.[1] : undefined;
   if (!origin || MONTH_BY_NAME.has(origin)) return { span, groups };
   return { span: { ...span, start: span.start + 3 }, groups: { ...groups, weekday: undefined } };
+}
+
+/** Extends `3 APR 27` over its weekday, which would otherwise read as an airport: `SAT`. */
+function includeTrailingWeekday(source: SourceText, date: DateToken): DateToken {
+  const [matchedText = '', name = ''] = TRAILING_WEEKDAY.exec(getTextAfter(source, date)) ?? [];
+  if (date.year === undefined) return date;
+  const weekday = new Date(Date.UTC(date.year, date.month - 1, date.day)).getUTCDay();
+  return WEEKDAY_BY_NAME.get(name) === weekday ? { ...date, end: date.end + matchedText.length } : date;
 }
 
 /** Finds the dates of `source`. `3 - 6 Jun 2027` gives two adjacent tokens. */
@@ -125,7 +141,7 @@ export function findDates(source: SourceText, referenceDate: string): DateToken[
     },
   );
   return removeOverlaps(source, candidates).flatMap(({ date, endDay }) => {
-    if (endDay === undefined) return [date];
+    if (endDay === undefined) return [includeTrailingWeekday(source, date)];
     const boundary = date.end - 1;
     return [
       { ...date, end: boundary },

@@ -3,6 +3,12 @@ import type { DateToken } from './dates';
 import { addDays, countDaysBetween } from '../../../utils/dates';
 
 type DateOrder = 'dayFirst' | 'monthFirst';
+
+export interface DateOptions extends ParseOptions {
+  /** The order that the text's language or issuer implies. Only the dates themselves overrule it. */
+  dateOrder?: DateOrder;
+}
+
 type DateSequence = (DateToken | undefined)[];
 type IsoDateSequence = (string | undefined)[];
 
@@ -49,12 +55,17 @@ function resolveFrom(sequence: DateSequence, startDate: string): IsoDateSequence
   });
 }
 
+export function getLocaleOrder(locale: string): DateOrder {
+  return MONTH_FIRST_LOCALE.test(locale) ? 'monthFirst' : 'dayFirst';
+}
+
 /** Applies each test in turn, and returns the order that is the only one to pass it. */
-function detectOrder(sequence: DateToken[], documentDates: DateToken[], options: ParseOptions): DateOrder {
+function detectOrder(sequence: DateToken[], documentDates: DateToken[], options: DateOptions): DateOrder {
   const ambiguousDates = documentDates.filter((date) => date.isOrderAmbiguous);
   const resolve = (date: DateToken, order: DateOrder): string =>
     findNextOccurrence(applyOrder(date, order), options.referenceDate) ?? '';
-  const [first, last] = [sequence[0], sequence.at(-1)];
+  const ambiguousSequence = sequence.filter((date) => date.isOrderAmbiguous);
+  const [first, last] = [ambiguousSequence[0], ambiguousSequence.at(-1)];
   const countDays = (order: DateOrder): number =>
     first && last ? countDaysBetween(resolve(first, order), resolve(last, order)) : 0;
   const tests: ((order: DateOrder) => boolean)[] = [
@@ -62,13 +73,14 @@ function detectOrder(sequence: DateToken[], documentDates: DateToken[], options:
     (order) =>
       ambiguousDates.every((date) => [undefined, getWeekday(resolve(date, order))].includes(date.weekday)),
     (order) => countDays(order) >= 0,
+    (order) => order === options.dateOrder,
     (order) => countDays(order) < SHORTEST_MONTH_DAYS,
   ];
   for (const test of tests) {
     const [order, otherOrder] = DATE_ORDERS.filter(test);
     if (order && !otherOrder) return order;
   }
-  return MONTH_FIRST_LOCALE.test(options.locale) ? 'monthFirst' : 'dayFirst';
+  return getLocaleOrder(options.locale);
 }
 
 /** Returns the earliest date that the first token may take when it has no year. */
@@ -91,7 +103,7 @@ function chooseStartDate(dates: DateToken[], referenceDate: string): string {
 export function resolveDates(
   sequence: DateSequence,
   documentDates: DateToken[],
-  options: ParseOptions,
+  options: DateOptions,
 ): IsoDateSequence {
   const order = detectOrder(
     sequence.filter((date) => date !== undefined),

@@ -21,13 +21,14 @@ export const UNRELATED_LABELS = `issued,
   bestellt, paiement, pago, pagamento, confirmation date, updated, generated, due, expires, expiry,
   expiration, cancel, cancelled, canceled, cancellation, cancellations, refund, refundable,
   book|pay by|before, offer|sale ends, before|prior-to arrival|check-in|departure, gebucht, buchungsdatum,
+  tag|datum der buchung|bestellung, comprado dia|em|el,
   bestelldatum, kaufdatum, rechnungsdatum, ausstellungsdatum, ausgestellt, geburtsdatum,
   buchung|bestellung|buchungsbestätigung|reservierungsbestätigung vom, stornierbar, stornierung, stornieren,
   émis, réservé|payé|acheté|effectuée|commandé le, date d-émission|d-achat, annulation, annuler, annulable,
   date de la| réservation|commande|naissance, commande du, emitido, fecha de la| compra|emisión|nacimiento,
   cancelación, cancelar, reservado|realizada el|em, data da|de compra|emissão|nascimento, cancelamento,
   emesso, prenotato|effettuata|acquistato il, data di|d| emissione|acquisto|nascita|ordine, cancellazione,
-  cancellare`;
+  cancellare, fällig, anzahlung, restzahlung, acompte, solde, deposit, caparra, transaction, transazione`;
 
 export type WithRole<Token, Role> = Token & { role?: Role | 'unrelated' };
 type Label<Role> = PhraseMatch<Role | 'unrelated'>;
@@ -52,7 +53,8 @@ const SENTENCE_END = /[a-z]{4}[.!?]\s/;
 
 function isCaption(source: SourceText, label: Span): boolean {
   const restOfLine = getTextAfter(source, label);
-  return /^[^\d.]{0,12}$/.test(restOfLine) || isHeaderText(restOfLine);
+  const hasInlineValue = /: \w/.test(restOfLine);
+  return (!hasInlineValue && /^[^\d.]{0,12}$/.test(restOfLine)) || isHeaderText(restOfLine);
 }
 
 /** Returns the labels that head columns: those of the last line, or those stacked one per line. */
@@ -80,7 +82,9 @@ function assignColumnRoles<Role>(source: SourceText, { labels, values }: LabelGr
   const lastLine = isInline ? last.line : last.line + header.length + MAX_TABLE_LINES;
   let isTable = false;
   for (const kind of ['date', 'time']) {
-    const cells = values.filter((value) => value.kind === kind && value.line <= lastLine);
+    const valuesBelow = values.filter((value) => value.kind === kind && value.line <= lastLine);
+    const firstRow = valuesBelow.filter(({ line }) => line === valuesBelow[0]?.line);
+    const cells = firstRow.length > 1 ? firstRow : valuesBelow;
     const columns =
       cells.length < header.length && !isInline
         ? header.filter(({ value }) => value !== 'unrelated')
@@ -129,6 +133,15 @@ function assignAlignedRoles<Role>(source: SourceText, labels: Label<Role>[], val
   }
 }
 
+/** Gives a value the role of the label that completes its cell, as in `3:00 PM check-in`. */
+function assignTrailingRoles<Role>(source: SourceText, labels: Label<Role>[], values: Value<Role>[]): void {
+  const labelByStart = new Map(labels.map((label) => [label.start, label]));
+  for (const value of values) {
+    const [label, cell] = [labelByStart.get(value.end + 1), findCell(source, value)];
+    if (cell?.start === value.start && cell.end === label?.end) value.role = label.value;
+  }
+}
+
 function groupByLabel<Role>(source: SourceText, tokens: (Label<Role> | Value<Role>)[]): LabelGroup<Role>[] {
   const groups: LabelGroup<Role>[] = [];
   tokens.forEach((token, index) => {
@@ -154,5 +167,6 @@ export function assignRoles<Role>(
     if (!assignColumnRoles(source, group)) assignLabelRole(source, group);
   }
   assignAlignedRoles<Role>(source, labels, [...dates, ...times]);
+  assignTrailingRoles<Role>(source, labels, [...dates, ...times]);
   return { labels, dates, times };
 }

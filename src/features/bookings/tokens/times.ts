@@ -27,8 +27,11 @@ interface TimeFormat {
 const START = String.raw`(?<![\d£$€+]|\d[:.,]|\b[a-z]{1,3}|(?:gmt|utc) ?-)`;
 const MERIDIEM = String.raw`(?: {0,2}(?<meridiem>[ap])\.? ?m\b\.?|(?<shortMeridiem>[ap])\b)`;
 const NOT_AMOUNT = String.raw`(?!\d|[.,]\d| ?(?:[%€£$]|eur|gbp|usd|chf|kg|km))`;
+const WINDOW_END = String.raw`(?: ?- ?| (?:to|and|bis|und) )(?<endHour>\d\d?)(?::\d\d)?`;
 const TIME_PREFIX =
   /\b(at|from|until|by|after|before|time|dep\w*|arr\w*|board\w*|check.?(in|out)|um|ab|bis|uhrzeit|beginn|abflug|ankunft|las|hora|salida|llegada|as|das|ore|ora|orario|d?alle|le|partenza)[.:]?\s{0,2}$/;
+const NUMBER_LABEL =
+  /(\b(n[or]?|number|id|ref\w*|booking|reserva\w*|confirmation|prenotazione|order|tel|phone)|nummer|code|#)\W{0,3}(\d{4}[- ])*$/;
 const TIME_WINDOW_GAP =
   /^ ?(-|~|to|and|until|till|bis|und|et|a|as|y|e|(hasta|a|y) las|ate( as)?|alle|e le|jusqu'a) ?$/;
 
@@ -40,6 +43,12 @@ function compile(pattern: string): RegExp {
 const TIME_FORMATS: TimeFormat[] = [
   { pattern: compile(String.raw`(?<hour>\d\d?)[:.](?<minute>\d\d)(?::\d\d)?${MERIDIEM}`) },
   { pattern: compile(String.raw`(?<hour>\d\d?)(?<minute>\d\d)${MERIDIEM}`) },
+  // The start of a window takes its unit from the end: `3 - 10 PM`, `15-20 Uhr`.
+  {
+    pattern: compile(
+      String.raw`(?<!(?:terminal|gate|for|of|room|table) )(?<hour>\d\d?)(?::(?<minute>\d\d))?(?=${WINDOW_END}(?: ?(?<meridiem>[ap])\.?m| ?uhr)\b)`,
+    ),
+  },
   // German `am` before a date is a preposition: `für 2 am 14. Mai`.
   {
     pattern: compile(String.raw`(?<hour>\d\d?) ?(?<meridiem>[ap])\.?m\b\.?(?! \d\d?\.| [a-z]+(?:tag|woch))`),
@@ -52,10 +61,12 @@ const TIME_FORMATS: TimeFormat[] = [
       String.raw`(?:12 ?)?(?:noon|midday|(?<=(?:a|avant) )midi|mediodia|meio-dia|mezzogiorno)\b`,
     ),
   },
+  // No price has a leading zero.
+  { pattern: compile(String.raw`(?<hour>0\d)\.(?<minute>\d\d)(?= {2}|\n|$| [a-z]{3}\b)`) },
   {
     pattern: compile(String.raw`(?<hour>\d\d?)\.(?<minute>\d\d)${NOT_AMOUNT}`),
     context: {
-      before: new RegExp(String.raw`${TIME_PREFIX.source}|\d\.\d\d ?- ?$|20\d\d[, -]{1,3}$`),
+      before: new RegExp(String.raw`${TIME_PREFIX.source}|\d\.\d\d( ?- ?| [a-z]{3} )$|20\d\d[,\s-]{1,3}$`),
       after: /^ ?(h\b|hrs|- ?\d\d?\.\d\d)/,
     },
   },
@@ -65,7 +76,7 @@ const TIME_FORMATS: TimeFormat[] = [
     ),
     context: {
       before:
-        /\b(a|as|das|de|des|entre|et|e|y|ate|avant|apres|las|heure|hora|horario|in|out) ?:? $|20\d\d\W{1,3}$/,
+        /\b(a|as|das|de|des|entre|et|e|y|ate|avant|apres|las|heure|hora|horario|in|out|arrivee|depart|entrada|salida|saida) ?:? $|20\d\d\W{1,3}$/,
       after: /^ ?- ?\d\d?h/,
     },
   },
@@ -77,7 +88,7 @@ const TIME_FORMATS: TimeFormat[] = [
     ),
     context: {
       before:
-        /(\b(hk\d|dep|departs?|departure|arr|arrives?|arrival|boarding|time)[.:]?|\b\d\d ?[a-z]{3}( ?\d\d)?|(^|\n|\D |hk\d {1,2})\d{4} ?-?)\s{0,2}$/,
+        /(\b(hk\d|dep|departs?|departure|arr|arrives?|arrival|boarding|time)[.:]?|\b\d\d ?[a-z]{3}( ?\d\d( {1,2}[a-z]{3})?)?|(^|\n|\D |hk\d {1,2})\d{4} ?-?)\s{0,2}$/,
       after: /^( ?(hrs?|h)\b|( ?- ?| {1,2})([01]\d|2[0-3])[0-5]\d\b(?![- ]\d{3}))/,
     },
   },
@@ -87,7 +98,9 @@ function readTime(groups: Partial<Record<string, string>>): string | undefined {
   const meridiem = groups.meridiem ?? groups.shortMeridiem;
   const minute = groups.minute ?? '00';
   let hour = Number(groups.hour ?? 12);
-  if (meridiem && hour <= 12) hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
+  // `11 - 2 PM` starts in the other half of the day.
+  const isOtherHalf = hour % 12 > Number(groups.endHour ?? hour) % 12;
+  if (meridiem && hour <= 12) hour = (hour % 12) + ((meridiem === 'p') !== isOtherHalf ? 12 : 0);
   return hour < 24 && Number(minute) < 60 ? `${String(hour).padStart(2, '0')}:${minute}` : undefined;
 }
 
@@ -115,8 +128,9 @@ export function findTimes(source: SourceText, claimed: Span[]): TimeToken[] {
     candidates.filter((token) => getText(token).includes(':')).map(({ line }) => line),
   );
   return removeOverlaps(source, candidates, claimed).filter((token, index, times) => {
-    // Beside `07:12`, `1742` is a flight number.
-    if (colonLines.has(token.line) && /^\d{4}$/.test(getText(token))) return false;
+    // `1742` is a flight number beside `07:12`, and part of a code in `Ref 2027-1742`.
+    const isNumber = colonLines.has(token.line) || NUMBER_LABEL.test(getLinesBefore(source, token));
+    if (isNumber && /^\d{4}$/.test(getText(token))) return false;
     // `8:20pm / 20:20` is one time.
     const previous = times[index - 1];
     return previous?.time !== token.time || !/^ ?[/(] ?$/.test(getTextBetween(source, previous, token));
