@@ -44,8 +44,7 @@ const getVocabulary = createLazyValue(() =>
       filekey, check-in code|reference|referenz, código|code|codice de|para|di|pour o|el|le|il| web| check-in,
       airline booking|reservation|record code|number|locator, airline|flight|hotel booking|reservation|
       reference|ref|confirmation number|no|code|`,
-    unrelated:
-      `promo|discount|door|access|postal|post|zip|pin|dress|entry|rate|iata|tour|fare|security|lockbox code,
+    unrelated: `promo|discount|door|access|postal|post|zip|pin|dress|entry|rate|iata|tour|fare|security|lockbox code,
       tax|vat|member|customer|user id, payment|transaction|customer reference|ref|id number|no|,
       código postal, código de acceso|acesso|descuento, codice fiscale|sconto,
       code postal|promo|porte|d-accès`,
