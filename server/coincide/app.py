@@ -31,7 +31,9 @@ from coincide.trips.router import router as trips_router
 from coincide.users.router import router as users_router
 from coincide.weather.router import router as weather_router
 
+# Routes are matched in order, so the most requested come first.
 ROUTERS = (
+    trips_router,
     account_router,
     auth_router,
     calendar_feed_router,
@@ -46,7 +48,6 @@ ROUTERS = (
     notifications_router,
     overlaps_router,
     realtime_router,
-    trips_router,
     users_router,
     weather_router,
 )
@@ -76,6 +77,8 @@ def create_routed_app() -> FastAPI:
         lifespan=manage_context,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
+        # Spans and log records would hold paths, which contain invite codes and calendar tokens.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         # Both documentation pages load their scripts from a third-party CDN.
         docs_url=None,
         redoc_url=None,

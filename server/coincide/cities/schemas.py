@@ -7,6 +7,8 @@ from coincide.schemas import RequestSchema, Schema
 MAX_QUERY_LENGTH = 200
 MAX_LOCATION_COUNT = 1000
 
+CityId = Annotated[str, Field(max_length=16)]
+
 
 class City(Schema):
     model_config = ConfigDict(frozen=True)

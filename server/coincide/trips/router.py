@@ -1,35 +1,40 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
-from coincide.auth.dependencies import Caller
+from coincide.auth.dependencies import BearerCredentials, Caller, authenticate_credentials
 from coincide.context import Context
 from coincide.documents.service import delete_trip_files
 from coincide.errors import InvalidInputError
 from coincide.idempotency.service import IdempotencyKeyHeader, claim_idempotency_key
 from coincide.schemas import MAX_DATE, MIN_DATE, LocalDate
 from coincide.trips import queries, service
+from coincide.trips.rows import SHARED_TRIPS_ADAPTER
 from coincide.trips.schemas import OwnTrip, SharedTrip, TripCreate, TripUpdate
 from coincide.users.locks import lock_user
 
 router = APIRouter(tags=["trips"])
 
 
-@router.get("/map")
+# This route authenticates and serializes in its own thread. A Caller dependency and a returned model would
+# each add a thread switch, and under load the models would accumulate in memory while they wait for one.
+@router.get("/map", response_model=list[SharedTrip])
 def list_visible_trips(
     context: Context,
-    caller: Caller,
+    credentials: BearerCredentials,
     from_date: Annotated[LocalDate, Query(alias="from")] = MIN_DATE,
     to_date: Annotated[LocalDate, Query(alias="to")] = MAX_DATE,
-) -> list[SharedTrip]:
+) -> Response:
     """List every trip that the caller may see and that has a day in the range, ends included."""
     if to_date < from_date:
         raise InvalidInputError("end_before_start", f"to={to_date} precedes from={from_date}")
     with context.open_read_session() as session:
-        return queries.list_visible_trips(
+        caller = authenticate_credentials(session, settings=context.settings, credentials=credentials)
+        trips = queries.list_visible_trips(
             session, viewer_id=caller.user_id, from_date=from_date, to_date=to_date
         )
+    return Response(SHARED_TRIPS_ADAPTER.dump_json(trips, by_alias=True), media_type="application/json")
 
 
 @router.get("/trips")

@@ -16,7 +16,7 @@ from coincide.users.models import User
 SharedColumns = tuple[UUID, UUID, str, str, str, date, date]
 
 _OWNER = aliased(User, name="owners")
-_SHARED_TRIPS_ADAPTER = TypeAdapter(list[SharedTrip])
+SHARED_TRIPS_ADAPTER = TypeAdapter(list[SharedTrip])
 
 
 def select_shared_columns(trips: Select[Trip]) -> Select[*SharedColumns]:
@@ -38,7 +38,7 @@ def select_shared_columns(trips: Select[Trip]) -> Select[*SharedColumns]:
 
 def build_shared_trips(rows: Iterable[Row[*SharedColumns] | SharedColumns]) -> list[SharedTrip]:
     cities = load_cities()
-    return _SHARED_TRIPS_ADAPTER.validate_python(
+    return SHARED_TRIPS_ADAPTER.validate_python(
         [
             {
                 "id": trip_id,

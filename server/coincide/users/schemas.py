@@ -4,12 +4,11 @@ from uuid import UUID
 
 from pydantic import MISSING, Field
 
-from coincide.cities.schemas import City
+from coincide.cities.schemas import City, CityId
 from coincide.schemas import SINGLE_LINE, RequestSchema, Schema
 from coincide.users.models import Units
 
 DisplayName = Annotated[str, Field(min_length=1, max_length=50), SINGLE_LINE]
-HomeCityId = Annotated[str, Field(max_length=16)]
 PhoneNumber = Annotated[str, Field(max_length=40)]
 
 
@@ -32,7 +31,7 @@ class ProfileUpdate(RequestSchema):
     """An absent field keeps its stored value. `phoneNumber` must include its country code."""
 
     display_name: DisplayName | MISSING = MISSING
-    home_city_id: HomeCityId | MISSING | None = MISSING
+    home_city_id: CityId | MISSING | None = MISSING
     phone_number: PhoneNumber | MISSING | None = MISSING
     units: Units | MISSING = MISSING
     is_discoverable: bool | MISSING = MISSING
