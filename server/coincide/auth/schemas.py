@@ -2,10 +2,11 @@ from typing import Annotated
 
 from pydantic import Field
 
+from coincide.cities.schemas import CityId
 from coincide.emails.address import EmailAddress
 from coincide.invites.codes import InviteCode
 from coincide.schemas import RequestSchema, Schema
-from coincide.users.schemas import DisplayName, HomeCityId, Profile
+from coincide.users.schemas import DisplayName, Profile
 
 SignedToken = Annotated[str, Field(max_length=8192)]
 
@@ -27,7 +28,7 @@ class Signup(RequestSchema):
     signup_token: SignedToken
     invite_code: InviteCode
     display_name: DisplayName
-    home_city_id: HomeCityId | None = None
+    home_city_id: CityId | None = None
     is_discoverable: bool = True
 
 
