@@ -1,10 +1,10 @@
 import { del, delMany, get, keys, set } from 'idb-keyval';
 
-import { type FileStore } from '../../src/services/fileStore';
+import { DownloadStatusError, type FileStore } from '../../src/services/fileStore';
 
 async function fetchBlob(url: string, init?: RequestInit): Promise<Blob> {
   const response = await fetch(url, init);
-  if (!response.ok) throw new Error(`GET ${url} answered status ${response.status}`);
+  if (!response.ok) throw new DownloadStatusError(response.status);
   return response.blob();
 }
 
@@ -28,6 +28,9 @@ export const fileStore: FileStore = {
   deleteFile: (path) => del(path),
 
   deleteDirectory: async (path) => delMany(await listPaths(path)),
+
+  // A browser keeps picked files in memory only.
+  deleteTemporaryFiles: async () => undefined,
 
   async downloadFile({ url, headers, signal, expectedByteCount }, path) {
     const blob = await fetchBlob(url, { headers, signal });

@@ -1,12 +1,19 @@
-import { createNetworkError, createResponseError } from './ApiError';
+import { ApiError, createNetworkError, createResponseError } from './ApiError';
 import { API_URL, getAuthorization, markSessionExpired } from './client';
 import {
   type DownloadRequest,
+  DownloadStatusError,
   type FileStore,
   type LocalFile,
   type UploadRequest,
 } from '../services/fileStore';
 import { CodedError } from '../utils/CodedError';
+
+const DOWNLOAD_ERROR_CODES: Record<number, string> = {
+  401: 'unauthorized',
+  404: 'document_not_found',
+  429: 'rate_limited',
+};
 
 /** Posts `file` as the multipart part "file". Resolves to the JSON response, or rejects with an ApiError. */
 export async function uploadFile<Data>(
@@ -42,8 +49,16 @@ export async function downloadFile(
   await fileStore
     .downloadFile({ ...options, url: API_URL + path, headers }, filePath)
     .catch((cause: unknown) => {
-      throw cause instanceof CodedError ? cause : createNetworkError(cause);
+      if (cause instanceof CodedError) throw cause;
+      if (!(cause instanceof DownloadStatusError)) throw createNetworkError(cause);
+      if (cause.status === 401) markSessionExpired(headers.Authorization);
+      throw convertStatusError(cause);
     });
+}
+
+function convertStatusError({ status, message }: DownloadStatusError): ApiError {
+  const code = status >= 500 ? 'service_unavailable' : (DOWNLOAD_ERROR_CODES[status] ?? 'unknown');
+  return new ApiError(status, { code, detail: message });
 }
 
 /** Returns null for the HTML page of a proxy or a captive portal. */

@@ -15,6 +15,13 @@ export interface DownloadRequest extends TransferRequest {
   expectedByteCount?: number;
 }
 
+/** A download received a status other than 2xx. The native downloader does not expose the response body. */
+export class DownloadStatusError extends Error {
+  constructor(readonly status: number) {
+    super(`The download failed with status=${status}`);
+  }
+}
+
 interface UploadResponse {
   status: number;
   body: string;
@@ -36,7 +43,12 @@ export interface FileStore {
   listFileNames(directoryPath: string): Promise<string[]>;
   deleteFile(path: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
-  /** Rejects on any status but 2xx, and writes `path` only after a whole download that was not aborted. */
+  /** Deletes the copies that pickers and interrupted transfers leave outside persistent storage. */
+  deleteTemporaryFiles(): Promise<void>;
+  /**
+   * Writes `path` only after a whole download that was not aborted. Rejects with a DownloadStatusError on
+   * any status but 2xx.
+   */
   downloadFile(request: DownloadRequest, path: string): Promise<void>;
   /** Rejects only when no response arrives. */
   uploadFile(file: LocalFile, request: UploadRequest): Promise<UploadResponse>;

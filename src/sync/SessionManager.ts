@@ -84,6 +84,8 @@ export class SessionManager {
     }
     await new AccountStorage(userId).deleteAllValues();
     await this.fileStore.deleteDirectory(getAccountDirectory(userId));
+    // The system also clears these files, so a failure must not leave the wipe pending and block sign-in.
+    await this.fileStore.deleteTemporaryFiles().catch(this.onError);
     await this.secureStore.deleteItem(PENDING_WIPE_KEY);
   }
 }

@@ -11,6 +11,7 @@ export function createFakeFileStore() {
       listPaths(directoryPath).map((path) => path.slice(directoryPath.length + 1)),
     deleteFile: async (path) => void paths.delete(path),
     deleteDirectory: async (directoryPath) => listPaths(directoryPath).forEach((path) => paths.delete(path)),
+    deleteTemporaryFiles: jest.fn().mockResolvedValue(undefined),
     downloadFile: jest.fn(async (_request, path) => void paths.add(path)),
     uploadFile: jest.fn().mockRejectedValue(new Error('uploadFile has no mock response')),
   } satisfies FileStore;

@@ -2,7 +2,19 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 import { CodedError } from '../../utils/CodedError';
-import { type FileStore } from '../fileStore';
+import { DownloadStatusError, type FileStore } from '../fileStore';
+
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+/** Expo's modules choose the other names. The cache also holds fonts and system files, which are in use. */
+const TEMPORARY_DIRECTORY_NAMES = [
+  DOWNLOAD_DIRECTORY_NAME,
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'uploads',
+];
+/** The library reports an HTTP status only in its error message, with a colon on Android. */
+const STATUS_PATTERN = /response has status:? (\d{3})/;
 
 /** The library reports a full disk like any other failure, so the space is checked first. */
 function requireDiskSpace(byteCount: number): void {
@@ -11,10 +23,14 @@ function requireDiskSpace(byteCount: number): void {
   }
 }
 
-function prepareDestination(path: string): File {
-  const file = new File(Paths.document, path);
+function prepareDestination(path: string, rootDirectory = Paths.document): File {
+  const file = new File(rootDirectory, path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
+}
+
+function listEntries(directory: Directory): (Directory | File)[] {
+  return directory.exists ? directory.list() : [];
 }
 
 export const fileStore: FileStore = {
@@ -30,8 +46,7 @@ export const fileStore: FileStore = {
   },
 
   async listFileNames(directoryPath) {
-    const directory = new Directory(Paths.document, directoryPath);
-    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    return listEntries(new Directory(Paths.document, directoryPath)).map((entry) => entry.name);
   },
 
   async deleteFile(path) {
@@ -44,10 +59,20 @@ export const fileStore: FileStore = {
     if (directory.exists) directory.delete();
   },
 
+  async deleteTemporaryFiles() {
+    listEntries(Paths.cache)
+      .filter(({ name }) => TEMPORARY_DIRECTORY_NAMES.includes(name))
+      .forEach((entry) => entry.delete());
+    // The iOS document picker leaves another copy in tmp/<bundle id>-Inbox.
+    listEntries(new Directory(Paths.document.parentDirectory, 'tmp'))
+      .filter(({ name }) => name.endsWith('-Inbox'))
+      .forEach((entry) => entry.delete());
+  },
+
   async downloadFile({ url, headers, signal, expectedByteCount }, path) {
     requireDiskSpace(expectedByteCount ?? 0);
     // Android streams into the destination, so an interrupted download would look like a whole file.
-    const temporaryFile = new File(Paths.cache, randomUUID());
+    const temporaryFile = prepareDestination(`${DOWNLOAD_DIRECTORY_NAME}/${randomUUID()}`, Paths.cache);
     try {
       await File.downloadFileAsync(url, temporaryFile, { headers, signal });
       if (signal?.aborted) throw new Error(`The download of path=${path} was aborted`);
@@ -58,7 +83,8 @@ export const fileStore: FileStore = {
       temporaryFile.moveSync(prepareDestination(path), { overwrite: true });
     } catch (error) {
       if (temporaryFile.exists) temporaryFile.delete();
-      throw error;
+      const status = STATUS_PATTERN.exec(String(error))?.[1];
+      throw status ? new DownloadStatusError(Number(status)) : error;
     }
   },
 

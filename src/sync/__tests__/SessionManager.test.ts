@@ -30,6 +30,14 @@ describe('signOut', () => {
     expect(await device.hasFile(document)).toBe(false);
   });
 
+  it('deletes the temporary copies of picked files', async () => {
+    const device = await createSignedInDevice();
+
+    await device.manager.signOut();
+
+    expect(device.services.fileStore.deleteTemporaryFiles).toHaveBeenCalledTimes(1);
+  });
+
   it('revokes the token once', async () => {
     const device = await createSignedInDevice();
 

@@ -7,18 +7,31 @@ const mockFiles = new Map<string, number>();
 
 jest.mock('expo-file-system', () => {
   class MockEntry {
-    constructor(...segments: string[]) {
-      this.uri = segments.join('/');
+    constructor(...segments) {
+      this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
+      this.name = this.uri.split('/').at(-1);
+    }
+    get parentDirectory() {
+      return new MockDirectory(...this.uri.split('/').slice(0, -1));
     }
   }
   class MockDirectory extends MockEntry {
     get exists() {
-      return [...mockFiles.keys()].some((uri) => uri.startsWith(`${this.uri}/`));
+      return this.listFileUris().length > 0;
+    }
+    listFileUris() {
+      return [...mockFiles.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+    }
+    list() {
+      const names = this.listFileUris().map((uri) => uri.slice(this.uri.length).split('/')[1]);
+      return [...new Set(names)].map((name) => new MockDirectory(this, name));
+    }
+    delete() {
+      this.listFileUris().forEach((uri) => mockFiles.delete(uri));
     }
   }
   class MockFile extends MockEntry {
     static downloadFileAsync = jest.fn();
-    parentDirectory = new MockDirectory();
     get exists() {
       return mockFiles.has(this.uri);
     }
@@ -41,7 +54,7 @@ jest.mock('expo-file-system', () => {
   return {
     Directory: MockDirectory,
     File: MockFile,
-    Paths: { document: 'file:///documents', cache: 'file:///cache' },
+    Paths: { document: new MockDirectory('file:///documents'), cache: new MockDirectory('file:///cache') },
     UploadType: { MULTIPART: 1 },
   };
 });
@@ -79,7 +92,41 @@ it('treats a missing file or directory as empty', async () => {
   expect(await fileStore.listFileNames('accounts/1')).toEqual([]);
 });
 
+describe('deleteTemporaryFiles', () => {
+  it.each([
+    'cache/ImagePicker/photo.heic',
+    'cache/ImageManipulator/photo.jpg',
+    'cache/DocumentPicker/visa.pdf',
+    'cache/uploads/body',
+    'cache/downloads/partial',
+    'tmp/app.coincide-Inbox/visa.pdf',
+  ])('deletes %s', async (path) => {
+    mockFiles.set(`file:///${path}`, 500);
+
+    await fileStore.deleteTemporaryFiles();
+
+    expect(mockFiles.size).toBe(0);
+  });
+
+  it('keeps stored documents and the system files in the cache', async () => {
+    mockFiles.set(URI, 500).set('file:///cache/app.coincide/Cache.db', 500);
+
+    await fileStore.deleteTemporaryFiles();
+
+    expect(mockFiles.size).toBe(2);
+  });
+});
+
 describe('downloadFile', () => {
+  it.each([
+    ['iOS', 'Unable to download a file: response has status 503'],
+    ['Android', 'Unable to download a file: response has status: 503'],
+  ])('reads the HTTP status from the error on %s', async (_platform, message) => {
+    jest.mocked(File.downloadFileAsync).mockRejectedValue(new Error(message));
+
+    await expect(fileStore.downloadFile({ url }, PATH)).rejects.toMatchObject({ status: 503 });
+  });
+
   it('moves a whole download to its path', async () => {
     mockDownload(500);
 
