@@ -67,7 +67,9 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
   // A locale with numeric months can print the same number for the month and the day.
   if (isSameMonth && endText.match(endDayPattern)?.length === 1) {
-    return endText.replace(endDayPattern, `${getDayOfMonth(startDate)}–$&`);
+    // A period after a leading day marks an ordinal, as in the German "3.–6. Juni".
+    const ordinalMark = endText.startsWith(`${getDayOfMonth(endDate)}.`) ? '.' : '';
+    return endText.replace(endDayPattern, `${getDayOfMonth(startDate)}${ordinalMark}–$&`);
   }
   // "30 Dec – 2 Jan 2028" implies its start year, but "9 Jan – 9 Jan 2028" does not.
   const isStartYearImplied = countRangeDays({ startDate, endDate }) < MIN_DAYS_FOR_START_YEAR;
