@@ -18,6 +18,16 @@ it('returns to the tabs from the error boundary', async () => {
   expect(await screen.findByRole('tab', { name: 'Map' })).toBeVisible();
 });
 
+it('hides the screen behind an open sheet from screen readers', async () => {
+  await renderApp();
+  await pressButton('New trip');
+
+  await pressButton(/^Destination:/);
+
+  await screen.findByLabelText('City or airport');
+  expect(screen.queryByRole('button', { name: /^Destination:/ })).toBeNull();
+});
+
 it('closes only the top sheet on Android back', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderApp();

@@ -1,5 +1,5 @@
-import { type ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -44,9 +44,13 @@ export function FieldFrame({
 
 export function FieldError({ error }: { error?: string }): ReactNode {
   const styles = useStyles();
+  // Neither VoiceOver nor TalkBack announces a Text that appears, whatever its role.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
   if (!error) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="secondary" color="error" style={styles.error}>
+    <AppText role="alert" variant="secondary" color="error" style={styles.error}>
       {error}
     </AppText>
   );

@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { BackHandler, type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetLayer, useSheetRegistration } from './SheetHost';
 import { createStylesHook } from '../theme/createStylesHook';
 import { radii, SCREEN_MARGIN } from '../theme/metrics';
 import { useAppTheme } from '../theme/theme';
@@ -77,17 +78,25 @@ function SheetPanel({
   const { colors } = useAppTheme();
   const styles = useStyles();
   const sheetRef = useRef<ActionSheetRef>(null);
+  const sheetId = useSheetRegistration(isOpen);
+  const [layer, setLayer] = useState({ height: useWindowDimensions().height, layoutCount: 0 });
   const [hideCount, setHideCount] = useState(0);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const maxHeight = useWindowDimensions().height - insets.top - TOP_GAP;
+  const maxHeight = layer.height - insets.top - TOP_GAP;
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + 8;
+  // ActionSheet updates its position only when its content's size changes, so each resize must change it.
+  const marginBottom = layer.layoutCount % 2;
 
   // hideCount reruns the effect for a sheet that was reopened during its closing animation.
   useEffect(() => {
     if (isOpen) sheetRef.current?.show();
     else sheetRef.current?.hide();
   }, [isOpen, hideCount]);
+
+  function measureLayer({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setLayer(({ layoutCount }) => ({ height: layout.height, layoutCount: layoutCount + 1 }));
+  }
 
   function handleHidden(): void {
     setHideCount((count) => count + 1);
@@ -96,48 +105,50 @@ function SheetPanel({
 
   // iOS presents one native modal at a time, so a modal sheet could not open a dialog or a picker.
   return (
-    <ActionSheet
-      ref={sheetRef}
-      isModal={false}
-      closeOnPressBack={false}
-      drawUnderStatusBar={false}
-      backdropProps={{ role: 'button', accessibilityLabel: t('dismiss') }}
-      gestureEnabled
-      keyboardHandlerEnabled={false}
-      useBottomSafeAreaPadding={false}
-      overlayColor={colors.scrim}
-      defaultOverlayOpacity={0.35}
-      containerStyle={styles.container}
-      indicatorStyle={styles.indicator}
-      onBeforeClose={() => isOpen && onClose()}
-      onClose={handleHidden}
-    >
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        style={[{ maxHeight, paddingBottom }, isFullHeight && { height: maxHeight }]}
+    <SheetLayer sheetId={sheetId} onLayout={measureLayer} onAccessibilityEscape={onClose}>
+      <ActionSheet
+        ref={sheetRef}
+        isModal={false}
+        closeOnPressBack={false}
+        drawUnderStatusBar={false}
+        backdropProps={{ role: 'button', accessibilityLabel: t('dismiss') }}
+        gestureEnabled
+        keyboardHandlerEnabled={false}
+        useBottomSafeAreaPadding={false}
+        overlayColor={colors.scrim}
+        defaultOverlayOpacity={0.35}
+        containerStyle={styles.container}
+        indicatorStyle={styles.indicator}
+        onBeforeClose={() => isOpen && onClose()}
+        onClose={handleHidden}
       >
-        <View style={styles.titleRow}>
-          <View style={styles.titles}>
-            <AppText role="heading" variant="sheetTitle" numberOfLines={2}>
-              {title}
-            </AppText>
-            {subtitle !== undefined && (
-              <AppText variant="secondary" color="textSecondary">
-                {subtitle}
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[{ maxHeight, paddingBottom, marginBottom }, isFullHeight && { height: maxHeight }]}
+        >
+          <View style={styles.titleRow}>
+            <View style={styles.titles}>
+              <AppText role="heading" variant="sheetTitle" numberOfLines={2}>
+                {title}
               </AppText>
-            )}
+              {subtitle !== undefined && (
+                <AppText variant="secondary" color="textSecondary">
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            <IconButton icon="close" accessibilityLabel={t('close')} onPress={onClose} />
           </View>
-          <IconButton icon="close" accessibilityLabel={t('close')} onPress={onClose} />
+          {header && <View style={styles.block}>{header}</View>}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.block}>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.block}>{footer}</View>}
         </View>
-        {header && <View style={styles.block}>{header}</View>}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.block}>
-          {children}
-        </ScrollView>
-        {footer && <View style={styles.block}>{footer}</View>}
-      </View>
-    </ActionSheet>
+      </ActionSheet>
+    </SheetLayer>
   );
 }
 

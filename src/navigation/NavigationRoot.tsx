@@ -1,10 +1,11 @@
 import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useMemo } from 'react';
-import { Portal } from 'react-native-paper';
+import { Linking } from 'react-native';
 
 import { RootStack } from './RootStack';
 import { API_URL } from '../api/client';
+import { SheetHost } from '../components/SheetHost';
 import { useSessionControls } from '../sync/AccountContext';
 import { useAppTheme } from '../theme/theme';
 import { type RootStackParamList } from '../types/navigation';
@@ -20,6 +21,8 @@ export function NavigationRoot(): ReactNode {
   const linking = useMemo<LinkingOptions<RootStackParamList>>(
     () => ({
       prefixes: ['coincide://', API_URL],
+      // The default has a 150 ms timeout, which drops the launch link on a slow cold start.
+      getInitialURL: () => Linking.getInitialURL(),
       config: {
         initialRouteName: isSignedIn ? 'Tabs' : 'Welcome',
         screens: { Invite: 'i/:code', TripDetail: 'trips/:tripId' },
@@ -35,9 +38,9 @@ export function NavigationRoot(): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={hideSplashScreen}
     >
-      <Portal.Host>
+      <SheetHost>
         <RootStack />
-      </Portal.Host>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -35,8 +35,9 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
   useEffect(() => system.subscribeToConnectivity((isOnline) => onlineManager.setOnline(isOnline)), [system]);
 
   useEffect(() => {
+    // iOS is "inactive" under a system prompt, which must not close the WebSocket or refetch every list.
     const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
+      focusManager.setFocused(state !== 'background'),
     );
     return () => subscription.remove();
   }, []);
