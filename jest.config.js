@@ -14,17 +14,29 @@ const TRANSFORMED_PACKAGES = [
 
 process.env.EXPO_PUBLIC_API_URL = 'https://coincide.example';
 
+function createProject(platform, testPattern) {
+  // The platform presets omit the Babel preset, which the base preset supplies.
+  const [transformer, babelOptions] = transform['\\.[jt]sx?$'];
+  const babelTransform = [transformer, { ...babelOptions, caller: { ...babelOptions.caller, platform } }];
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: [testPattern],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
 module.exports = {
-  preset: 'jest-expo',
-  roots: ['<rootDir>/src'],
-  testMatch: ['**/__tests__/**/*.test.ts?(x)'],
   testTimeout: 60_000,
-  resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
-  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
-  transformIgnorePatterns: [
-    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
-    '/node_modules/@react-native/babel-preset/',
+  projects: [
+    createProject('ios', '**/__tests__/**/*.test.ts?(x)'),
+    createProject('android', '**/__tests__/entryPoint.test.tsx'),
   ],
 };

@@ -103,7 +103,7 @@ export class FakeApi {
     return [...this.data.ownTrips, ...this.data.friendTrips].find((trip) => trip.id === tripId);
   }
 
-  private async handleRequest(request: Request) {
+  async handleRequest(request: Request) {
     if (!this.isReachable) throw new TypeError('Network request failed');
     const url = new URL(request.url);
     for (const [route, handler] of Object.entries(this.handlers)) {
