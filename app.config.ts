@@ -2,16 +2,29 @@
 import 'tsx/cjs';
 import { type ExpoConfig } from 'expo/config';
 
+import { BLOCKED_PERMISSIONS } from './plugins/blockedPermissions';
 import { withAsyncStorageSize } from './plugins/withAsyncStorageSize';
+import { withRequiredMapsKey } from './plugins/withRequiredMapsKey';
 import { darkColors, lightColors } from './src/theme/colors';
 
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
+
 const bundleId = process.env.APP_BUNDLE_ID ?? 'app.coincide';
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 // Google's redirect scheme on iOS is the client id with its components reversed.
 const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
 
 // Invite links are served by the API, and only an HTTPS host can be associated with the app.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).host] : [];
+const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
+
+// Xcode and Gradle evaluate this file when they bundle a release, which cannot use cleartext HTTP.
+if (process.env.NODE_ENV === 'production' && linkHosts.length === 0) {
+  throw new Error(
+    'A release build requires an https:// URL in EXPO_PUBLIC_API_URL. See docs/phone-builds.md.',
+  );
+}
 
 const googleSignInPlugins: ExpoConfig['plugins'] = iosUrlScheme
   ? [['@react-native-google-signin/google-signin', { iosUrlScheme }]]
@@ -28,11 +41,13 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: bundleId,
+    buildNumber: String(BUILD_NUMBER),
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: bundleId,
+    versionCode: BUILD_NUMBER,
     // Cached bookings and passports must not be copied to a cloud backup.
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
@@ -47,13 +62,11 @@ const config: ExpoConfig = {
       category: ['BROWSABLE', 'DEFAULT'],
       data: { scheme: 'https', host, pathPrefix: '/i/' },
     })),
-    blockedPermissions: [
-      'android.permission.WRITE_CONTACTS',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
-    ],
+    blockedPermissions: BLOCKED_PERMISSIONS,
   },
   plugins: [
+    // An app built with Xcode 27 crashes at launch unless it uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 220, backgroundColor: darkColors.background },
@@ -85,10 +98,10 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
     '@react-native-community/datetimepicker',
     ...googleSignInPlugins,
   ],
 };
 
-export default withAsyncStorageSize(config);
+export default withRequiredMapsKey(withAsyncStorageSize(config), androidGoogleMapsApiKey);
