@@ -69,3 +69,15 @@ test('a screenshot without a flight opens the empty form', async ({ page, browse
   await expect(getVisibleText(page, "Couldn't find flight details")).toBeVisible();
   await expect(getButton(page, 'Start date: Choose')).toBeVisible();
 });
+
+test('typing inside pasted text keeps the cursor position', async ({ page }) => {
+  await openImport(page);
+  await page.getByRole('button', { name: 'Paste an e-mail' }).click();
+  const input = page.getByRole('textbox', { name: 'Booking text' });
+  await input.fill('492');
+
+  await input.press('Home');
+  await page.keyboard.type('BA ');
+
+  await expect(input).toHaveValue('BA 492');
+});

@@ -34,7 +34,7 @@ test('a denied permission shows an explanation and a Settings button (acceptance
   expect(await dialogText).toContain('opens Settings');
 });
 
-test('ticked events become private trips', async ({ page }) => {
+test('selected events become private trips', async ({ page }) => {
   const member = await openImportWithPermission(page, 'undetermined');
   await getButton(page, 'Continue').click();
   await getEvent(page, /wedding/).click();
@@ -57,7 +57,7 @@ test('ticked events become private trips', async ({ page }) => {
     ]);
 });
 
-test('importing one occurrence of a recurring event leaves the others on offer', async ({ page }) => {
+test('importing one occurrence of a recurring event leaves the others selectable', async ({ page }) => {
   await openImportWithPermission(page, 'granted');
   const occurrences = getEvent(page, /^Berlin office days/);
   await expect(occurrences).toHaveCount(3);

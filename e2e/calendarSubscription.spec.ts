@@ -22,7 +22,7 @@ test("the subscription URL serves the member's trips without their notes", async
   expect(feed).not.toContain('Door code');
 });
 
-test('a revoked subscription URL answers 404', async ({ page }) => {
+test('a revoked subscription URL returns 404', async ({ page }) => {
   const url = await createSubscriptionUrl(page, await createMember('Maya Lindqvist'));
 
   await getButton(page, 'Turn off link').click();

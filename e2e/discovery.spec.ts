@@ -57,7 +57,7 @@ test('trip detail lists nearby trips', async ({ page }) => {
   await expect(getVisibleText(page, /^Leo is in Sintra, 2\d km away$/)).toBeVisible();
 });
 
-test('the trip form says who will be there', async ({ page }) => {
+test('the trip form shows who will be there', async ({ page }) => {
   const { maya, leo } = await createFriends();
   await createTrip(leo, { cityId: 'PAR', startDate: getFutureDate(4), endDate: getFutureDate(9) });
   await openAppAs(page, maya);

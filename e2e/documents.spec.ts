@@ -67,7 +67,7 @@ test('a damaged PDF is saved with typed details', async ({ page }) => {
   await expect(getDocumentCard(page, 'Chez Odile')).toContainText('Available offline');
 });
 
-test('a file over 15 MB is refused with the limit', async ({ page }) => {
+test('a file over 15 MB is rejected with the limit', async ({ page }) => {
   await openNewTrip(page);
   await startAddingDocument(page, 'Flight');
 

@@ -116,7 +116,9 @@ test("a friend's trip made private leaves the device's storage", async ({ page }
   await expect.poll(() => readStorageText(page)).not.toContain(friendTrip.id);
 });
 
-test('an offline sign-out wipes the device, and revokes the token after reconnecting', async ({ page }) => {
+test('an offline sign-out clears the device storage, and revokes the token after reconnecting', async ({
+  page,
+}) => {
   const { member } = await prepareOfflineTicket(page);
 
   await openTab(page, 'Profile');

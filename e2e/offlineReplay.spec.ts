@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { chooseDate, getButton, getVisibleText } from './support/app';
 import { getFutureDate } from './support/dates';
 import { listOwnTrips, updateTrip } from './support/members';
-import { disableAirplaneMode, withholdResponse } from './support/network';
+import { disableAirplaneMode, suspendResponse } from './support/network';
 import {
   addAnotherTrip,
   openOwnTrip,
@@ -15,7 +15,7 @@ import {
 
 test('a response lost after the server committed creates one trip', async ({ page }) => {
   const { member } = await openOwnTrip(page);
-  const abortRequest = await withholdResponse(page, 'POST', '/trips', () => addAnotherTrip(page, 'Lisbon'));
+  const abortRequest = await suspendResponse(page, 'POST', '/trips', () => addAnotherTrip(page, 'Lisbon'));
 
   await abortRequest();
 
@@ -23,9 +23,9 @@ test('a response lost after the server committed creates one trip', async ({ pag
   expect(await listOwnTrips(member)).toMatchObject([{ cityId: 'PAR' }, { cityId: 'LIS' }]);
 });
 
-test('killing the app during a request creates one trip', async ({ page }) => {
+test('terminating the app during a request creates one trip', async ({ page }) => {
   const { member } = await openOwnTrip(page);
-  await withholdResponse(page, 'POST', '/trips', () => addAnotherTrip(page, 'Lisbon'));
+  await suspendResponse(page, 'POST', '/trips', () => addAnotherTrip(page, 'Lisbon'));
 
   const replay = page.waitForResponse(
     (response) => response.request().method() === 'POST' && response.url().endsWith('/trips'),
@@ -42,7 +42,7 @@ test('a replayed "everyone" edit does not share a trip that another device made 
   const { member, trip } = await openOwnTrip(page, { visibility: 'private' });
   await getButton(page, 'Edit trip').click();
   await page.getByRole('radio', { name: /^Everyone/ }).click();
-  const abortRequest = await withholdResponse(page, 'PATCH', `/trips/${trip.id}`, () => saveTripForm(page));
+  const abortRequest = await suspendResponse(page, 'PATCH', `/trips/${trip.id}`, () => saveTripForm(page));
 
   await updateTrip(member, trip.id, { visibility: 'private' });
   await abortRequest();
@@ -104,7 +104,7 @@ test('an offline title edit leaves a trip private that another device made priva
     .toMatchObject([{ title: 'Edited offline', visibility: 'private' }]);
 });
 
-test('a refused edit still makes the trip private, and its draft can be corrected', async ({ page }) => {
+test('a rejected edit still makes the trip private, and its draft can be corrected', async ({ page }) => {
   const { member, trip } = await openOwnTripOffline(page);
   await getButton(page, 'Edit trip').click();
   await chooseDate(page, 'End date', getFutureDate(9));

@@ -32,7 +32,7 @@ async function captureScreenWithPdf(page: Page, name: string) {
 }
 
 /** Captures the screen with `target` just below the header. */
-async function captureScrolled(target: Locator, name: string) {
+async function captureScrolledScreen(target: Locator, name: string) {
   await target.evaluate((element) => {
     element.style.scrollMarginTop = '120px';
     element.scrollIntoView();
@@ -50,14 +50,14 @@ for (const [name, documents] of Object.entries(DOCUMENT_SETS)) {
     const cards = page.getByRole('group').filter({ hasText: 'Available offline' });
     await expect(cards).toHaveCount(documents.length);
     for (const index of [0, 1, 2])
-      await captureScrolled(cards.nth(index), `document-cards-${name}-${index + 1}`);
+      await captureScrolledScreen(cards.nth(index), `document-cards-${name}-${index + 1}`);
   });
 }
 
 test('adding a document', async ({ page, browser }) => {
   await presetPermission(page, 'camera', 'denied');
   await openTrip(page);
-  await captureScrolled(getVisibleText(page, 'No documents yet'), 'documents-empty');
+  await captureScrolledScreen(getVisibleText(page, 'No documents yet'), 'documents-empty');
   await startAddingDocument(page, 'Hotel');
   await captureScreen(page, 'document-add');
   await page.getByRole('button', { name: 'Take a photo' }).click();
@@ -73,7 +73,7 @@ test('adding a document', async ({ page, browser }) => {
 
   await page.context().setOffline(true);
   await getButton(page, 'Save document').click();
-  await captureScrolled(getDocumentCard(page, 'Hôtel des Tilleuls'), 'document-card-pending');
+  await captureScrolledScreen(getDocumentCard(page, 'Hôtel des Tilleuls'), 'document-card-pending');
 });
 
 test('correcting a rejected document', async ({ page }) => {
@@ -87,7 +87,7 @@ test('correcting a rejected document', async ({ page }) => {
   await getButton(page, 'Save document').waitFor();
   await captureScreen(page, 'document-form-unreadable');
   await getButton(page, 'Save document').click();
-  await captureScrolled(getButton(page, /^“Visa” wasn't saved/), 'documents-rejected');
+  await captureScrolledScreen(getButton(page, /^“Visa” wasn't saved/), 'documents-rejected');
   await getButton(page, /^“Visa” wasn't saved/).click();
   await captureScreen(page, 'document-correct');
 });
@@ -117,7 +117,7 @@ test('documents that fail to load', async ({ page }) => {
   await page.route('**/documents', (route) => route.abort());
   await page.route('**/documents/*/file', (route) => route.abort());
   await openTrip(page, [{ type: 'visa', file: createDamagedPdf() }]);
-  await captureScrolled(getButton(page, 'Retry'), 'documents-error');
+  await captureScrolledScreen(getButton(page, 'Retry'), 'documents-error');
   await page.unroute('**/documents');
   await page.reload();
   await getButton(page, 'Open original').click();
@@ -142,10 +142,10 @@ test('importing a booking', async ({ page, browser }) => {
   await getButton(page, 'Close').click();
 
   await startBookingImport(page);
-  const heldRoute = new Promise<Route>((resolve) => void page.route('**/documents/text', resolve));
+  const pendingRoute = new Promise<Route>((resolve) => void page.route('**/documents/text', resolve));
   await pickFile(page, 'Choose a PDF', await createPdf(browser, MULTI_CITY_ITINERARY));
   await captureScreenWithPdf(page, 'booking-import-reading');
-  await (await heldRoute).continue();
+  await (await pendingRoute).continue();
   await getButton(page, 'Save and continue').waitFor();
   await captureScreenWithPdf(page, 'booking-import-multi-city');
 });

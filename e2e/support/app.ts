@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { type Member } from './members';
 
-/** Opens the app with a stored session, as a returning member would find it. */
+/** Opens the app with a stored session. */
 export async function openAppAs(page: Page, member: Pick<Member, 'id' | 'token'>, path = '/') {
   await page.addInitScript(
     (session) => {
@@ -63,7 +63,7 @@ export async function fillNewTrip(page: Page, cityName: string, startDate: strin
   await chooseDate(page, 'End date', endDate);
 }
 
-/** Resolves to the text that the app next hands to the share sheet, Settings or another app. */
+/** Resolves to the text that the app next passes to the share sheet, Settings or another app. */
 export function waitForSystemDialog(page: Page) {
   return new Promise<string>((resolve) => {
     page.once('dialog', async (dialog) => {

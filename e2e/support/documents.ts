@@ -1,4 +1,4 @@
-// Renders real PDF and PNG files with Chromium, and hands them to the API or to the app's file picker.
+// Renders real PDF and PNG files with Chromium, and passes them to the API or to the app's file picker.
 
 import { randomUUID } from 'node:crypto';
 
@@ -9,7 +9,7 @@ import { getButton } from './app';
 import { type Member } from './members';
 import { type TripDocument } from '../../src/api/types';
 
-export interface TestFile {
+interface TestFile {
   name: string;
   mimeType: string;
   buffer: Buffer;
@@ -54,7 +54,8 @@ export async function uploadDocument(
   body.append('file', new Blob([new Uint8Array(file.buffer)], { type: file.mimeType }), file.name);
   const headers = { Authorization: `Bearer ${owner.token}` };
   const response = await fetch(`${API_URL}/trips/${tripId}/documents`, { method: 'POST', headers, body });
-  if (!response.ok) throw new Error(`The upload answered ${response.status}: ${await response.text()}`);
+  if (!response.ok)
+    throw new Error(`The upload returned status ${response.status}: ${await response.text()}`);
   return response.json();
 }
 
@@ -62,7 +63,7 @@ export async function listDocuments(owner: Member) {
   return (await owner.api.GET('/documents')).data!;
 }
 
-/** Presses the row `sourceName`, such as "Choose a PDF", and answers the file dialog with `file`. */
+/** Presses the row `sourceName`, such as "Choose a PDF", and selects `file` in the file dialog. */
 export async function pickFile(page: Page, sourceName: string, file: TestFile) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: sourceName }).click();

@@ -12,7 +12,8 @@ import { type Schemas } from '../../src/api/types';
 export type Member = Awaited<ReturnType<typeof createMember>>;
 
 async function requireSuccess(response: Response) {
-  if (!response.ok) throw new Error(`${response.url} answered ${response.status}: ${await response.text()}`);
+  if (!response.ok)
+    throw new Error(`${response.url} returned status ${response.status}: ${await response.text()}`);
   return response;
 }
 

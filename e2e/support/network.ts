@@ -1,5 +1,5 @@
 // Playwright's offline mode would also block the app's bundle, which a phone has installed. These
-// helpers cut off only the API, so a page reload acts as a restart in airplane mode.
+// helpers block only the API, so a page reload acts as a restart in airplane mode.
 
 import { type Page } from '@playwright/test';
 
@@ -42,7 +42,7 @@ export async function disableAirplaneMode(page: Page) {
  * Runs `startRequest`, and lets the server commit the next `method` request to `path` without the app
  * receiving the response. Resolves to the function that fails the request.
  */
-export async function withholdResponse(
+export async function suspendResponse(
   page: Page,
   method: string,
   path: string,

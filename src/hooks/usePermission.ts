@@ -4,7 +4,7 @@ import { showError } from '../components/messages';
 import { type PermissionSource, type PermissionStatus } from '../services/system';
 
 interface Permission {
-  /** Undefined until the system has answered. */
+  /** Undefined while it is being read. A failed read gives "undetermined", so that the user can request it. */
   status: PermissionStatus | undefined;
   /** Shows the system prompt. */
   requestPermission: () => void;
@@ -12,7 +12,11 @@ interface Permission {
 
 /** Tracks a device permission, and reads it again when the app returns from Settings. */
 export function usePermission(name: string, source: PermissionSource): Permission {
-  const { data: status, refetch } = useQuery({
+  const {
+    data: status,
+    isLoadingError,
+    refetch,
+  } = useQuery({
     queryKey: ['permission', name],
     queryFn: () => source.getPermissionStatus(),
     staleTime: 0,
@@ -22,5 +26,5 @@ export function usePermission(name: string, source: PermissionSource): Permissio
     onError: showError,
     onSettled: () => refetch(),
   });
-  return { status, requestPermission: () => mutate() };
+  return { status: isLoadingError ? 'undetermined' : status, requestPermission: () => mutate() };
 }

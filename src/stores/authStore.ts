@@ -7,7 +7,7 @@ export interface AuthSession {
 
 interface AuthState {
   session: AuthSession | null;
-  /** The server answered 401 for `session`. Cached data stays readable and the queue pauses. */
+  /** The server returned 401 for `session`. Cached data stays readable and the queue pauses. */
   isExpired: boolean;
 }
 

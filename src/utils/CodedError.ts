@@ -7,3 +7,7 @@ export class CodedError extends Error {
     this.code = code;
   }
 }
+
+export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+  return error instanceof CodedError && codes.includes(error.code);
+}

@@ -4,6 +4,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 
+export const DAYS_IN_WEEK = 7;
+
+// The first and last dates that the server accepts.
+export const MIN_DATE = '1900-01-01';
+export const MAX_DATE = '2199-12-31';
+
 /** Both ends are included. */
 export interface DateRange {
   startDate: string;
@@ -34,6 +40,10 @@ export function countRangeDays(range: DateRange): number {
 
 export function getMonthStart(date: string): string {
   return `${date.slice(0, 7)}-01`;
+}
+
+export function includesDate(range: DateRange, date: string): boolean {
+  return range.startDate <= date && date <= range.endDate;
 }
 
 export function hasSharedDate(first: DateRange, second: DateRange): boolean {

@@ -2,7 +2,7 @@
 export const CONTROL_CHARACTER_PATTERN = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f]/;
 
 /** Letters that Unicode normalization does not decompose. */
-export const BASE_LETTERS: Record<string, string> = { ß: 's', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ð: 'd' };
+const BASE_LETTERS: Record<string, string> = { ß: 's', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ð: 'd' };
 
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
 
@@ -35,7 +35,14 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
+type OptionalText = string | false | null | undefined;
+
 /** Joins the non-empty parts with a middle dot. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty lines with line feeds. */
+export function joinLines(...lines: OptionalText[]): string {
+  return lines.filter(Boolean).join('\n');
 }

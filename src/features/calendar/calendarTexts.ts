@@ -48,7 +48,7 @@ export function formatTripCounts(trips: Trip[], overlapIndex: OverlapIndex, rang
     .filter((overlap) => tripIds.has(overlap.tripId) || tripIds.has(overlap.friendTrip.id))
     .filter((overlap) => hasSharedDate(getOverlapRange(overlap), range)).length;
   return joinDetails(
-    t('month.tripCount', { count: tripIds.size }),
+    i18n.t('tripCount', { count: tripIds.size }),
     overlapCount > 0 && t('month.overlapCount', { count: overlapCount }),
   );
 }

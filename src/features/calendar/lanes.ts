@@ -1,4 +1,4 @@
-import { includesDate } from './months';
+import { includesDate } from '../../utils/dates';
 import { type Trip } from '../trips/localTrips';
 
 export const LANE_COUNT = 3;
@@ -15,13 +15,13 @@ export interface TripSegment {
 /** The trip that occupies each date. */
 type Lane = Map<string, Trip>;
 
-/** Returns the segments of each lane in use. Earlier `trips` choose first. */
+/** Returns the segments of each lane in use. Earlier `trips` have priority. */
 export function assignLanes(trips: Trip[], weekDates: string[]): TripSegment[][] {
   const lanes = Array.from({ length: LANE_COUNT }, (): Lane => new Map());
   for (const trip of trips) {
     const dates = weekDates.filter((date) => includesDate(trip, date));
     let currentLane = lanes.find((lane) => dates.every((date) => !lane.has(date)));
-    // A trip that fits no lane as a whole takes what is free, so that no day shows "+N" below an empty lane.
+    // A trip that fits no lane as a whole occupies the free dates of any lane, so that no day shows "+N" below an empty lane.
     for (const date of dates) {
       if (!currentLane || currentLane.has(date)) currentLane = lanes.find((lane) => !lane.has(date));
       currentLane?.set(date, trip);

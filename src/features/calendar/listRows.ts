@@ -1,11 +1,8 @@
 import { i18n } from '../../i18n/i18n';
 import { formatDate, isInCurrentYear } from '../../utils/dateFormats';
-import { addDays, type DateRange, getMonthStart } from '../../utils/dates';
+import { addDays, type DateRange, getMonthStart, includesDate, MAX_DATE, MIN_DATE } from '../../utils/dates';
 import { type Trip } from '../trips/localTrips';
 
-// The first and last dates that the server accepts.
-const MIN_DATE = '1900-01-01';
-const MAX_DATE = '2199-12-31';
 const RECENT_DAY_COUNT = 365;
 
 export type ListPeriod = 'upcoming' | 'recentPast' | 'allPast';
@@ -40,7 +37,7 @@ function groupByMonth(trips: Trip[]): TripListRow[] {
 /** Lists the trips in progress, then the future ones by month. `trips` is sorted by start date. */
 export function buildUpcomingRows(trips: Trip[], today: string): TripListRow[] {
   const currentRows = trips
-    .filter((trip) => trip.startDate <= today && today <= trip.endDate)
+    .filter((trip) => includesDate(trip, today))
     .map((trip): TripListRow => ({ kind: 'trip', key: trip.id, trip, hasMonthHeading: false }));
   const futureRows = groupByMonth(trips.filter((trip) => trip.startDate > today));
   if (currentRows.length === 0) return futureRows;

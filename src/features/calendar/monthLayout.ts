@@ -1,6 +1,6 @@
 import { assignLanes, LANE_COUNT, type TripSegment } from './lanes';
-import { includesDate, listWeekDates, listWeeks } from './months';
-import { type DateRange, hasSharedDate } from '../../utils/dates';
+import { listWeekDates, listWeeks } from './months';
+import { type DateRange, hasSharedDate, includesDate } from '../../utils/dates';
 import { getOverlapRange, type OverlapIndex } from '../overlaps/overlapIndex';
 import { isOwnTrip, type Trip } from '../trips/localTrips';
 

@@ -1,8 +1,6 @@
 // A month is identified by its first date.
 
-import { addDays, countRangeDays, type DateRange, getMonthStart } from '../../utils/dates';
-
-export const DAYS_IN_WEEK = 7;
+import { addDays, countRangeDays, type DateRange, DAYS_IN_WEEK, getMonthStart } from '../../utils/dates';
 
 export function addMonths(month: string, monthCount: number): string {
   const date = new Date(month);
@@ -33,8 +31,4 @@ export function listWeeks(gridRange: DateRange): DateRange[] {
 
 export function listWeekDates(weekStart: string): string[] {
   return Array.from({ length: DAYS_IN_WEEK }, (_, index) => addDays(weekStart, index));
-}
-
-export function includesDate(range: DateRange, date: string): boolean {
-  return range.startDate <= date && date <= range.endDate;
 }

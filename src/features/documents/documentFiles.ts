@@ -11,10 +11,13 @@ export function getFileKind({ mimeType }: ViewableFile): 'pdf' | 'image' {
   return mimeType === PDF_MIME_TYPE ? 'pdf' : 'image';
 }
 
-/** Throws the CodedError with which the server would refuse `file`. */
+/** Throws the CodedError with which the server would reject `file`. */
 export function validateFile({ mimeType, byteCount }: LocalFile): void {
   if (!ACCEPTED_MIME_TYPES.includes(mimeType) || byteCount === 0) {
-    throw new CodedError('unsupported_file_type', `Refused mimeType=${mimeType}, byteCount=${byteCount}`);
+    throw new CodedError(
+      'unsupported_file_type',
+      `Unsupported file: mimeType=${mimeType}, byteCount=${byteCount}`,
+    );
   }
   if (byteCount > MAX_FILE_BYTES) {
     throw new CodedError('file_too_large', `byteCount=${byteCount} exceeds ${MAX_FILE_BYTES}`);

@@ -1,16 +1,10 @@
-import { type City, type Schemas } from '../../api/types';
-import { findAirport, findAirportCity } from '../bookings';
+import { type Schemas } from '../../api/types';
 
 export type Segment = Schemas['FlightSegment'];
 
 /** Returns "AF 1081" for "AF1081", and any other text unchanged. */
 export function formatFlightNumber(flightNo: string): string {
   return flightNo.replace(/^([A-Z]{2,3}|[A-Z]\d|\d[A-Z])(\d{1,4})$/, '$1 $2');
-}
-
-/** `code` is the IATA code of an airport (LHR) or of a city (LON). */
-export function findCityByCode(code: string | null): City | undefined {
-  return code ? findAirportCity(findAirport(code)?.cityId ?? code.toUpperCase()) : undefined;
 }
 
 /** A segment without an arrival date is taken to arrive on its departure date. */

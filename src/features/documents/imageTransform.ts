@@ -35,10 +35,10 @@ export function zoomImage(
 ): ImageTransform {
   'worklet';
   const scale = clamp(transform.scale * factor, 1, MAX_SCALE);
-  const growth = scale / transform.scale - 1;
+  const relativeScaleChange = scale / transform.scale - 1;
   const offset = {
-    x: (viewport.width / 2 + transform.x - focus.x) * growth,
-    y: (viewport.height / 2 + transform.y - focus.y) * growth,
+    x: (viewport.width / 2 + transform.x - focus.x) * relativeScaleChange,
+    y: (viewport.height / 2 + transform.y - focus.y) * relativeScaleChange,
   };
   return panImage({ ...transform, scale }, offset, viewport);
 }

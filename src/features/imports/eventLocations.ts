@@ -27,7 +27,7 @@ export function extractPhysicalLocation(location: string): string {
     .join(', ');
 }
 
-/** Cuts off the directions or dial-in details that some invitations put in their location. */
+/** Truncates the directions or dial-in details that some invitations put in their location. */
 export function shortenLocation(location: string): string {
   const characters = [...location];
   return characters.length > MAX_DISPLAY_LENGTH

@@ -1,4 +1,4 @@
-import { addDays, type DateRange, hasSharedDate } from '../../utils/dates';
+import { addDays, type DateRange, hasSharedDate, MAX_DATE } from '../../utils/dates';
 
 /** Ordered from the narrowest to the widest. */
 export const DATE_PRESETS = ['next30Days', 'next90Days', 'next12Months', 'allUpcoming'] as const;
@@ -8,7 +8,6 @@ export type DateFilter = { kind: (typeof DATE_PRESETS)[number] } | { kind: 'cust
 export const DEFAULT_DATE_FILTER: DateFilter = { kind: 'next90Days' };
 
 const PRESET_DAY_COUNTS = { next30Days: 30, next90Days: 90, next12Months: 365 };
-const MAX_DATE = '9999-12-31';
 
 export function getFilterRange(filter: DateFilter, today: string): DateRange {
   if (filter.kind === 'custom') return filter.range;

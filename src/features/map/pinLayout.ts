@@ -73,7 +73,7 @@ function listPinVariants(group: CityGroup, clusteredGroups: CityGroup[], worldSi
 
 /**
  * Returns pins that do not cover each other. A pin that would cover an earlier one of `groups` shifts
- * vertically, then drops its label, then its extra avatars, and at last joins that pin's cluster.
+ * vertically, then drops its label, then its extra avatars, and finally joins that pin's cluster.
  */
 export function layOutPins(groups: CityGroup[], camera: MapCamera, viewSize: Size): Pin[] {
   const worldSize = getWorldSize(camera.zoom);

@@ -22,7 +22,7 @@ export function getOverlapRange(overlap: Overlap): DateRange {
   return { startDate: overlap.fromDate, endDate: overlap.toDate };
 }
 
-/** Indexes the server's lists, without the items that a pending edit or the passing of time has outdated. */
+/** Indexes the server's lists, without the items that ended before `today` or that a pending edit invalidates. */
 export function buildOverlapIndex(sources: OverlapSources): OverlapIndex {
   const ownTripsById = new Map(sources.ownTrips.map((trip) => [trip.id, trip]));
   const overlaps = sources.overlaps.filter(
@@ -38,7 +38,7 @@ export function buildOverlapIndex(sources: OverlapSources): OverlapIndex {
   return { overlaps, overlapsByTripId, visits, visitTripIds: new Set(visits.map((trip) => trip.id)) };
 }
 
-function isWithinTrip(overlap: Overlap, trip: OwnTrip | undefined): boolean {
+export function isWithinTrip(overlap: Overlap, trip: OwnTrip | undefined): boolean {
   return (
     trip?.cityId === overlap.cityId && trip.startDate <= overlap.fromDate && overlap.toDate <= trip.endDate
   );

@@ -7,19 +7,19 @@ import { removeDuplicateIds } from '../../utils/removeDuplicateIds';
 import { getFirstName } from '../../utils/text';
 import { getOwner } from '../trips/localTrips';
 
-// A friend's stay further from the chosen dates than this is no reason to move them.
+// A friend's stay further from the chosen dates than this is not suggested.
 const MAX_SUGGESTION_GAP_DAYS = 14;
 
 const t = i18n.getFixedT(null, 'overlaps', 'presence');
 
-export interface Presence {
+interface Presence {
   people: Person[];
   text: string;
   hasOverlap: boolean;
 }
 
 /**
- * Says who is in a city during `range`, or else whose stay is closest to it. `cityTrips` are friends'
+ * Describes who is in a city during `range`, or else whose stay is closest to it. `cityTrips` are friends'
  * upcoming trips to that city, by start date; `range` is null until a date is chosen.
  */
 export function describePresence(cityTrips: SharedTrip[], range: DateRange | null): Presence | null {

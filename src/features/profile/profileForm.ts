@@ -17,7 +17,7 @@ export interface ProfileFormValues {
   phoneNumber: string;
 }
 
-function normalizeInDeviceRegion(phoneNumber: string): string | null {
+function normalizeLocalPhoneNumber(phoneNumber: string): string | null {
   return normalizePhoneNumber(phoneNumber, getLocales()[0].regionCode);
 }
 
@@ -28,7 +28,7 @@ export const profileFormSchema = object({
     .test(
       'format',
       getErrorCodeText('phone_number_invalid'),
-      (text) => !text || normalizeInDeviceRegion(text) !== null,
+      (text) => !text || normalizeLocalPhoneNumber(text) !== null,
     ),
 });
 
@@ -47,6 +47,6 @@ export function parseProfileFormValues(
   return {
     displayName: values.displayName.trim(),
     homeCityId: values.homeCity?.id ?? null,
-    phoneNumber: normalizeInDeviceRegion(values.phoneNumber),
+    phoneNumber: normalizeLocalPhoneNumber(values.phoneNumber),
   };
 }

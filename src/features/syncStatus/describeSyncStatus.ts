@@ -3,6 +3,7 @@ import { type IconName } from '../../components/Icon';
 import { formatTimeAgo } from '../../i18n/formatTimeAgo';
 import { i18n } from '../../i18n/i18n';
 import { type Tone } from '../../theme/tones';
+import { joinDetails, joinLines } from '../../utils/text';
 
 const t = i18n.getFixedT(null, 'sync');
 
@@ -19,30 +20,21 @@ interface StatusDescription {
   message: string;
 }
 
-function joinTexts(separator: string, ...texts: (string | false)[]): string {
-  return texts.filter(Boolean).join(separator);
-}
-
-/** Describes the two most urgent facts, one per line. The sheet has the rest. */
+/** Describes the two highest-priority conditions, one per line. The sheet has the rest. */
 export function describeSyncStatus(status: SyncStatus, nowMs: number): StatusDescription {
-  const { connection, isExpired, updatedAt, waitingCount, refusedCount } = status;
+  const { connection, isExpired, updatedAt, pendingCount, rejectedCount } = status;
   const updateText = updatedAt > 0 && t('lastUpdated', { timeAgo: formatTimeAgo(updatedAt, nowMs) });
-  const connectionText =
-    connection !== 'online' && joinTexts(' · ', t(`connection.${connection}`), updateText);
-  const waitingText = waitingCount > 0 && t('waitingCount', { count: waitingCount });
+  const connectionText = connection !== 'online' && joinDetails(t(`connection.${connection}`), updateText);
+  const pendingText = pendingCount > 0 && t('pendingCount', { count: pendingCount });
 
   if (isExpired) {
-    const message = joinTexts('\n', t('expired'), waitingText || connectionText || updateText);
+    const message = joinLines(t('expired'), pendingText || connectionText || updateText);
     return { tone: 'info', icon: 'log-in-outline', message };
   }
-  if (refusedCount > 0) {
-    const message = joinTexts(
-      '\n',
-      t('refusedCount', { count: refusedCount }),
-      connectionText || waitingText,
-    );
+  if (rejectedCount > 0) {
+    const message = joinLines(t('rejectedCount', { count: rejectedCount }), connectionText || pendingText);
     return { tone: 'error', icon: 'alert-circle', message };
   }
-  const message = joinTexts('\n', connectionText, waitingText);
+  const message = joinLines(connectionText, pendingText);
   return { tone: 'neutral', icon: CONNECTION_ICONS[connection], message };
 }

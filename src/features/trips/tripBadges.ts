@@ -13,7 +13,7 @@ export function getCountdownBadge(trip: DateRange, today: string): BadgeProps {
   return { label: t('startsIn', { count: countDaysBetween(today, trip.startDate) }), tone: 'info' };
 }
 
-/** Returns the sync state of the user's trip, or how a friend's trip meets the user. */
+/** Returns the sync state of the user's trip, or the overlap or visit status of a friend's trip. */
 export function getStatusBadge(trip: Trip, overlapIndex: OverlapIndex): BadgeProps | null {
   if (isOwnTrip(trip)) {
     if (trip.syncState === 'stillShared') return { label: t('stillShared'), tone: 'error', icon: 'eye' };

@@ -58,7 +58,7 @@ export function createFormValues(trip: Partial<OwnTrip> = {}): TripFormValues {
   };
 }
 
-/** Sets the destination. The title follows the city until the user has edited it. */
+/** Sets the destination. The title is the city's name until the user has edited it. */
 export function applyCity(values: TripFormValues, city: City): TripFormValues {
   const isTitleAutomatic = values.title.trim() === '' || values.title === values.city?.name;
   return { ...values, city, title: isTitleAutomatic ? city.name : values.title };
@@ -74,7 +74,7 @@ export function parseFormValues(values: TripFormValues): TripFields {
   };
 }
 
-/** Returns only what the user changed, so that another device's edits to other fields survive. */
+/** Returns only what the user changed, so that another device's edits to other fields are preserved. */
 export function getTripChanges(initial: TripFields, current: TripFields): TripChanges {
   const changes = getChangedFields(initial, current);
   // A circle is meaningless without its visibility, which another device may have changed.

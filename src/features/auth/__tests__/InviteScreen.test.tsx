@@ -60,7 +60,7 @@ describe('signed out', () => {
     expect(request.headers.get('Authorization')).toBe('Bearer new-token');
   });
 
-  it('does not redeem an invite that the member backed out of', async () => {
+  it('does not redeem an invite that the member dismissed', async () => {
     const { api } = await renderApp({ api: createAuthApi(), isSignedIn: false, linkPath });
     await pressButton('Accept invite');
     await pressButton('Back');

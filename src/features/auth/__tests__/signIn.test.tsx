@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createAuthApi, requestCode, verifyEmail } from './authSteps';
 import { useAuthStore } from '../../../stores/authStore';
@@ -31,6 +31,18 @@ describe('with an e-mail code', () => {
 
     expect(await screen.findByText("That doesn't look like an e-mail address")).toBeVisible();
     expect(api.listRequests('POST /auth/code')).toEqual([]);
+  });
+
+  it('ignores the Send key while a code request is pending', async () => {
+    const api = await openSignIn();
+    api.setHandler('POST /auth/code', () => new Promise(() => undefined));
+    await requestCode();
+    await screen.findByRole('button', { name: 'Send code', busy: true });
+
+    await userEvent.type(screen.getByLabelText('E-mail address'), ' ', { submitEditing: true });
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(api.listRequests('POST /auth/code')).toHaveLength(1);
   });
 
   it('retries the code request after the server was unreachable', async () => {

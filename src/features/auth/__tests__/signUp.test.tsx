@@ -46,7 +46,7 @@ describe('with an invite', () => {
     expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Ben C');
   });
 
-  it('keeps the input while an invite lost in a race is replaced', async () => {
+  it('keeps the input while a concurrently redeemed invite is replaced', async () => {
     const api = await acceptInvite();
     api.setHandler('POST /auth/signup', () => createErrorResponse(404, 'invite_invalid'));
     await verifyEmail();

@@ -7,14 +7,13 @@ import { Group } from '../../../components/Group';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Logo } from '../../../components/Logo';
+import { Perforation } from '../../../components/Perforation';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { radii } from '../../../theme/metrics';
 import { formatDay } from '../../../utils/dateFormats';
 import { getDeviceDate } from '../../../utils/dates';
 import { getFirstName } from '../../../utils/text';
 import { type InvitePreview } from '../hooks/useInvite';
-
-const NOTCH_SIZE = 22;
 
 /** The invite as a ticket, and what accepting it means. */
 export function InviteDetails({ invite, isMember }: { invite: InvitePreview; isMember: boolean }): ReactNode {
@@ -30,11 +29,9 @@ export function InviteDetails({ invite, isMember }: { invite: InvitePreview; isM
             {name === null ? t('operatorTitle') : t(isMember ? 'memberTitle' : 'title', { name })}
           </AppText>
         </View>
-        <View style={styles.dividerRow}>
-          <View style={styles.notch} />
+        <Perforation style={styles.perforation}>
           <View style={styles.divider} />
-          <View style={styles.notch} />
-        </View>
+        </Perforation>
         <View style={styles.fields}>
           <TicketField label={t('code')} value={invite.code} />
           <TicketField label={t('validUntil')} value={formatDay(getDeviceDate(new Date(invite.expiresAt)))} />
@@ -79,13 +76,7 @@ function TicketField({ label, value }: { label: string; value: string }): ReactN
 const useStyles = createStylesHook((colors) => ({
   ticket: { gap: 6, paddingVertical: 22, borderRadius: radii.card, backgroundColor: colors.boardingPass },
   heading: { gap: 20, paddingHorizontal: 22 },
-  dividerRow: { flexDirection: 'row', alignItems: 'center', gap: 11, marginHorizontal: -NOTCH_SIZE / 2 },
-  notch: {
-    width: NOTCH_SIZE,
-    height: NOTCH_SIZE,
-    borderRadius: radii.round,
-    backgroundColor: colors.background,
-  },
+  perforation: { gap: 10, marginVertical: -1 },
   divider: { flex: 1, height: 1, backgroundColor: colors.onSolidContainer },
   fields: {
     flexDirection: 'row',

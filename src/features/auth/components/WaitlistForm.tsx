@@ -20,7 +20,11 @@ export function WaitlistForm({ heading, autoFocus, footer }: WaitlistFormProps):
   const { t } = useTranslation('auth');
   const verifiedEmail = useSignupStore((state) => state.identity?.email);
   const joinWaitlist = useJoinWaitlist();
-  const form = useEmailForm(verifiedEmail, joinWaitlist.mutate);
+  const form = useEmailForm({
+    initialEmail: verifiedEmail,
+    isPending: joinWaitlist.isPending,
+    onSubmit: joinWaitlist.mutate,
+  });
   return (
     <StackScreen
       footer={

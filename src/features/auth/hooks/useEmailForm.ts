@@ -14,10 +14,19 @@ const emailFormSchema = object({
   email: string().trim().required(t('required')).matches(EMAIL_PATTERN, t('invalid')),
 });
 
-export function useEmailForm(initialEmail: string | undefined, onSubmit: (email: string) => void): EmailForm {
+interface EmailFormOptions {
+  initialEmail: string | undefined;
+  /** Ignores submits, which the keyboard's Send key can trigger while the submit button is disabled. */
+  isPending: boolean;
+  onSubmit: (email: string) => void;
+}
+
+export function useEmailForm({ initialEmail, isPending, onSubmit }: EmailFormOptions): EmailForm {
   return useFormik({
     initialValues: { email: initialEmail ?? '' },
     validationSchema: emailFormSchema,
-    onSubmit: ({ email }) => onSubmit(email.trim()),
+    onSubmit({ email }) {
+      if (!isPending) onSubmit(email.trim());
+    },
   });
 }

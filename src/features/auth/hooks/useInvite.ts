@@ -39,7 +39,7 @@ export function useRedeemInvite(): UseMutationResult<Redemption, Error, string> 
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (code) => redeemInvite(code),
-    // A friendship changes most resources, and after a refusal the preview is out of date.
+    // A friendship changes most resources, and after a rejection the preview is out of date.
     onSettled: () => void queryClient.invalidateQueries(),
   });
 }

@@ -15,6 +15,7 @@ import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { requestMapFocus } from '../../../stores/mapFocusStore';
 import { useSessionControls } from '../../../sync/AccountContext';
 import { type ScreenProps } from '../../../types/navigation';
+import { hasErrorCode } from '../../../utils/CodedError';
 import { DiscoverableSwitch } from '../../profile/components/DiscoverableSwitch';
 import { HomeCityField, NameField } from '../../profile/components/ProfileFields';
 import {
@@ -25,7 +26,6 @@ import {
 } from '../../profile/profileForm';
 import { SubmitButton } from '../components/RequestFeedback';
 import { StepHeading } from '../components/StepHeading';
-import { hasErrorCode } from '../hasErrorCode';
 import { resetSignup, useSignupStore } from '../signupStore';
 
 export function CreateProfileScreen({ navigation }: ScreenProps<'CreateProfile'>): ReactNode {

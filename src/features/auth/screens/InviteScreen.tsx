@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '../../../components/ErrorState';
+import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
 import { Skeleton } from '../../../components/Skeleton';
 import { StackScreen } from '../../../components/StackScreen';
 import { useSessionControls } from '../../../sync/AccountContext';
@@ -37,11 +37,7 @@ function InviteContent({ code }: { code: string }): ReactNode {
   if (redemption.data) return <RedemptionResult redemption={redemption.data} />;
   if (invite === null) return <InvalidInvite isMember={isMember} />;
   if (invite === undefined) {
-    return (
-      <StackScreen isCentered={error !== null}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape="card" />}
-      </StackScreen>
-    );
+    return <PlaceholderScreen skeleton={<Skeleton shape="card" />} error={error} onRetry={refetch} />;
   }
   return (
     <StackScreen

@@ -14,10 +14,10 @@ import { useAuthStore } from '../../../stores/authStore';
 import { PROFILE_KEY } from '../../../sync/queryKeys';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { type ScreenProps } from '../../../types/navigation';
+import { hasErrorCode } from '../../../utils/CodedError';
 import { EmailField } from '../components/EmailField';
 import { ErrorNotice, SubmitButton } from '../components/RequestFeedback';
 import { StepHeading } from '../components/StepHeading';
-import { hasErrorCode } from '../hasErrorCode';
 import { useCompleteSignIn } from '../hooks/useCompleteSignIn';
 import { useEmailForm } from '../hooks/useEmailForm';
 import { useSendCode } from '../hooks/useEmailRequests';
@@ -37,7 +37,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     codeRequest.mutate(email, { onSuccess: () => navigation.navigate('VerifyCode', { email }) });
   }
 
-  const form = useEmailForm(memberEmail ?? verifiedEmail, sendCode);
+  const form = useEmailForm({
+    initialEmail: memberEmail ?? verifiedEmail,
+    isPending: codeRequest.isPending,
+    onSubmit: sendCode,
+  });
 
   async function signInWithGoogle(): Promise<void> {
     const credential = await googleSignIn.requestCredential();

@@ -20,7 +20,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  // An invite that the user backed out of must not be redeemed by a later sign-in.
+  // An invite that the user dismissed must not be redeemed by a later sign-in.
   useFocusEffect(resetSignup);
   return (
     <ThemeProvider theme={darkTheme}>

@@ -67,7 +67,7 @@ describe('month view', () => {
     ).toBeVisible();
   });
 
-  it('shows "+N" on each crowded day', async () => {
+  it('shows "+N" on each day with more trips than lanes', async () => {
     await openCalendar({ friendTrips: Array.from({ length: 5 }, () => buildFriendTrip(DATES)) });
 
     expect(screen.getAllByText('+2', { includeHiddenElements: true })).toHaveLength(8);

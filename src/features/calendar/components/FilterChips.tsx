@@ -17,7 +17,7 @@ import { type Trip } from '../../trips/localTrips';
 import { type PeopleFilter } from '../hooks/usePeopleFilter';
 
 const CHIP_HEIGHT = 36;
-const CHIP_GAP = 6;
+const FILTER_CHIP_SPACING = 6;
 
 interface FilterOption {
   id: string;
@@ -141,8 +141,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   sheetButton: { width: MIN_TOUCH_SIZE, justifyContent: 'center' },
   list: { flex: 1 },
-  chips: { paddingRight: SCREEN_MARGIN - CHIP_GAP },
-  chip: { height: MIN_TOUCH_SIZE, justifyContent: 'center', paddingRight: CHIP_GAP },
+  chips: { paddingRight: SCREEN_MARGIN - FILTER_CHIP_SPACING },
+  chip: { height: MIN_TOUCH_SIZE, justifyContent: 'center', paddingRight: FILTER_CHIP_SPACING },
   pill: {
     height: CHIP_HEIGHT,
     flexDirection: 'row',

@@ -9,6 +9,7 @@ import { IconTile } from '../../../components/IconTile';
 import { OptionRow } from '../../../components/OptionRow';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
+import { useSheetText } from '../../../hooks/useSheetText';
 import { normalizeSearchText } from '../../../utils/text';
 import { type PeopleFilter } from '../hooks/usePeopleFilter';
 
@@ -38,7 +39,8 @@ export function FilterSheet({ filter, isOpen, onClose }: FilterSheetProps): Reac
       title={t('filter.title')}
       isFullHeight={isSearchable}
       header={
-        isSearchable && <SearchField label={t('filter.search')} value={query} onChangeText={setQuery} />
+        // The key clears the input together with `query` when the sheet closes.
+        isSearchable && <FilterSearchField key={String(isOpen)} initialQuery={query} onChange={setQuery} />
       }
       footer={
         <View style={styles.actions}>
@@ -59,8 +61,19 @@ export function FilterSheet({ filter, isOpen, onClose }: FilterSheetProps): Reac
   );
 }
 
+interface FilterSearchFieldProps {
+  initialQuery: string;
+  onChange: (query: string) => void;
+}
+
+function FilterSearchField({ initialQuery, onChange }: FilterSearchFieldProps): ReactNode {
+  const { t } = useTranslation('calendar');
+  const queryInput = useSheetText(initialQuery, onChange);
+  return <SearchField label={t('filter.search')} {...queryInput} />;
+}
+
 function FilterOptions({ filter, searchText }: { filter: PeopleFilter; searchText: string }): ReactNode {
-  const { t } = useTranslation('calendar', { keyPrefix: 'filter' });
+  const { t } = useTranslation(['calendar', 'friends']);
   const circles = filter.circles.filter(({ name }) => normalizeSearchText(name).includes(searchText));
   const friends = filter.friends.filter(({ displayName }) =>
     normalizeSearchText(displayName).includes(searchText),
@@ -68,16 +81,16 @@ function FilterOptions({ filter, searchText }: { filter: PeopleFilter; searchTex
   const unlistedCount = friends.length - MAX_FRIEND_ROW_COUNT;
   const sections = [
     {
-      title: t('circles'),
+      title: t('filter.circles'),
       rows: circles.map(({ id, name, memberIds }) => ({
         id,
         title: name,
-        subtitle: t('memberCount', { count: memberIds.length }),
+        subtitle: t('friends:friendCount', { count: memberIds.length }),
         leading: <IconTile icon="people" />,
       })),
     },
     {
-      title: t('friends'),
+      title: t('filter.friends'),
       rows: friends
         .slice(0, MAX_FRIEND_ROW_COUNT)
         .map((friend) => ({ id: friend.id, title: friend.displayName, leading: <Avatar person={friend} /> })),
@@ -104,7 +117,7 @@ function FilterOptions({ filter, searchText }: { filter: PeopleFilter; searchTex
       ))}
       {(sections.length === 0 || unlistedCount > 0) && (
         <AppText variant="secondary" color="textSecondary" isCentered>
-          {unlistedCount > 0 ? t('moreFriends', { count: unlistedCount }) : t('noMatch')}
+          {unlistedCount > 0 ? t('filter.moreFriends', { count: unlistedCount }) : t('filter.noMatch')}
         </AppText>
       )}
     </>

@@ -14,7 +14,7 @@ import { useGridMetrics } from '../hooks/useGridMetrics';
 import { type WeekLayout } from '../monthLayout';
 
 // Weeks share the height equally, as the rows of the bar layer do.
-const CALENDAR_THEME = {
+const MONTH_GRID_THEME = {
   calendarBackground: 'transparent',
   'stylesheet.calendar.main': {
     container: { flex: 1 },
@@ -71,7 +71,7 @@ export const MonthGrid = memo(function MonthGrid({
         customHeader={EmptyHeader}
         disableMonthChange
         onDayPress={selectDay}
-        theme={CALENDAR_THEME}
+        theme={MONTH_GRID_THEME}
         style={{ width: metrics.gridWidth }}
       />
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.barLayer]}>

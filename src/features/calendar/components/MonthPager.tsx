@@ -12,8 +12,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 const ACTIVATION_DISTANCE = 14;
 const MIN_SWIPE_DISTANCE = 60;
-// A short flick counts as the distance that it would cover in this time.
-const FLICK_DURATION_SECONDS = 0.1;
+// A fling counts as the distance that it would cover in this time.
+const FLING_DURATION_SECONDS = 0.1;
 const DRAG_RATIO = 0.4;
 const ENTRANCE_DISTANCE = 48;
 const TRANSITION_DURATION_MS = 180;
@@ -53,7 +53,7 @@ export function MonthPager({ month, onSwipe, children }: MonthPagerProps): React
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => dragOffset.set(translationX * DRAG_RATIO))
     .onEnd(({ translationX, velocityX }, isCompleted) => {
-      const distance = translationX + velocityX * FLICK_DURATION_SECONDS;
+      const distance = translationX + velocityX * FLING_DURATION_SECONDS;
       if (isCompleted && Math.abs(distance) >= MIN_SWIPE_DISTANCE)
         scheduleOnRN(onSwipe, -Math.sign(distance));
       dragOffset.set(withTiming(0, { duration: TRANSITION_DURATION_MS }));

@@ -55,7 +55,7 @@ export function MonthView({
   const metrics = useGridMetrics();
   const { contentInset } = useTabBarLayout();
   const refreshControl = useRefreshControl();
-  // The date outlives `isOpen`, so that the sheet keeps its content while it closes.
+  // `date` is retained after `isOpen` turns false, so that the sheet keeps its content while it closes.
   const [daySheet, setDaySheet] = useState({ date: '', isOpen: false });
   const openDaySheet = useCallback((date: string) => setDaySheet({ date, isOpen: true }), []);
 

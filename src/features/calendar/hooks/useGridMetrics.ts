@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
-import { DAYS_IN_WEEK } from '../months';
+import { DAYS_IN_WEEK } from '../../../utils/dates';
 
 /** Seven columns leave no room for larger text. The day sheet and the list scale fully. */
 export const MAX_GRID_FONT_SCALE = 1.3;

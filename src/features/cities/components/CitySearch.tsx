@@ -10,7 +10,7 @@ import { Notice } from '../../../components/Notice';
 import { SearchField } from '../../../components/SearchField';
 import { Skeleton } from '../../../components/Skeleton';
 import { StatusMessage } from '../../../components/StatusMessage';
-import { formatCityArea, getFlagEmoji, getIataCode } from '../cityNames';
+import { formatCityArea, formatCountryFlag, getIataCode } from '../cityNames';
 import { useCitySearch } from '../hooks/useCitySearch';
 
 const MAX_SUGGESTION_COUNT = 6;
@@ -74,7 +74,7 @@ const CityRow = memo(function CityRow({ city, onSelect }: { city: City; onSelect
   return (
     <ListRow
       aria-label={`${city.name}, ${formatCityArea(city)}`}
-      leading={<AppText variant="sheetTitle">{getFlagEmoji(city.countryCode)}</AppText>}
+      leading={<AppText variant="sheetTitle">{formatCountryFlag(city.countryCode)}</AppText>}
       title={city.name}
       subtitle={formatCityArea(city)}
       trailing={iataCode && <Badge label={iataCode} />}

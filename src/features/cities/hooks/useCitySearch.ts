@@ -1,8 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { api, unwrapResponse } from '../../../api/client';
 import { type City } from '../../../api/types';
+import { useDelayedFlag } from '../../../hooks/useDelayedFlag';
 import { useIsOnline } from '../../../sync/useIsOnline';
 import { searchDeviceCities } from '../searchDeviceCities';
 
@@ -26,15 +27,7 @@ export function useCitySearch(query: string, knownCities: City[]): CitySearch {
     retry: false,
   });
 
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    if (!isFetching) return undefined;
-    const timer = setTimeout(() => setIsSlow(true), SLOW_RESPONSE_MS);
-    return () => {
-      clearTimeout(timer);
-      setIsSlow(false);
-    };
-  }, [isFetching]);
+  const isSlow = useDelayedFlag(isFetching, SLOW_RESPONSE_MS);
 
   const isFromDevice = !isOnline || isError || isSlow;
   const cities = useMemo(

@@ -8,6 +8,7 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
+import { joinLines } from '../../../utils/text';
 import { type MatchItem } from '../contactItems';
 import { type HashedContact } from '../hashContacts';
 import { type ContactMatch } from '../matchContacts';
@@ -33,7 +34,7 @@ export const MatchRow = memo(function MatchRow({ item, status, isSending, onAdd 
   const rowProps = {
     leading: <Avatar person={{ id: userId, displayName: name }} />,
     title: name,
-    subtitle: subtitleLines.filter(Boolean).join('\n'),
+    subtitle: joinLines(...subtitleLines),
   };
 
   if (status === 'friend') {

@@ -2,9 +2,8 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasStatus } from '../../../api/ApiError';
-import { showError } from '../../../components/messages';
 import { Notice } from '../../../components/Notice';
-import { useServices } from '../../../services/DeviceServices';
+import { useOpenSettings } from '../../../hooks/useOpenSettings';
 import { SyncNotice } from '../../syncStatus/components/SyncNotice';
 
 interface ScanNoticesProps {
@@ -16,18 +15,13 @@ interface ScanNoticesProps {
 /** The reasons why a scan's result may be incomplete. */
 export function ScanNotices({ isAccessLimited, matchError, onRetry }: ScanNoticesProps): ReactNode {
   const { t } = useTranslation('contacts');
-  const { system } = useServices();
+  const openSettings = useOpenSettings();
   const isRateLimited = hasStatus(matchError, 429);
   return (
     <>
       <SyncNotice />
       {isAccessLimited && (
-        <Notice
-          tone="info"
-          icon="options-outline"
-          message={t('permission.limited')}
-          onPress={() => system.openSettings().catch(showError)}
-        />
+        <Notice tone="info" icon="options-outline" message={t('permission.limited')} onPress={openSettings} />
       )}
       {isRateLimited && <Notice tone="error" icon="hourglass-outline" message={t('dailyLimit')} />}
       {matchError !== undefined && !isRateLimited && (

@@ -66,11 +66,11 @@ export function useSendFriendRequest(): UseMutationResult<unknown, unknown, Cont
   return useMutation({
     mutationFn: ({ matchToken }) => unwrapResponse(api.POST('/friend-requests', { body: { matchToken } })),
     onSuccess(_, { userId }) {
-      const markRequested = (match: ContactMatch): ContactMatch =>
+      const markMatchRequested = (match: ContactMatch): ContactMatch =>
         match.userId === userId ? { ...match, status: 'requested' } : match;
       queryClient.setQueryData<ContactScan>(
         SCAN_KEY,
-        (scan) => scan && { ...scan, matches: scan.matches.map(markRequested) },
+        (scan) => scan && { ...scan, matches: scan.matches.map(markMatchRequested) },
       );
       playConfirmationHaptic();
       // A request to someone who has also sent one creates the friendship at once.

@@ -2,18 +2,17 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { showError } from '../../../components/messages';
+import { PermissionDeniedScreen } from '../../../components/PermissionDeniedScreen';
 import { Skeleton } from '../../../components/Skeleton';
 import { StackScreen } from '../../../components/StackScreen';
-import { StatusMessage } from '../../../components/StatusMessage';
 import { usePermission } from '../../../hooks/usePermission';
 import { useServices } from '../../../services/DeviceServices';
 import { ContactsExplanation } from '../components/ContactsExplanation';
 import { ScanResults } from '../components/ScanResults';
 
 export function FindContactsScreen(): ReactNode {
-  const { t } = useTranslation(['contacts', 'common']);
-  const { contactReader, system } = useServices();
+  const { t } = useTranslation('contacts');
+  const { contactReader } = useServices();
   const { status, requestPermission } = usePermission('contacts', contactReader);
 
   switch (status) {
@@ -34,16 +33,11 @@ export function FindContactsScreen(): ReactNode {
       );
     case 'denied':
       return (
-        <StackScreen title={t('title')} isCentered>
-          <StatusMessage
-            icon="lock-closed"
-            tone="neutral"
-            title={t('permission.deniedTitle')}
-            message={t('permission.deniedMessage')}
-          >
-            <Button label={t('common:openSettings')} onPress={() => system.openSettings().catch(showError)} />
-          </StatusMessage>
-        </StackScreen>
+        <PermissionDeniedScreen
+          screenTitle={t('title')}
+          title={t('permission.deniedTitle')}
+          message={t('permission.deniedMessage')}
+        />
       );
     case 'granted':
     case 'limited':

@@ -50,7 +50,7 @@ it('queues a PDF with typed details while the server is unreachable', async () =
   expect(await (await findCard('Chez Odile')).findByText('Waiting to sync')).toBeVisible();
 });
 
-it('refuses a file whose content the server does not accept before showing the form', async () => {
+it('rejects a file whose content the server does not accept before showing the form', async () => {
   const setup = arrangeTrip({ file: PDF });
   setup.services.fileStore.uploadFile.mockResolvedValue(buildUploadError(415, 'unsupported_file_type'));
 

@@ -73,7 +73,7 @@ describe('hotel card', () => {
     expect((await findCard('Hotel')).queryByText('Approximate location')).toBeNull();
   });
 
-  it('hands the address to the maps app', async () => {
+  it('passes the address to the maps app', async () => {
     const { services } = await showDocument('hotel', { name: 'Le Marais', address: '14 Rue de Bretagne' });
 
     await pressButton('Open in Maps');

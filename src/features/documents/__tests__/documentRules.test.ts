@@ -16,7 +16,7 @@ describe('validateFile', () => {
     [{ byteCount: MAX_FILE_BYTES + 1 }, 'file_too_large'],
     [{ byteCount: 0 }, 'unsupported_file_type'],
     [{ mimeType: 'image/gif' }, 'unsupported_file_type'],
-  ])('refuses %j with %s', (overrides, code) => {
+  ])('rejects %j with %s', (overrides, code) => {
     expect(() => validateFile({ ...PDF, ...overrides })).toThrow(expect.objectContaining({ code }));
   });
 });

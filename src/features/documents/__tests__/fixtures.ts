@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { screen, userEvent, within } from '@testing-library/react-native';
-import FlashMessage from 'react-native-flash-message';
 
 import { type TripDocument } from '../../../api/types';
 import { type LocalFile } from '../../../services/fileStore';
@@ -20,9 +19,6 @@ export const PDF: LocalFile = {
 };
 
 const TRIP_ID = 'trip-paris';
-
-// The hide timer survives unmounting, and would fire inside the next test file.
-FlashMessage.defaultProps.autoHide = false;
 
 export function buildDocument(
   type: DocumentType,

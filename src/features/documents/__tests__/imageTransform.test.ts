@@ -2,7 +2,7 @@ import { IDENTITY_TRANSFORM, panImage, zoomImage } from '../imageTransform';
 
 const VIEWPORT = { width: 400, height: 800, imageAspectRatio: 0.5 };
 
-it('keeps the point under the fingers in place while zooming', () => {
+it('keeps the focal point fixed while zooming', () => {
   expect(zoomImage(IDENTITY_TRANSFORM, 2, { x: 100, y: 200 }, VIEWPORT)).toEqual({
     x: 100,
     y: 200,

@@ -81,9 +81,11 @@ export function useDocumentMutations(): DocumentMutations {
         const changes = { ...mutation.changes, ...getChangedFields(document.fields, content.fields) };
         await queue.correctEntry(entryId, { ...mutation, changes }, label);
       } else if (mutation.kind === 'createDocument') {
-        const edited = { ...document, ...content };
-        const corrected = replacementFile ? await attachFile(edited, replacementFile) : edited;
-        await queue.correctEntry(entryId, { ...mutation, document: corrected }, label);
+        const editedDocument = { ...document, ...content };
+        const correctedDocument = replacementFile
+          ? await attachFile(editedDocument, replacementFile)
+          : editedDocument;
+        await queue.correctEntry(entryId, { ...mutation, document: correctedDocument }, label);
       }
     },
   };

@@ -45,7 +45,7 @@ async function readFile(
         : joinRecognizedLines(await textRecognizer.recognizeLines(file.uri));
     return { status: 'finished', file, text };
   } catch (error) {
-    // The server would refuse to store this file too, so manual entry would be wasted.
+    // The server would also reject this file's upload, so the form is not opened.
     if (hasStatus(error, 413) || hasStatus(error, 415)) {
       showError(error);
       return { status: 'choosing' };

@@ -13,7 +13,7 @@ export function EditDocumentScreen({ route }: ScreenProps<'EditDocument'>): Reac
   const { t } = useTranslation('documents');
   const { updateDocument, deleteDocument } = useDocumentMutations();
   const { documents } = useDocuments();
-  // Only the fields that differ from this snapshot are sent, so another device's edits to the rest survive.
+  // Only the fields that differ from this snapshot are sent, so another device's other edits are preserved.
   const [document] = useState(() => documents.find(({ id }) => id === route.params.documentId));
 
   if (!document) return <MissingDocument />;

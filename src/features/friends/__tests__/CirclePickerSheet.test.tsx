@@ -25,7 +25,7 @@ it('selects an existing circle for the trip', async () => {
   expect(await screen.findByRole('radio', { name: /A circle/, checked: true })).toHaveTextContent(/Uni/);
 });
 
-it('keeps the draft and names the limit when the server refuses a new circle', async () => {
+it('keeps the draft and names the limit when the server rejects a new circle', async () => {
   const api = await openPicker();
   api.setHandler('POST /circles', () => createErrorResponse(409, 'circle_limit_reached'));
 

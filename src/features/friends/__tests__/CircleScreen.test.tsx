@@ -45,7 +45,7 @@ it('blocks saving with an empty name', async () => {
   expect(api.listRequests('PATCH /circles/{circle_id}')).toEqual([]);
 });
 
-it('refuses a 51st member and names the limit', async () => {
+it('rejects a 51st member and names the limit', async () => {
   const members = Array.from({ length: 50 }, (_, index) =>
     buildFriend({ id: `user-${index}`, displayName: `Member ${index}` }),
   );

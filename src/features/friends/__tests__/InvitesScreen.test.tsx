@@ -58,6 +58,15 @@ it('copies the link', async () => {
   expect(setStringAsync).toHaveBeenCalledWith(INVITE.url);
 });
 
+it.each([/^Copy code/, /^Copy link/])('shows an error when the clipboard write of %s fails', async (name) => {
+  await openInvites();
+  jest.mocked(setStringAsync).mockRejectedValueOnce(new Error('setStringAsync failed'));
+
+  await pressButton(name);
+
+  expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+});
+
 it('names the limit of open invites', async () => {
   const { api } = await openInvites();
   api.setHandler('POST /invites', () => createErrorResponse(409, 'invite_limit_reached'));

@@ -37,7 +37,7 @@ export function FriendDetail({ friend, removal }: FriendPrivacyProps): ReactNode
     [allTrips, friend.id, today],
   );
   const [isExpanded, setIsExpanded] = useState(false);
-  const displayedTrips = isExpanded ? trips : trips.slice(0, COLLAPSED_TRIP_COUNT);
+  const listedTrips = isExpanded ? trips : trips.slice(0, COLLAPSED_TRIP_COUNT);
 
   function renderTripsPlaceholder(): ReactElement {
     if (isLoading) return <Skeleton shape="card" count={1} />;
@@ -55,7 +55,7 @@ export function FriendDetail({ friend, removal }: FriendPrivacyProps): ReactNode
 
   return (
     <FlashList
-      data={displayedTrips}
+      data={listedTrips}
       keyExtractor={(trip) => trip.id}
       renderItem={({ item }) => <TripCard trip={item} overlapIndex={overlapIndex} style={styles.item} />}
       ListHeaderComponent={
@@ -68,7 +68,7 @@ export function FriendDetail({ friend, removal }: FriendPrivacyProps): ReactNode
       ListEmptyComponent={<View style={styles.item}>{renderTripsPlaceholder()}</View>}
       ListFooterComponent={
         <View style={styles.sections}>
-          {displayedTrips.length < trips.length && (
+          {listedTrips.length < trips.length && (
             <Button
               variant="tonal"
               isCompact

@@ -23,10 +23,10 @@ export interface FriendPrivacyProps {
 export function FriendPrivacy({ friend, removal }: FriendPrivacyProps): ReactNode {
   const { t } = useTranslation('friends', { keyPrefix: 'friend' });
   const navigation = useNavigation();
-  const hiding = useSetTripsHidden(friend.id);
+  const visibilityUpdate = useSetTripsHidden(friend.id);
   const name = getFirstName(friend.displayName);
 
-  function handleRemoved(): void {
+  function handleRemoval(): void {
     navigation.navigate('Tabs', { screen: 'Friends' }, { pop: true });
     showSuccess(t('removed', { name }));
   }
@@ -38,7 +38,7 @@ export function FriendPrivacy({ friend, removal }: FriendPrivacyProps): ReactNod
       message: t('removeMessage', { name }),
       confirmLabel: t('removeConfirm'),
     });
-    if (isConfirmed) removal.mutate(undefined, { onSuccess: handleRemoved });
+    if (isConfirmed) removal.mutate(undefined, { onSuccess: handleRemoval });
   }
 
   return (
@@ -49,8 +49,8 @@ export function FriendPrivacy({ friend, removal }: FriendPrivacyProps): ReactNod
           title={t('hideTrips')}
           // The switch moves at once, but the text changes only when the server has confirmed.
           subtitle={t(friend.areMyTripsHidden ? 'hideTripsOn' : 'hideTripsOff', { name })}
-          isOn={hiding.isPending ? hiding.variables : friend.areMyTripsHidden}
-          onChange={(isHidden) => hiding.mutate(isHidden)}
+          isOn={visibilityUpdate.isPending ? visibilityUpdate.variables : friend.areMyTripsHidden}
+          onChange={(isHidden) => visibilityUpdate.mutate(isHidden)}
         />
         <ListRow
           leading={<IconTile icon="person-remove-outline" tone="error" />}

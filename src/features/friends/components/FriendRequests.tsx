@@ -8,7 +8,7 @@ import { CollapsibleGroup } from '../../../components/CollapsibleGroup';
 import { confirmAction } from '../../../components/dialogs';
 import { IconButton } from '../../../components/IconButton';
 import { showSuccess } from '../../../components/messages';
-import { getFirstName } from '../../../utils/text';
+import { getFirstName, joinLines } from '../../../utils/text';
 import { type FriendRequest, useAnswerFriendRequest, useFriendRequests } from '../hooks/useFriendRequests';
 
 /** The incoming friend requests. Renders nothing when there are none. */
@@ -28,8 +28,10 @@ function RequestRow({ request }: { request: FriendRequest }): ReactNode {
   const { t } = useTranslation('friends');
   const { userId, displayName: name, mutualFriendCount } = request;
   const answer = useAnswerFriendRequest(userId);
-  const subtitleLines: string[] = [t('request.subtitle')];
-  if (mutualFriendCount > 0) subtitleLines.push(t('mutualFriendCount', { count: mutualFriendCount }));
+  const subtitle = joinLines(
+    t('request.subtitle'),
+    mutualFriendCount > 0 && t('mutualFriendCount', { count: mutualFriendCount }),
+  );
 
   function acceptRequest(): void {
     answer.mutate('accept', {
@@ -51,7 +53,7 @@ function RequestRow({ request }: { request: FriendRequest }): ReactNode {
     <ActionRow
       leading={<Avatar person={{ id: userId, displayName: name }} />}
       title={name}
-      subtitle={subtitleLines.join('\n')}
+      subtitle={subtitle}
     >
       <Button
         variant="tonal"

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { confirmAction } from '../../../components/dialogs';
 import { IconButton } from '../../../components/IconButton';
-import { copyText, showSuccess } from '../../../components/messages';
+import { copyText, showError, showSuccess } from '../../../components/messages';
 import { Touchable } from '../../../components/Touchable';
 import { useToday } from '../../../hooks/useToday';
 import { createStylesHook } from '../../../theme/createStylesHook';
@@ -43,7 +43,7 @@ export function InviteCard({ invite, onShare }: InviteCardProps): ReactNode {
       <View style={styles.codeRow}>
         <Touchable
           aria-label={joinDetails(t('copyCodeLabel', { code }), expiryText)}
-          onPress={() => copyText(code)}
+          onPress={() => copyText(code).catch(showError)}
           style={styles.texts}
         >
           <AppText variant="sheetTitle" numberOfLines={1} adjustsFontSizeToFit style={styles.code}>
@@ -79,7 +79,7 @@ export function InviteCard({ invite, onShare }: InviteCardProps): ReactNode {
           label={t('copyLink')}
           accessibilityLabel={t('copyLinkLabel', { code })}
           isDisabled={revocation.isPending}
-          onPress={() => copyText(url)}
+          onPress={() => copyText(url).catch(showError)}
           style={styles.action}
         />
       </View>

@@ -23,12 +23,12 @@ export function useCircleForm(
     initialValues,
     validationSchema: circleFormSchema,
     onSubmit: ({ name, memberIds }, helpers) =>
-      onSubmit({ name: name.trim(), memberIds: memberIds.filter(isStillFriend) }, helpers),
+      onSubmit({ name: name.trim(), memberIds: memberIds.filter(isCurrentFriend) }, helpers),
   });
   const { setValues } = form;
 
   // A friendship can end while the form is open, and that member then has no row to deselect.
-  function isStillFriend(memberId: string): boolean {
+  function isCurrentFriend(memberId: string): boolean {
     return friends?.some((friend) => friend.id === memberId) ?? true;
   }
 

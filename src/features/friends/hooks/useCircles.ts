@@ -12,6 +12,10 @@ export function useCircles(): UseQueryResult<Circle[]> {
   return useQuery(offlineQueries.circles);
 }
 
+export function useCircle(circleId: string | null): Circle | undefined {
+  return useCircles().data?.find(({ id }) => id === circleId);
+}
+
 export function useCreateCircle(): ListMutation<Schemas['CircleCreate'], Circle> {
   return useListMutation({
     listKey: CIRCLES_KEY,

@@ -23,7 +23,7 @@ export function useListMutation<Item, Result, Variables = void>({
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: sendRequest,
-    // Writes to one list run in order, so the last of several quick toggles wins.
+    // Writes to one list run in order, so the last of several quick toggles is applied last.
     scope: { id: listKey.join('/') },
     onSuccess(result) {
       queryClient.setQueryData<Item[]>(listKey, (items) => items && updateList(items, result));

@@ -2,12 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Circle } from '../../../api/types';
-import { Button } from '../../../components/Button';
 import { confirmAction } from '../../../components/dialogs';
 import { IconButton } from '../../../components/IconButton';
 import { playConfirmationHaptic, showSuccess } from '../../../components/messages';
-import { StackScreen } from '../../../components/StackScreen';
-import { StatusMessage } from '../../../components/StatusMessage';
+import { UnavailableScreen } from '../../../components/UnavailableScreen';
 import { type ScreenProps } from '../../../types/navigation';
 import { getChangedFields } from '../../../utils/getChangedFields';
 import { useOwnTrips } from '../../trips/hooks/useTrips';
@@ -16,7 +14,7 @@ import { CircleEditor } from '../components/CircleEditor';
 import { useCircleForm } from '../hooks/useCircleForm';
 import { useCircles, useCreateCircle, useDeleteCircle, useUpdateCircle } from '../hooks/useCircles';
 
-export function CircleScreen({ navigation, route }: ScreenProps<'Circle'>): ReactNode {
+export function CircleScreen({ route }: ScreenProps<'Circle'>): ReactNode {
   const { t } = useTranslation('friends', { keyPrefix: 'circle' });
   const circleId = route.params?.circleId;
   const { data: circles } = useCircles();
@@ -26,16 +24,7 @@ export function CircleScreen({ navigation, route }: ScreenProps<'Circle'>): Reac
   if (circleId === undefined) return <NewCircle />;
   if (initialCircle) return <ExistingCircle circle={initialCircle} />;
   return (
-    <StackScreen isCentered>
-      <StatusMessage
-        icon="people-circle"
-        tone="neutral"
-        title={t('unavailableTitle')}
-        message={t('unavailableMessage')}
-      >
-        <Button variant="tonal" label={t('unavailableAction')} onPress={navigation.goBack} />
-      </StatusMessage>
-    </StackScreen>
+    <UnavailableScreen icon="people-circle" title={t('unavailableTitle')} message={t('unavailableMessage')} />
   );
 }
 

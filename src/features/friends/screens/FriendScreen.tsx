@@ -1,9 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
 import { StackScreen } from '../../../components/StackScreen';
-import { StatusMessage } from '../../../components/StatusMessage';
+import { UnavailableScreen } from '../../../components/UnavailableScreen';
 import { type ScreenProps } from '../../../types/navigation';
 import { FriendDetail } from '../components/FriendDetail';
 import { QueryPlaceholder } from '../components/QueryPlaceholder';
@@ -13,7 +12,7 @@ export function FriendScreen({ navigation, route }: ScreenProps<'Friend'>): Reac
   const { t } = useTranslation('friends', { keyPrefix: 'friend' });
   const { userId } = route.params;
   const friends = useFriends();
-  // The mutation lives here because a WebSocket event can unmount FriendDetail before the response arrives.
+  // This screen owns the mutation because a WebSocket event can unmount FriendDetail before the response arrives.
   const removal = useRemoveFriend(userId);
   const friend = friends.data?.find(({ id }) => id === userId);
   const isMissing = friend === undefined;
@@ -39,19 +38,14 @@ export function FriendScreen({ navigation, route }: ScreenProps<'Friend'>): Reac
     );
   }
   return (
-    <StackScreen isCentered>
-      <StatusMessage
-        icon="person-remove"
-        tone="neutral"
-        title={t('unavailableTitle')}
-        message={t('unavailableMessage')}
-      >
-        <Button
-          variant="tonal"
-          label={t('unavailableAction')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Friends' })}
-        />
-      </StatusMessage>
-    </StackScreen>
+    <UnavailableScreen
+      icon="person-remove"
+      title={t('unavailableTitle')}
+      message={t('unavailableMessage')}
+      action={{
+        label: t('unavailableAction'),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Friends' }),
+      }}
+    />
   );
 }

@@ -70,7 +70,7 @@ it('reads the end date from the return flight in pasted text', async () => {
   expect(await screen.findByLabelText('End date: 18 Jul 2025')).toBeVisible();
 });
 
-it('refuses text past the length limit', async () => {
+it('rejects text past the length limit', async () => {
   await openImport();
 
   await pasteText(ONE_WAY.padEnd(MAX_BOOKING_TEXT_LENGTH + 1, '.'));
@@ -78,4 +78,30 @@ it('refuses text past the length limit', async () => {
   expect(
     await screen.findByText('That text is too long. The limit is 100,000 characters.'),
   ).toBeOnTheScreen();
+});
+
+it('states the default audience in the footer', async () => {
+  await openImport();
+
+  await pressButton(/Choose a screenshot/);
+
+  expect(await screen.findByText('All your friends will see this trip')).toBeVisible();
+});
+
+it('updates the audience in the footer when the visibility changes', async () => {
+  await openImport();
+  await pressButton(/Choose a screenshot/);
+
+  await userEvent.press(await screen.findByRole('radio', { name: /Private/ }));
+
+  expect(await screen.findByText('Only you will see this trip')).toBeVisible();
+});
+
+it('reports a validation failure in the footer', async () => {
+  await openImport({ text: 'Milk, eggs, bread' });
+  await pressButton(/Choose a screenshot/);
+
+  await pressButton('Save trip');
+
+  expect(await screen.findByText(/Some of those details aren't valid/)).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -42,6 +43,15 @@ function findWedding() {
 }
 
 describe('permission', () => {
+  it('offers the request when getPermissionStatus rejects', async () => {
+    const reader = createReader();
+    reader.getPermissionStatus.mockRejectedValue(new Error('getPermissionStatus failed'));
+
+    await openImport(reader);
+
+    expect(await screen.findByRole('button', { name: 'Continue' })).toBeVisible();
+  });
+
   it('explains the need before the system prompt', async () => {
     const reader = createReader('undetermined');
 
@@ -87,7 +97,7 @@ it('reads the next 12 months', async () => {
   });
 });
 
-it('saves a ticked event as a private trip', async () => {
+it('saves a selected event as a private trip', async () => {
   const { api } = await openImport();
   await userEvent.press(await findWedding());
   await pressButton('Review 1 trip');
@@ -145,4 +155,17 @@ it('reads the calendar again on Retry', async () => {
   await pressButton('Retry');
 
   expect(await findWedding()).toBeOnTheScreen();
+});
+
+it('disables Skip while a draft is being saved', async () => {
+  await openImport(createReader('granted', [WEDDING, CONFERENCE]));
+  await pressButton('Tick all likely trips');
+  await pressButton('Review 2 trips');
+
+  await jest.mocked(AsyncStorage.setItem).withImplementation(
+    () => new Promise(() => undefined),
+    () => pressButton('Save and continue'),
+  );
+
+  expect(screen.getByRole('button', { name: 'Skip this one' })).toBeDisabled();
 });

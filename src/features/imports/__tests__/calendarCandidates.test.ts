@@ -67,7 +67,7 @@ describe('drafts', () => {
     expect(createFormValues(createDraft({}))).toMatchObject({ visibility: 'private', notes: '' });
   });
 
-  it('cuts the title to 80 characters without splitting an emoji', () => {
+  it('truncates the title to 80 characters without splitting an emoji', () => {
     expect(createDraft({ title: `a${'🎉'.repeat(100)}` }).title).toBe(`a${'🎉'.repeat(79)}`);
   });
 

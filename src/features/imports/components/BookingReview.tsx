@@ -19,10 +19,10 @@ import { useDocumentMutations } from '../../documents/hooks/useDocumentMutations
 import { type ReadFile } from '../../documents/hooks/useFileReading';
 import { createBookingDrafts } from '../bookingDrafts';
 
-const MAX_LISTED_FLIGHTS = 4;
+const MAX_LISTED_FLIGHT_COUNT = 4;
 
 function formatFlights({ segments }: FlightBooking): string {
-  const lines = segments.slice(0, MAX_LISTED_FLIGHTS).map((segment) => {
+  const lines = segments.slice(0, MAX_LISTED_FLIGHT_COUNT).map((segment) => {
     const { depAirport, arrAirport } = getAirportCodes(segment);
     return joinDetails(
       `${depAirport} → ${arrAirport}`,
@@ -36,17 +36,17 @@ function formatFlights({ segments }: FlightBooking): string {
 
 /** `file` is absent for pasted text. */
 interface BookingReviewProps extends Partial<ReadFile> {
-  onTryAnother: () => void;
+  onReset: () => void;
 }
 
 /** Shows the trips of a flight booking for review, each below the original that it came from. */
-export function BookingReview({ file, text, failure, onTryAnother }: BookingReviewProps): ReactNode {
+export function BookingReview({ file, text, failure, onReset }: BookingReviewProps): ReactNode {
   const { t } = useTranslation('bookingImport');
   const { createDocument } = useDocumentMutations();
   const [booking] = useState(() => (text ? parseFlightBooking(text, getParseOptions()) : null));
   const [isFileKept, setIsFileKept] = useState(true);
 
-  async function keepFile(trip: OwnTrip): Promise<void> {
+  async function saveFlightDocument(trip: OwnTrip): Promise<void> {
     if (!file || !booking || !isFileKept) return;
     const content = createFlightContent(booking);
     await createDocument({ tripId: trip.id, content, file, extracted: content });
@@ -72,9 +72,7 @@ export function BookingReview({ file, text, failure, onTryAnother }: BookingRevi
     const isSkipped = text === null && !failure;
     if (file && isSkipped) return <OriginalPreview file={file} />;
     if (!booking) {
-      const retryButton = (
-        <Button variant="text" icon="refresh" label={t('tryAnother')} onPress={onTryAnother} />
-      );
+      const retryButton = <Button variant="text" icon="refresh" label={t('tryAnother')} onPress={onReset} />;
       return renderOriginal(t('notFound'), failure ?? t('notFoundHint'), retryButton);
     }
     const stay = booking.stays[index];
@@ -97,6 +95,10 @@ export function BookingReview({ file, text, failure, onTryAnother }: BookingRevi
   }
 
   return (
-    <DraftReview drafts={createBookingDrafts(booking)} renderHeader={renderHeader} onTripCreated={keepFile} />
+    <DraftReview
+      drafts={createBookingDrafts(booking)}
+      renderHeader={renderHeader}
+      onTripCreated={saveFlightDocument}
+    />
   );
 }

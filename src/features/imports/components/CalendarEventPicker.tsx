@@ -5,14 +5,14 @@ import { CalendarCandidateList } from './CalendarCandidateList';
 import { CalendarImportMessage } from './CalendarImportMessage';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { ErrorState } from '../../../components/ErrorState';
 import { Notice } from '../../../components/Notice';
+import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
 import { Skeleton } from '../../../components/Skeleton';
 import { StackScreen } from '../../../components/StackScreen';
 import { type CalendarCandidate } from '../calendarCandidates';
 import { useCalendarCandidates } from '../hooks/useCalendarCandidates';
 
-/** A whole screen on which the user ticks the events to import. */
+/** A whole screen on which the user selects the events to import. */
 export function CalendarEventPicker({
   onSubmit,
 }: {
@@ -31,9 +31,12 @@ export function CalendarEventPicker({
 
   if (error || isLoading) {
     return (
-      <StackScreen title={t('title')} isCentered={error !== null}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape="row" count={6} />}
-      </StackScreen>
+      <PlaceholderScreen
+        title={t('title')}
+        skeleton={<Skeleton shape="row" count={6} />}
+        error={error}
+        onRetry={refetch}
+      />
     );
   }
   if (candidates.length === 0) {
@@ -42,17 +45,21 @@ export function CalendarEventPicker({
     );
   }
 
-  const available = candidates.filter(({ isImported }) => !isImported);
-  const selected = available.filter(({ id }) => selectedIds.has(id));
+  const importableCandidates = candidates.filter(({ isImported }) => !isImported);
+  const selectedCandidates = importableCandidates.filter(({ id }) => selectedIds.has(id));
   const reviewButton = (
     <Button
-      label={t('review', { count: selected.length })}
-      isDisabled={selected.length === 0}
-      onPress={() => onSubmit(selected)}
+      label={t('review', { count: selectedCandidates.length })}
+      isDisabled={selectedCandidates.length === 0}
+      onPress={() => onSubmit(selectedCandidates)}
     />
   );
   return (
-    <StackScreen title={t('title')} isScrollable={false} footer={available.length > 0 && reviewButton}>
+    <StackScreen
+      title={t('title')}
+      isScrollable={false}
+      footer={importableCandidates.length > 0 && reviewButton}
+    >
       <CalendarCandidateList
         candidates={candidates}
         selectedIds={selectedIds}
@@ -60,7 +67,7 @@ export function CalendarEventPicker({
         header={
           <>
             <AppText variant="secondary" color="textSecondary">
-              {t(available.length > 0 ? 'intro' : 'allImported')}
+              {t(importableCandidates.length > 0 ? 'intro' : 'allImported')}
             </AppText>
             {hasMatchFailed && (
               <Notice icon="cloud-offline-outline" message={t('matchFailed')} onPress={refetch} />

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type OwnTrip } from '../../../api/types';
-import { Button } from '../../../components/Button';
 import { showError, showSuccess } from '../../../components/messages';
 import { TripForm } from '../../trips/components/TripForm';
 import { useTripMutations } from '../../trips/hooks/useTripMutations';
@@ -15,7 +14,7 @@ interface DraftReviewProps {
   drafts: TripDraft[];
   /** Shows the original that the draft at `index` came from. */
   renderHeader: (index: number) => ReactNode;
-  onTripCreated?: (trip: OwnTrip, index: number) => Promise<void>;
+  onTripCreated?: (trip: OwnTrip) => Promise<void>;
 }
 
 /** Shows each draft in the trip form. Ends on the saved trip, or leaves the screen if there are several or none. */
@@ -39,7 +38,7 @@ export function DraftReview({ drafts, renderHeader, onTripCreated }: DraftReview
   async function saveDraft({ source, calendarEventId = null }: TripDraft, fields: TripFields): Promise<void> {
     const trip = await createTrip({ ...fields, source, calendarEventId });
     // The trip exists now, so a failure here must not leave the form open for a second save.
-    await onTripCreated?.(trip, index).catch(showError);
+    await onTripCreated?.(trip).catch(showError);
     showNextDraft([...savedTripIds, trip.id]);
   }
 
@@ -51,10 +50,9 @@ export function DraftReview({ drafts, renderHeader, onTripCreated }: DraftReview
       initialValues={createFormValues(draft)}
       header={renderHeader(index)}
       submitLabel={isLast ? undefined : t('saveAndContinue')}
-      footer={
-        !isSingle && (
-          <Button variant="text" isCompact label={t('skip')} onPress={() => showNextDraft(savedTripIds)} />
-        )
+      hasFooterSummary
+      secondaryAction={
+        isSingle ? undefined : { label: t('skip'), onPress: () => showNextDraft(savedTripIds) }
       }
       onSubmit={(fields) => saveDraft(draft, fields)}
     />

@@ -1,5 +1,5 @@
 import { getStringAsync } from 'expo-clipboard';
-import { useFormik } from 'formik';
+import { type FormikProps, useFormik } from 'formik';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +12,7 @@ import { showError } from '../../../components/messages';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useSheetText } from '../../../hooks/useSheetText';
 import { getErrorCodeText } from '../../../i18n/getErrorText';
 import { i18n } from '../../../i18n/i18n';
 import { MAX_BOOKING_TEXT_LENGTH } from '../../bookings';
@@ -31,7 +32,7 @@ export function PasteBookingRow({ onSubmit }: { onSubmit: (text: string) => void
     validationSchema,
     onSubmit: ({ text }) => onSubmit(text),
   });
-  const setText = form.handleChange('text');
+
   return (
     <>
       <ListRow
@@ -46,24 +47,33 @@ export function PasteBookingRow({ onSubmit }: { onSubmit: (text: string) => void
         onClose={sheet.close}
         footer={<Button label={t('submit')} onPress={form.handleSubmit} />}
       >
-        <TextField
-          multiline
-          label={t('label')}
-          placeholder={t('placeholder')}
-          value={form.values.text}
-          error={form.errors.text}
-          onChangeText={setText}
-          autoCorrect={false}
-          style={styles.input}
-        />
-        <Button
-          variant="tonal"
-          isCompact
-          icon="clipboard-outline"
-          label={t('fromClipboard')}
-          onPress={() => getStringAsync().then(setText, showError)}
-        />
+        <BookingTextField form={form} />
       </Sheet>
+    </>
+  );
+}
+
+function BookingTextField({ form }: { form: FormikProps<{ text: string }> }): ReactNode {
+  const { t } = useTranslation('bookingImport', { keyPrefix: 'paste' });
+  const textInput = useSheetText(form.values.text, form.handleChange('text'));
+  return (
+    <>
+      <TextField
+        multiline
+        label={t('label')}
+        placeholder={t('placeholder')}
+        error={form.errors.text}
+        autoCorrect={false}
+        style={styles.input}
+        {...textInput}
+      />
+      <Button
+        variant="tonal"
+        isCompact
+        icon="clipboard-outline"
+        label={t('fromClipboard')}
+        onPress={() => getStringAsync().then(textInput.onChangeText, showError)}
+      />
     </>
   );
 }

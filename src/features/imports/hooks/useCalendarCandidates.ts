@@ -13,7 +13,7 @@ const IMPORT_DAY_COUNT = 365;
 interface CalendarCandidates {
   candidates: CalendarCandidate[];
   isLoading: boolean;
-  /** Reading the calendar, or loading the trips that tell what is imported, failed. */
+  /** Reading the calendar, or loading the user's trips, failed. */
   error: Error | null;
   /** The candidates are usable but have no cities. */
   hasMatchFailed: boolean;

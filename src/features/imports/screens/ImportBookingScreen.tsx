@@ -20,9 +20,8 @@ export function ImportBookingScreen(): ReactNode {
   const { reading, startReading, skipReading, resetReading } = useFileReading();
   const [pastedText, setPastedText] = useState<string | null>(null);
 
-  if (pastedText !== null)
-    return <BookingReview text={pastedText} onTryAnother={() => setPastedText(null)} />;
-  if (reading.status === 'finished') return <BookingReview {...reading} onTryAnother={resetReading} />;
+  if (pastedText !== null) return <BookingReview text={pastedText} onReset={() => setPastedText(null)} />;
+  if (reading.status === 'finished') return <BookingReview {...reading} onReset={resetReading} />;
   if (reading.status === 'reading') {
     return <ReadingProgress title={t('title')} file={reading.file} onSkip={skipReading} />;
   }

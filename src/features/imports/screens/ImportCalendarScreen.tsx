@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { showError } from '../../../components/messages';
 import { Notice } from '../../../components/Notice';
+import { PermissionDeniedScreen } from '../../../components/PermissionDeniedScreen';
 import { Skeleton } from '../../../components/Skeleton';
 import { StackScreen } from '../../../components/StackScreen';
 import { usePermission } from '../../../hooks/usePermission';
@@ -12,16 +12,17 @@ import { type CalendarCandidate, createCalendarDraft } from '../calendarCandidat
 import { CalendarEventPicker } from '../components/CalendarEventPicker';
 import { CalendarImportMessage } from '../components/CalendarImportMessage';
 import { DraftReview } from '../components/DraftReview';
+import { ManualTripButton } from '../components/ManualTripButton';
 import { shortenLocation } from '../eventLocations';
 
 export function ImportCalendarScreen(): ReactNode {
-  const { t } = useTranslation(['calendarImport', 'common']);
-  const { calendarReader, system } = useServices();
+  const { t } = useTranslation('calendarImport');
+  const { calendarReader } = useServices();
   const { status, requestPermission } = usePermission('calendar', calendarReader);
-  const [chosenCandidates, setChosenCandidates] = useState<CalendarCandidate[]>([]);
+  const [selectedCandidates, setSelectedCandidates] = useState<CalendarCandidate[]>([]);
 
   function renderOrigin(index: number): ReactNode {
-    const candidate = chosenCandidates[index];
+    const candidate = selectedCandidates[index];
     if (!candidate) return null;
     const message = t(candidate.city ? 'origin' : 'originWithoutCity', {
       location: shortenLocation(candidate.location),
@@ -29,8 +30,8 @@ export function ImportCalendarScreen(): ReactNode {
     return <Notice tone="info" icon="calendar-outline" message={message} />;
   }
 
-  if (chosenCandidates.length > 0) {
-    return <DraftReview drafts={chosenCandidates.map(createCalendarDraft)} renderHeader={renderOrigin} />;
+  if (selectedCandidates.length > 0) {
+    return <DraftReview drafts={selectedCandidates.map(createCalendarDraft)} renderHeader={renderOrigin} />;
   }
   switch (status) {
     case undefined:
@@ -51,21 +52,16 @@ export function ImportCalendarScreen(): ReactNode {
       );
     case 'denied':
       return (
-        <CalendarImportMessage
-          icon="lock-closed"
-          tone="neutral"
+        <PermissionDeniedScreen
+          screenTitle={t('title')}
           title={t('denied.title')}
           message={t('denied.message')}
         >
-          <Button
-            icon="settings-outline"
-            label={t('common:openSettings')}
-            onPress={() => system.openSettings().catch(showError)}
-          />
-        </CalendarImportMessage>
+          <ManualTripButton variant="text" />
+        </PermissionDeniedScreen>
       );
     case 'granted':
     case 'limited':
-      return <CalendarEventPicker onSubmit={setChosenCandidates} />;
+      return <CalendarEventPicker onSubmit={setSelectedCandidates} />;
   }
 }

@@ -59,7 +59,7 @@ describe('states', () => {
     expect(await screen.findByText('Where to?')).toBeOnTheScreen();
   });
 
-  it('says that nothing is coming up when all trips are past', async () => {
+  it('shows the empty state when all trips are past', async () => {
     await renderMap({
       ownTrips: [buildOwnTrip({ startDate: getFutureDate(-9), endDate: getFutureDate(-1) })],
     });
@@ -139,7 +139,7 @@ describe('filters', () => {
 });
 
 describe('widening', () => {
-  it('says so when the default 90 days hold no trips', async () => {
+  it('shows a notice when the default 90 days hold no trips', async () => {
     await renderMap({ friendTrips: [laterTrip] });
 
     expect(await findButton('Dates: Next 12 months')).toBeOnTheScreen();
@@ -163,7 +163,7 @@ describe('widening', () => {
     expect(await findButton('Sydney · 1 trip')).toBeOnTheScreen();
   });
 
-  it("yields to the user's next choice", async () => {
+  it("is overridden by the user's next selection", async () => {
     requestMapFocus({ kind: 'allUpcoming' });
     await renderMap({ friendTrips: [laterTrip] });
 
@@ -249,7 +249,7 @@ describe('banner', () => {
     expect(await screen.findByText('Leo is coming to London')).toBeOnTheScreen();
   });
 
-  it('says that a visitor has arrived', async () => {
+  it('describes a visit in progress', async () => {
     await renderMap({ visits: [{ ...visit, startDate: getFutureDate(0) }] });
 
     expect(await screen.findByText('Leo is in London')).toBeOnTheScreen();

@@ -37,7 +37,7 @@ describe('fitCamera', () => {
   it.each([
     { cities: [SYDNEY, PARIS, LISBON], expected: [SYDNEY] },
     { cities: [PARIS, SYDNEY, LISBON], expected: [PARIS, LISBON] },
-  ])('favours $cities.0.name, the first city, when not all fit', ({ cities, expected }) => {
+  ])('prioritizes $cities.0.name, the first city, when not all fit', ({ cities, expected }) => {
     expect(listUncoveredCities(cities)).toEqual(expected);
   });
 });

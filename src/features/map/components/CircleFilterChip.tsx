@@ -17,13 +17,13 @@ interface CircleFilterChipProps {
 }
 
 export function CircleFilterChip({ circle, onSelect }: CircleFilterChipProps): ReactNode {
-  const { t } = useTranslation('map', { keyPrefix: 'circles' });
+  const { t } = useTranslation(['map', 'friends']);
   const isNarrow = useIsNarrowScreen();
   const { data: circles = [] } = useCircles();
   const sheet = useDisclosure();
   if (circles.length === 0) return null;
 
-  const label = circle?.name ?? t('everyone');
+  const label = circle?.name ?? t('circles.everyone');
 
   function selectCircle(circleId: string | null): void {
     sheet.close();
@@ -36,15 +36,20 @@ export function CircleFilterChip({ circle, onSelect }: CircleFilterChipProps): R
         isActive={circle !== undefined}
         icon={isNarrow ? 'people-outline' : undefined}
         label={isNarrow ? undefined : label}
-        accessibilityLabel={t('chip', { value: label })}
+        accessibilityLabel={t('circles.chip', { value: label })}
         onPress={sheet.open}
       />
-      <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={t('title')} subtitle={t('subtitle')}>
-        <View role="radiogroup" aria-label={t('title')}>
+      <Sheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={t('circles.title')}
+        subtitle={t('circles.subtitle')}
+      >
+        <View role="radiogroup" aria-label={t('circles.title')}>
           <OptionRow
             role="radio"
             leading={<IconTile icon="people" />}
-            title={t('everyone')}
+            title={t('circles.everyone')}
             isSelected={circle === undefined}
             onPress={() => selectCircle(null)}
           />
@@ -54,7 +59,7 @@ export function CircleFilterChip({ circle, onSelect }: CircleFilterChipProps): R
               role="radio"
               leading={<IconTile icon="people-circle" tone="violet" />}
               title={name}
-              subtitle={t('memberCount', { count: memberIds.length })}
+              subtitle={t('friends:friendCount', { count: memberIds.length })}
               isSelected={circle?.id === id}
               onPress={() => selectCircle(id)}
             />

@@ -19,7 +19,7 @@ interface MapStatusCardProps {
   filters: MapFilters;
 }
 
-/** Replaces the carousel while there is no trip to show, and says why. */
+/** Replaces the carousel while there is no trip to show, and gives the reason. */
 export function MapStatusCard(props: MapStatusCardProps): ReactNode {
   const styles = useStyles();
   return (

@@ -34,7 +34,7 @@ function createMarker(pin: Pin): MapMarker {
     content: <MapPin {...props} />,
     accessibilityLabel: joinDetails(
       formatPinTitle(name, props.extraCount),
-      t('tripCount', { count: groups.reduce((sum, group) => sum + group.trips.length, 0) }),
+      i18n.t('tripCount', { count: groups.reduce((sum, group) => sum + group.trips.length, 0) }),
       groups.some(hasOverlap) && t('pin.overlap'),
     ),
   };

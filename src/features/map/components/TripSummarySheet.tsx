@@ -31,10 +31,10 @@ export function TripSummarySheet({
   overlapIndex,
   ...sheetProps
 }: TripSummarySheetProps): ReactNode {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'common']);
   const trips = groups.flatMap((group) => group.trips).sort(compareStartDates);
   const otherCityCount = groups.filter((group) => group.city.id !== city.id).length;
-  const summary = t(`summary.${dateFilter.kind}`, { trips: t('tripCount', { count: trips.length }) });
+  const summary = t(`summary.${dateFilter.kind}`, { trips: t('common:tripCount', { count: trips.length }) });
   const [overlap] = groups.flatMap((group) => group.overlaps);
   const visit = trips.find((trip) => overlapIndex.visitTripIds.has(trip.id));
 

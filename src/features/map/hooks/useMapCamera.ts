@@ -6,7 +6,7 @@ import { centerCamera, CITY_ZOOM, fitCamera, isSameCamera, type MapFrame } from 
 import { type CityGroup } from '../cityGroups';
 
 const EMPTY_MAP_ZOOM = 3.4;
-const DEFAULT_CENTER = { lat: 48, lng: 10 };
+const EMPTY_MAP_CENTER = { lat: 48, lng: 10 };
 
 interface MapCameraControls {
   camera: MapCamera;
@@ -20,7 +20,8 @@ export function useMapCamera(groups: CityGroup[], frame: MapFrame, resetKey: str
   const homeCity = useProfile().data?.homeCity;
   const fittedCamera = useMemo(
     () =>
-      fitCamera(groups, frame, CITY_ZOOM) ?? centerCamera(homeCity ?? DEFAULT_CENTER, EMPTY_MAP_ZOOM, frame),
+      fitCamera(groups, frame, CITY_ZOOM) ??
+      centerCamera(homeCity ?? EMPTY_MAP_CENTER, EMPTY_MAP_ZOOM, frame),
     [groups, frame, homeCity],
   );
   const [override, setOverride] = useState<{ camera: MapCamera; resetKey: string } | null>(null);

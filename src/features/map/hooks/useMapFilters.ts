@@ -4,7 +4,7 @@ import { type Circle } from '../../../api/types';
 import { useToday } from '../../../hooks/useToday';
 import { type MapFocusRequest, useMapFocusStore } from '../../../stores/mapFocusStore';
 import { type DateRange, hasSharedDate } from '../../../utils/dates';
-import { useCircles } from '../../friends/hooks/useCircles';
+import { useCircle } from '../../friends/hooks/useCircles';
 import { isOwnTrip, type Trip } from '../../trips/localTrips';
 import {
   type DateFilter,
@@ -76,7 +76,7 @@ function filterByDates(sortedTrips: Trip[], selection: Selection, today: string)
 export function useMapFilters(sortedTrips: Trip[]): MapFilters {
   const today = useToday();
   const [selection, setSelection] = useState(INITIAL_SELECTION);
-  const circle = useCircles().data?.find(({ id }) => id === selection.circleId);
+  const circle = useCircle(selection.circleId);
 
   const request = useMapFocusStore((state) => state.request);
   const [newestRequest] = selection.focusRequests;

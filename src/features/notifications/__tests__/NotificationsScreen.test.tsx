@@ -45,7 +45,7 @@ it('marks only the unread notifications as read', async () => {
   );
 });
 
-it('keeps a row highlighted after the bell has cleared', async () => {
+it('keeps a row highlighted after it is marked as read', async () => {
   await renderApp({ api: createApi([overlap]) });
 
   await pressButton('Notifications, 1 unread');

@@ -6,8 +6,7 @@ import { Button } from '../../../components/Button';
 import { Group } from '../../../components/Group';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
-import { showError } from '../../../components/messages';
-import { useServices } from '../../../services/DeviceServices';
+import { useOpenSettings } from '../../../hooks/useOpenSettings';
 import { usePromptDismissal } from '../hooks/usePromptDismissal';
 import { usePushPermission } from '../hooks/usePushPermission';
 
@@ -42,7 +41,7 @@ function PermissionCard(): ReactNode {
 
 function PermissionRow(): ReactNode {
   const { t } = useTranslation('notifications', { keyPrefix: 'permission' });
-  const { system } = useServices();
+  const openSettings = useOpenSettings();
   const { status, requestPermission } = usePushPermission();
   if (status !== 'undetermined' && status !== 'denied') return null;
   return (
@@ -52,7 +51,7 @@ function PermissionRow(): ReactNode {
           leading={<IconTile icon="notifications-off" tone="neutral" />}
           title={t('denied')}
           subtitle={t('deniedHint')}
-          onPress={() => system.openSettings().catch(showError)}
+          onPress={openSettings}
         />
       ) : (
         <ListRow

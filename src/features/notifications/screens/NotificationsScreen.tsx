@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { ErrorState } from '../../../components/ErrorState';
 import { GroupItem } from '../../../components/Group';
+import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
 import { Skeleton } from '../../../components/Skeleton';
 import { StackScreen } from '../../../components/StackScreen';
 import { StatusMessage } from '../../../components/StatusMessage';
@@ -26,9 +26,12 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
 
   if (!notifications) {
     return (
-      <StackScreen title={t('title')} isCentered={error !== null}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape="row" count={5} />}
-      </StackScreen>
+      <PlaceholderScreen
+        title={t('title')}
+        skeleton={<Skeleton shape="row" count={5} />}
+        error={error}
+        onRetry={refetch}
+      />
     );
   }
 

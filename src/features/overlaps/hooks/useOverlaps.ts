@@ -6,7 +6,7 @@ import { type Overlap, type OwnTrip } from '../../../api/types';
 import { useToday } from '../../../hooks/useToday';
 import { offlineQueries } from '../../../sync/offlineQueries';
 import { useOwnTrips } from '../../trips/hooks/useTrips';
-import { buildOverlapIndex, type OverlapIndex } from '../overlapIndex';
+import { buildOverlapIndex, isWithinTrip, type OverlapIndex } from '../overlapIndex';
 
 /** Returns the current and upcoming overlaps and home-city visits. Call it once per screen, not per row. */
 export function useOverlaps(): OverlapIndex {
@@ -29,7 +29,10 @@ export function usePastOverlaps(trip: OwnTrip): Overlap[] {
     enabled: trip.startDate < today,
   });
   return useMemo(
-    () => (data ?? []).filter((overlap) => overlap.tripId === trip.id && overlap.toDate < today),
-    [data, today, trip.id],
+    () =>
+      (data ?? []).filter(
+        (overlap) => overlap.tripId === trip.id && overlap.toDate < today && isWithinTrip(overlap, trip),
+      ),
+    [data, today, trip],
   );
 }

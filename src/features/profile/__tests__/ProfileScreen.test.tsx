@@ -18,7 +18,7 @@ it('shows the travel totals', async () => {
   expect(await screen.findByLabelText('Days away: 4')).toBeVisible();
 });
 
-it('changes a switch before the server answers', async () => {
+it('changes a switch before the server responds', async () => {
   const { api } = await openProfile();
   let sendResponse;
   api.setHandler('PATCH /me', () => new Promise((resolve) => (sendResponse = resolve)));

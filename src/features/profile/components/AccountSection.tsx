@@ -20,7 +20,7 @@ export function AccountSection(): ReactNode {
   return (
     <Section title={t('account.title')}>
       <Group>
-        <ActionRow
+        <AccountActionRow
           action={exportData}
           leading={<IconTile icon="download-outline" />}
           title={t('export.title')}
@@ -33,12 +33,12 @@ export function AccountSection(): ReactNode {
         />
       </Group>
       <Group>
-        <ActionRow
+        <AccountActionRow
           action={signOut}
           leading={<IconTile icon="log-out-outline" tone="neutral" />}
           title={t('signOut.action')}
         />
-        <ActionRow
+        <AccountActionRow
           action={deleteAccount}
           leading={<IconTile icon="trash-outline" tone="error" />}
           title={t('deleteAccount.action')}
@@ -49,7 +49,7 @@ export function AccountSection(): ReactNode {
   );
 }
 
-function ActionRow({ action, ...rowProps }: ListRowProps & { action: AccountAction }): ReactNode {
+function AccountActionRow({ action, ...rowProps }: ListRowProps & { action: AccountAction }): ReactNode {
   const { colors } = useAppTheme();
   // An action is also pending while it waits for its confirmation dialog.
   const isDialogOpen = useDialogStore((state) => state.dialog !== null);

@@ -9,7 +9,7 @@ export function useUpdateProfile(): UseMutationResult<Profile, unknown, Schemas[
   const queryClient = useQueryClient();
   return useMutation({
     mutationKey: PROFILE_KEY,
-    // Mutations in one scope run in order, so the last press of a switch wins.
+    // Mutations in one scope run in order, so the last press of a switch is applied last.
     scope: { id: 'profile' },
     mutationFn: (changes) => unwrapResponse(api.PATCH('/me', { body: changes })),
     async onSuccess(profile) {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { confirmAction } from '../../../components/dialogs';
-import { ErrorState } from '../../../components/ErrorState';
 import { Group } from '../../../components/Group';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { showSuccess } from '../../../components/messages';
+import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
 import { Skeleton } from '../../../components/Skeleton';
 import { StackScreen } from '../../../components/StackScreen';
 import { StatusMessage } from '../../../components/StatusMessage';
@@ -32,9 +32,12 @@ export function CalendarSubscriptionScreen(): ReactNode {
 
   if (!feed) {
     return (
-      <StackScreen title={t('screenTitle')} isCentered={error !== null}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape="card" />}
-      </StackScreen>
+      <PlaceholderScreen
+        title={t('screenTitle')}
+        skeleton={<Skeleton shape="card" />}
+        error={error}
+        onRetry={refetch}
+      />
     );
   }
 

@@ -2,13 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { useMapFocusStore } from '../../../stores/mapFocusStore';
 import { buildOwnTrip, USER_ID } from '../../../testing/builders';
 import { createErrorResponse, FakeApi } from '../../../testing/FakeApi';
 import { FakeWebSocket } from '../../../testing/FakeWebSocket';
 import { enterText, pressButton, renderApp } from '../../../testing/renderApp';
 
 const UPDATE_ROUTE = 'PATCH /trips/{trip_id}';
-const REFUSED_TEXT = "1 change couldn't be saved";
+const REJECTION_TEXT = "1 change couldn't be saved";
 
 async function openTrip() {
   const trip = buildOwnTrip();
@@ -23,11 +24,11 @@ async function renameTrip() {
   await pressButton('Save trip');
 }
 
-async function openRefusedEdit(status: number, code: string) {
+async function openRejectedEdit(status: number, code: string) {
   const api = await openTrip();
   api.setNextHandler(UPDATE_ROUTE, () => createErrorResponse(status, code));
   await renameTrip();
-  await pressButton(REFUSED_TEXT);
+  await pressButton(REJECTION_TEXT);
   return api;
 }
 
@@ -66,7 +67,7 @@ it('offers sign-in after the session has expired', async () => {
   expect(await screen.findByLabelText('E-mail address')).toBeVisible();
 });
 
-it('says so when Sync now fails', async () => {
+it('shows a notice when Sync now fails', async () => {
   const api = await openTrip();
   api.isReachable = false;
   await renameTrip();
@@ -77,33 +78,47 @@ it('says so when Sync now fails', async () => {
   expect(await screen.findByText("We couldn't sync just now. We'll keep trying.")).toBeOnTheScreen();
 });
 
-it('retries a refused edit', async () => {
-  const api = await openRefusedEdit(422, 'end_before_start');
+it('retries a rejected edit', async () => {
+  const api = await openRejectedEdit(422, 'end_before_start');
 
   await pressButton('Retry: Edited');
 
   await waitFor(() => expect(api.data.ownTrips).toMatchObject([{ title: 'Edited' }]));
 });
 
-it('opens a refused edit in the form with its input', async () => {
-  await openRefusedEdit(422, 'end_before_start');
+it('opens a rejected edit in the form with its input', async () => {
+  await openRejectedEdit(422, 'end_before_start');
 
   await pressButton('Fix: Edited');
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Edited');
 });
 
-it('discards a refused edit after a confirmation', async () => {
-  await openRefusedEdit(422, 'end_before_start');
+it('requests the map focus for a corrected trip', async () => {
+  const api = await openRejectedEdit(422, 'end_before_start');
+  await pressButton('Fix: Edited');
+  const listener = jest.fn();
+  const unsubscribe = useMapFocusStore.subscribe(({ request }) => listener(request));
+
+  await pressButton('Save trip');
+
+  await waitFor(() =>
+    expect(listener).toHaveBeenCalledWith({ kind: 'trip', tripId: api.data.ownTrips[0].id }),
+  );
+  unsubscribe();
+});
+
+it('discards a rejected edit after a confirmation', async () => {
+  await openRejectedEdit(422, 'end_before_start');
 
   await pressButton('Discard: Edited');
   await userEvent.press(await screen.findByLabelText('Discard'));
 
-  await waitFor(() => expect(screen.queryByText(REFUSED_TEXT, { includeHiddenElements: true })).toBeNull());
+  await waitFor(() => expect(screen.queryByText(REJECTION_TEXT, { includeHiddenElements: true })).toBeNull());
 });
 
 it('offers only Dismiss for a dropped edit', async () => {
-  await openRefusedEdit(404, 'trip_not_found');
+  await openRejectedEdit(404, 'trip_not_found');
 
   expect(await screen.findByLabelText(/: Edited$/)).toHaveTextContent('Dismiss');
 });
@@ -112,7 +127,7 @@ it('lists a queue entry that cannot be read', async () => {
   await AsyncStorage.setItem(`account/${USER_ID}/queue/1`, 'corrupt');
   await openTrip();
 
-  await pressButton(REFUSED_TEXT);
+  await pressButton(REJECTION_TEXT);
 
   expect(await screen.findByText("1 change can't be opened")).toBeOnTheScreen();
 });

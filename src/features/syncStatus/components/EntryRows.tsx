@@ -13,6 +13,7 @@ import { type Mutation, type QueueEntry } from '../../../sync/mutations';
 import { isDeletion } from '../../../sync/queueRules';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { radii } from '../../../theme/metrics';
+import { joinDetails } from '../../../utils/text';
 import { type EntryActions } from '../hooks/useEntryActions';
 
 const KIND_ICONS: Record<Mutation['kind'], IconName> = {
@@ -29,14 +30,14 @@ interface EntryProps {
   actions: EntryActions;
 }
 
-export function WaitingEntryRow({ entry, actions, detail }: EntryProps & { detail?: string }): ReactNode {
+export function PendingEntryRow({ entry, actions, detail }: EntryProps & { detail?: string }): ReactNode {
   const { t } = useTranslation('sync');
   const { label, mutation } = entry;
   const kindText = t(`kind.${mutation.kind}`);
   return (
     <ListRow
       title={label}
-      subtitle={detail ? `${kindText} · ${detail}` : kindText}
+      subtitle={joinDetails(kindText, detail)}
       leading={<IconTile icon={KIND_ICONS[mutation.kind]} />}
       trailing={
         <IconButton
@@ -49,7 +50,7 @@ export function WaitingEntryRow({ entry, actions, detail }: EntryProps & { detai
   );
 }
 
-export function RefusedEntryCard({ entry, actions }: EntryProps): ReactNode {
+export function RejectedEntryCard({ entry, actions }: EntryProps): ReactNode {
   const { t } = useTranslation('sync');
   const styles = useStyles();
   const { label, mutation, rejectionCode = 'unknown', isDropped } = entry;
@@ -85,7 +86,7 @@ export function RefusedEntryCard({ entry, actions }: EntryProps): ReactNode {
         <View style={styles.buttons}>{renderButton('dismiss', 'neutral', actions.discardEntry)}</View>
       ) : (
         <View style={styles.buttons}>
-          {!isDeletion(mutation) && renderButton('fix', 'primary', actions.fixEntry)}
+          {!isDeletion(mutation) && renderButton('fix', 'primary', actions.openCorrectionForm)}
           {renderButton('retry', 'tonal', actions.retryEntry)}
           {renderButton('discard', 'neutral', actions.discardEntry)}
         </View>

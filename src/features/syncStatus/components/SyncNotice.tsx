@@ -40,7 +40,7 @@ function StatusNotice({ status, onOpenSheet }: { status: SyncStatus; onOpenSheet
 
   function getPressHandler(): (() => void) | undefined {
     if (status.isExpired) return () => navigation.navigate('SignIn');
-    return status.waitingCount + status.refusedCount > 0 ? onOpenSheet : undefined;
+    return status.pendingCount + status.rejectedCount > 0 ? onOpenSheet : undefined;
   }
 
   return <Notice {...describeSyncStatus(status, nowMs)} onPress={getPressHandler()} />;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { RefusedEntryCard, UnreadableEntriesCard, WaitingEntryRow } from './EntryRows';
+import { RejectedEntryCard, UnreadableEntriesCard, PendingEntryRow } from './EntryRows';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
@@ -17,7 +17,7 @@ import { type EntryActions, useEntryActions } from '../hooks/useEntryActions';
 /** A calendar import can queue hundreds of entries, and the sheet's content is not virtualized. */
 const PAGE_SIZE = 20;
 
-/** Lists the refused and the waiting queue entries, and closes when none is left. */
+/** Lists the rejected and the pending queue entries, and closes when none is left. */
 export function SyncSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }): ReactNode {
   const { t } = useTranslation('sync');
   const { queue } = useAccount();
@@ -46,8 +46,8 @@ function EntryList({ queue, actions }: { queue: MutationQueue; actions: EntryAct
   const { t } = useTranslation('sync');
   const { entries, pendingMutations, unreadableNames, upload } = useStore(queue.store);
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
-  const refusedEntries = entries.filter((entry) => entry.rejectionCode);
-  const waitingEntries = entries.filter((entry) => !entry.rejectionCode);
+  const rejectedEntries = entries.filter((entry) => entry.rejectionCode);
+  const pendingEntries = entries.filter((entry) => !entry.rejectionCode);
 
   function describeProgress({ id, mutation }: QueueEntry): string | undefined {
     if (upload?.entryId === id) return t('sheet.uploading', { percent: Math.round(upload.fraction * 100) });
@@ -56,10 +56,10 @@ function EntryList({ queue, actions }: { queue: MutationQueue; actions: EntryAct
 
   return (
     <>
-      {refusedEntries.length + unreadableNames.length > 0 && (
-        <Section title={t('sheet.refused')}>
-          {refusedEntries.slice(0, rowLimit).map((entry) => (
-            <RefusedEntryCard key={entry.id} entry={entry} actions={actions} />
+      {rejectedEntries.length + unreadableNames.length > 0 && (
+        <Section title={t('sheet.rejected')}>
+          {rejectedEntries.slice(0, rowLimit).map((entry) => (
+            <RejectedEntryCard key={entry.id} entry={entry} actions={actions} />
           ))}
           {unreadableNames.length > 0 && (
             <UnreadableEntriesCard
@@ -69,11 +69,11 @@ function EntryList({ queue, actions }: { queue: MutationQueue; actions: EntryAct
           )}
         </Section>
       )}
-      {waitingEntries.length > 0 && (
-        <Section title={t('sheet.waiting')} badge={{ label: String(waitingEntries.length) }}>
+      {pendingEntries.length > 0 && (
+        <Section title={t('sheet.pending')} badge={{ label: String(pendingEntries.length) }}>
           <View>
-            {waitingEntries.slice(0, rowLimit).map((entry) => (
-              <WaitingEntryRow
+            {pendingEntries.slice(0, rowLimit).map((entry) => (
+              <PendingEntryRow
                 key={entry.id}
                 entry={entry}
                 actions={actions}
@@ -83,7 +83,7 @@ function EntryList({ queue, actions }: { queue: MutationQueue; actions: EntryAct
           </View>
         </Section>
       )}
-      {Math.max(refusedEntries.length, waitingEntries.length) > rowLimit && (
+      {Math.max(rejectedEntries.length, pendingEntries.length) > rowLimit && (
         <Button
           variant="text"
           isCompact

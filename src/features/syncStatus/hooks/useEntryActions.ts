@@ -8,9 +8,9 @@ import { type QueueEntry } from '../../../sync/mutations';
 import { listDependentEntries } from '../../../sync/queueRules';
 
 export interface EntryActions {
-  fixEntry: (entry: QueueEntry) => void;
+  openCorrectionForm: (entry: QueueEntry) => void;
   retryEntry: (entry: QueueEntry) => void;
-  /** Asks first, unless the server has already dropped the entry. */
+  /** Requires a confirmation, unless the server has already dropped the entry. */
   discardEntry: (entry: QueueEntry) => void;
   discardUnreadableEntries: () => void;
 }
@@ -31,7 +31,7 @@ export function useEntryActions(): EntryActions {
   }
 
   return {
-    fixEntry({ id: entryId, mutation: { kind } }) {
+    openCorrectionForm({ id: entryId, mutation: { kind } }) {
       const isTrip = kind === 'createTrip' || kind === 'updateTrip';
       navigation.navigate(isTrip ? 'CorrectTrip' : 'CorrectDocument', { entryId });
     },

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { useDelayedFlag } from './useDelayedFlag';
 import { isTransientError } from '../../../api/ApiError';
+import { useDelayedFlag } from '../../../hooks/useDelayedFlag';
 import { useAuthStore } from '../../../stores/authStore';
 import { useAccount } from '../../../sync/AccountContext';
 import { getFriendTripsQuery } from '../../../sync/offlineQueries';
@@ -17,8 +17,8 @@ export interface SyncStatus {
   isExpired: boolean;
   /** When friends' trips were last fetched, or 0 if they never were. */
   updatedAt: number;
-  waitingCount: number;
-  refusedCount: number;
+  pendingCount: number;
+  rejectedCount: number;
 }
 
 function useConnection(): Pick<SyncStatus, 'connection' | 'updatedAt'> {
@@ -37,11 +37,11 @@ export function useSyncStatus(): SyncStatus | null {
   const isExpired = useAuthStore((state) => state.isExpired);
   const entries = useQueueEntries();
   const unreadableCount = useStore(useAccount().queue.store, (state) => state.unreadableNames.length);
-  const waitingCount = entries.filter((entry) => !entry.rejectionCode).length;
-  const refusedCount = entries.length - waitingCount + unreadableCount;
-  const hasProblem = connection !== 'online' || isExpired || refusedCount > 0;
+  const pendingCount = entries.filter((entry) => !entry.rejectionCode).length;
+  const rejectedCount = entries.length - pendingCount + unreadableCount;
+  const hasProblem = connection !== 'online' || isExpired || rejectedCount > 0;
   // Waiting entries that were once shown stay shown until the queue is empty, also after reconnecting.
-  const isQueueShown = useDelayedFlag(waitingCount > 0, hasProblem ? 0 : SLOW_REQUEST_MS);
+  const isQueueShown = useDelayedFlag(pendingCount > 0, hasProblem ? 0 : SLOW_REQUEST_MS);
   if (!hasProblem && !isQueueShown) return null;
-  return { connection, isExpired, updatedAt, waitingCount, refusedCount };
+  return { connection, isExpired, updatedAt, pendingCount, rejectedCount };
 }

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildFriendTrip, buildOverlap, buildOwnTrip, getFutureDate } from '../../../testing/builders';
 import { createErrorResponse, FakeApi } from '../../../testing/FakeApi';
-import { enterText, pressButton, renderApp } from '../../../testing/renderApp';
+import { chooseDateTime, enterText, pressButton, renderApp } from '../../../testing/renderApp';
 
 async function renderOwnTrip(fields = {}) {
   const trip = buildOwnTrip(fields);
@@ -55,7 +55,7 @@ it("offers no edit button on a friend's trip", async () => {
   expect(screen.queryByRole('button', { name: 'Edit trip' })).toBeNull();
 });
 
-it('reports a trip that answers 404 as unavailable', async () => {
+it('reports a trip that returns 404 as unavailable', async () => {
   await renderApp({ linkPath: 'trips/missing' });
 
   expect(await screen.findByText('Trip not available')).toBeVisible();
@@ -71,4 +71,21 @@ it('offers a retry when an uncached trip fails to load', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('Last summer')).toBeVisible();
+});
+
+it('omits a past overlap outside the dates of a pending edit', async () => {
+  const dates = { startDate: getFutureDate(-20), endDate: getFutureDate(-10) };
+  const trip = buildOwnTrip(dates);
+  const overlap = buildOverlap(trip, buildFriendTrip(dates), { fromDate: getFutureDate(-12) });
+  const api = new FakeApi({ ownTrips: [trip], overlaps: [overlap] });
+  await renderApp({ api, linkPath: `trips/${trip.id}` });
+  await screen.findByText('Ana Duarte');
+  api.isReachable = false;
+
+  await pressButton('Edit trip');
+  await chooseDateTime('End date', getFutureDate(-15));
+  await pressButton('Save trip');
+
+  await screen.findByText('6 day trip');
+  expect(screen.queryByText('Ana Duarte')).toBeNull();
 });

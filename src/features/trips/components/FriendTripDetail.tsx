@@ -47,7 +47,7 @@ export function FriendTripDetail({ trip }: { trip: SharedTrip }): ReactNode {
         <TripMap
           trip={trip}
           homeCity={homeCity}
-          companions={profile && overlaps.length > 0 ? [profile] : []}
+          overlappingPeople={profile && overlaps.length > 0 ? [profile] : []}
         />
       }
     >

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Group } from '../../../components/Group';
 import { Section } from '../../../components/Section';
 import { DocumentSection } from '../../documents/components/DocumentSection';
-import { useCircles } from '../../friends/hooks/useCircles';
+import { useCircle } from '../../friends/hooks/useCircles';
 import { PushPermissionPrompt } from '../../notifications/components/PushPermissionPrompt';
 import { FriendsThereSection } from '../../overlaps/components/FriendsThereSection';
 import { NearbySection } from '../../overlaps/components/NearbySection';
@@ -18,14 +18,14 @@ import { TripActions } from './TripActions';
 import { TripDetailLayout } from './TripDetailLayout';
 import { TripMap } from './TripMap';
 import { TripSummary } from './TripSummary';
-import { VISIBILITY_ICONS } from './VisibilityField';
+import { VISIBILITY_ICONS } from '../audience';
 
 export function OwnTripDetail({ trip }: { trip: LocalTrip }): ReactNode {
   const { t } = useTranslation('trips');
   const overlapIndex = useOverlaps();
   const pastOverlaps = usePastOverlaps(trip);
   const homeCity = useProfile().data?.homeCity;
-  const circleName = useCircles().data?.find(({ id }) => id === trip.circleId)?.name;
+  const circleName = useCircle(trip.circleId)?.name;
   const overlaps = useMemo(
     () => [...(overlapIndex.overlapsByTripId.get(trip.id) ?? []), ...pastOverlaps],
     [overlapIndex, pastOverlaps, trip.id],
@@ -43,7 +43,7 @@ export function OwnTripDetail({ trip }: { trip: LocalTrip }): ReactNode {
         <TripMap
           trip={trip}
           homeCity={homeCity}
-          companions={overlaps.map(({ friendTrip }) => getOwner(friendTrip))}
+          overlappingPeople={overlaps.map(({ friendTrip }) => getOwner(friendTrip))}
         />
       }
     >

@@ -23,7 +23,7 @@ import { getCountdownBadge, getStatusBadge } from '../tripBadges';
 interface TripCardProps {
   trip: Trip;
   overlapIndex: OverlapIndex;
-  /** What the surroundings already say, and the card therefore leaves out. */
+  /** The value that the parent already displays, which the card omits. */
   context?: 'month' | 'city';
   /** A raised, untinted card for use over the map. */
   isFloating?: boolean;

@@ -3,15 +3,15 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
+import { AudienceSummary } from './AudienceSummary';
+import { Button, type ButtonProps } from '../../../components/Button';
+import { CharacterCounter } from '../../../components/CharacterCounter';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { playConfirmationHaptic, showError } from '../../../components/messages';
 import { StackScreen } from '../../../components/StackScreen';
 import { TextField } from '../../../components/TextField';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { useToday } from '../../../hooks/useToday';
-import { countCharacters } from '../../../utils/text';
 import { CityField } from '../../cities/components/CityField';
 import { PresenceNotice } from '../../overlaps/components/PresenceNotice';
 import { useKnownCities } from '../hooks/useKnownCities';
@@ -24,6 +24,8 @@ import {
   type TripFormValues,
 } from '../tripForm';
 import { VisibilityField } from './VisibilityField';
+import { FieldError } from '../../../components/FieldFrame';
+import { getErrorCodeText } from '../../../i18n/getErrorText';
 
 interface TripFormProps {
   title: string;
@@ -33,8 +35,9 @@ interface TripFormProps {
   submitLabel?: string;
   /** Content above the fields. */
   header?: ReactNode;
-  /** Content below the submit button. */
-  footer?: ReactNode;
+  /** Repeats the audience or a validation failure in the footer, for a `header` that pushes fields out of view. */
+  hasFooterSummary?: boolean;
+  secondaryAction?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
 /** A whole screen: header, trip fields and the submit button. */
@@ -44,7 +47,8 @@ export function TripForm({
   onSubmit,
   submitLabel,
   header,
-  footer,
+  hasFooterSummary = false,
+  secondaryAction,
 }: TripFormProps): ReactNode {
   const { t } = useTranslation('trips', { keyPrefix: 'form' });
   const today = useToday();
@@ -62,18 +66,27 @@ export function TripForm({
     return form.submitCount > 0 || values[name] ? form.errors[name] : undefined;
   }
 
+  function renderFooterSummary(): ReactNode {
+    if (form.submitCount > 0 && !form.isValid)
+      return <FieldError error={getErrorCodeText('invalid_input')} />;
+    return <AudienceSummary visibility={values.visibility} circleId={values.circleId} />;
+  }
+
   return (
     <StackScreen
       variant="close"
       title={title}
       footer={
         <>
+          {hasFooterSummary && renderFooterSummary()}
           <Button
             label={submitLabel ?? t('save')}
             isLoading={form.isSubmitting}
             onPress={form.handleSubmit}
           />
-          {footer}
+          {secondaryAction && (
+            <Button variant="text" isCompact isDisabled={form.isSubmitting} {...secondaryAction} />
+          )}
         </>
       }
     >
@@ -108,11 +121,7 @@ export function TripForm({
         error={getFieldError('title')}
         onChangeText={form.handleChange('title')}
         enterKeyHint="done"
-        trailing={
-          <AppText variant="chip" weight="regular" color="textSecondary">
-            {countCharacters(values.title)}/{MAX_TITLE_LENGTH}
-          </AppText>
-        }
+        trailing={<CharacterCounter text={values.title} maxLength={MAX_TITLE_LENGTH} />}
       />
       <VisibilityField
         value={values}

@@ -17,23 +17,23 @@ interface TripMapProps {
   /** The start of the dotted route. */
   homeCity: City | null | undefined;
   /** The people who overlap with the trip's owner. */
-  companions: Person[];
+  overlappingPeople: Person[];
 }
 
-export function TripMap({ trip, homeCity, companions }: TripMapProps): ReactNode {
+export function TripMap({ trip, homeCity, overlappingPeople }: TripMapProps): ReactNode {
   const { MapView } = useServices();
   const { lat, lng, name } = trip.city;
   const camera = useMemo(() => {
     const { x, y } = projectCoordinates({ lat, lng });
     return { ...unprojectPoint({ x, y: y - PIN_OFFSET / getWorldSize(ZOOM) }), zoom: ZOOM };
   }, [lat, lng]);
-  const people = removeDuplicateIds([getOwner(trip), ...companions]);
+  const people = removeDuplicateIds([getOwner(trip), ...overlappingPeople]);
   const marker = {
     key: people.map((person) => person.id + person.displayName).join(),
     lat,
     lng,
     accessibilityLabel: name,
-    content: <MapPin people={people} hasOverlap={companions.length > 0} />,
+    content: <MapPin people={people} hasOverlap={overlappingPeople.length > 0} />,
   };
   return (
     <MapView

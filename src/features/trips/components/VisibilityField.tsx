@@ -2,26 +2,18 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type OwnTrip } from '../../../api/types';
 import { AppText } from '../../../components/AppText';
 import { FieldError } from '../../../components/FieldFrame';
-import { Icon, type IconName } from '../../../components/Icon';
+import { Icon } from '../../../components/Icon';
 import { Section } from '../../../components/Section';
 import { Touchable } from '../../../components/Touchable';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { radii } from '../../../theme/metrics';
 import { CirclePickerSheet } from '../../friends/components/CirclePickerSheet';
-import { useCircles } from '../../friends/hooks/useCircles';
+import { useCircle } from '../../friends/hooks/useCircles';
 import { useFriends } from '../../friends/hooks/useFriends';
-
-type Audience = Pick<OwnTrip, 'visibility' | 'circleId'>;
-
-export const VISIBILITY_ICONS: Record<Audience['visibility'], IconName> = {
-  everyone: 'people',
-  circle: 'people-circle',
-  private: 'lock-closed',
-};
+import { type Audience, VISIBILITY_ICONS } from '../audience';
 
 interface VisibilityFieldProps {
   value: Audience;
@@ -34,7 +26,7 @@ export function VisibilityField({ value, error, onChange }: VisibilityFieldProps
   const styles = useStyles();
   const circlePicker = useDisclosure();
   const friendCount = useFriends().data?.length ?? 0;
-  const circleName = useCircles().data?.find((circle) => circle.id === value.circleId)?.name;
+  const circleName = useCircle(value.circleId)?.name;
   const hints = {
     everyone: t('everyoneHint', { count: friendCount }),
     circle: circleName ?? t('circleHint'),

@@ -6,17 +6,17 @@ import { usePendingMutations } from '../../../sync/useQueueEntries';
 import { type Trip } from '../localTrips';
 import { useFriendTrips, useOwnTrips } from './useTrips';
 
-export type TripResult =
+type TripResult =
   | { status: 'found'; trip: Trip }
-  | { status: 'loading' | 'unavailable' }
-  | { status: 'error'; error: Error; refetch: () => void };
+  | { status: 'unavailable' }
+  | { status: 'notLoaded'; error: Error | null; refetch: () => void };
 
 /** Resolves to null for a deleted or hidden trip, which replaces an earlier response in the cache. */
 async function fetchTrip(tripId: string): Promise<Trip | null> {
   try {
     return await unwrapResponse(api.GET('/trips/{trip_id}', { params: { path: { trip_id: tripId } } }));
   } catch (error) {
-    // 422 answers a link whose tripId is not a UUID.
+    // The server returns 422 for a link whose tripId is not a UUID.
     if (hasStatus(error, 404) || hasStatus(error, 422)) return null;
     throw error;
   }
@@ -41,6 +41,5 @@ export function useTrip(tripId: string): TripResult {
   if (cachedTrip) return { status: 'found', trip: cachedTrip };
   if (isDeleted || query.data === null) return { status: 'unavailable' };
   if (query.data) return { status: 'found', trip: query.data };
-  if (query.error) return { status: 'error', error: query.error, refetch: () => void query.refetch() };
-  return { status: 'loading' };
+  return { status: 'notLoaded', error: query.error, refetch: () => void query.refetch() };
 }

@@ -4,6 +4,7 @@ import { type OwnTrip } from '../../../api/types';
 import { requestMapFocus } from '../../../stores/mapFocusStore';
 import { useAccount } from '../../../sync/AccountContext';
 import { useProfile } from '../../profile/hooks/useProfile';
+import { correctMutation, type RejectedDraft } from '../rejectedTrips';
 import { getTripChanges, type TripFields } from '../tripForm';
 
 /** Each function resolves once the mutation is stored on the device, online or not. */
@@ -12,6 +13,7 @@ interface TripMutations {
   /** `initialTrip` is the trip as it was when the form opened. */
   updateTrip: (initialTrip: OwnTrip, fields: TripFields) => Promise<void>;
   deleteTrip: (trip: OwnTrip) => Promise<void>;
+  correctDraft: (draft: RejectedDraft, fields: TripFields) => Promise<void>;
 }
 
 export function useTripMutations(): TripMutations {
@@ -43,5 +45,9 @@ export function useTripMutations(): TripMutations {
     },
 
     deleteTrip: (trip) => queue.enqueueMutation({ kind: 'deleteTrip', tripId: trip.id }, trip.title),
+    async correctDraft(draft, fields) {
+      await queue.correctEntry(draft.entry.id, correctMutation(draft, fields), fields.title);
+      requestMapFocus({ kind: 'trip', tripId: draft.trip.id });
+    },
   };
 }

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ScreenProps } from '../../../types/navigation';
+import { MissingTrip } from '../components/MissingTrip';
 import { TripForm } from '../components/TripForm';
-import { TripPlaceholder } from '../components/TripPlaceholder';
 import { useTripMutations } from '../hooks/useTripMutations';
 import { useOwnTrips } from '../hooks/useTrips';
 import { createFormValues } from '../tripForm';
@@ -15,7 +15,7 @@ export function EditTripScreen({ navigation, route }: ScreenProps<'EditTrip'>): 
   // Changes are measured against this snapshot, so an edit that arrives from another device is not undone.
   const [initialTrip] = useState(() => trips.find(({ id }) => id === route.params.tripId));
 
-  if (!initialTrip) return <TripPlaceholder result={{ status: 'unavailable' }} />;
+  if (!initialTrip) return <MissingTrip />;
   return (
     <TripForm
       title={t('form.editTitle')}

@@ -37,7 +37,7 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
-it('says when the forecast starts for an arrival beyond its range', async () => {
+it('shows the forecast notice for an arrival beyond its range', async () => {
   await renderWeather({ forecast: [], seasonal, isBeyondForecastRange: true });
 
   expect(await screen.findByText('Forecast available 10 days before')).toBeVisible();

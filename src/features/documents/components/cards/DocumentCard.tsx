@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CodeFact, FactTiles } from './CardFacts';
 import { CardFrame, CardHeader } from './CardFrame';
+import { CopyableValue, ValueTiles } from './CardValues';
 import { FlightCard } from './FlightCard';
 import { HotelMap } from './HotelMap';
 import { type City, type TripDocument } from '../../../../api/types';
@@ -44,8 +44,8 @@ function HotelCard({ document, city }: { document: DocumentOf<'hotel'>; city: Ci
     <CardFrame document={document}>
       <CardHeader document={document} subtitle={fields.address} />
       <HotelMap fields={fields} city={city} />
-      <FactTiles tone="violet" tiles={tiles} />
-      <CodeFact label={t('confirmation')} value={fields.confirmation} />
+      <ValueTiles tone="violet" tiles={tiles} />
+      <CopyableValue label={t('confirmation')} value={fields.confirmation} />
     </CardFrame>
   );
 }
@@ -59,8 +59,8 @@ function VisaCard({ document }: { document: DocumentOf<'visa'> }): ReactNode {
   return (
     <CardFrame document={document}>
       <CardHeader document={document} />
-      <FactTiles tone="success" tiles={tiles} />
-      <CodeFact label={t('visaNumber')} value={document.fields.number} />
+      <ValueTiles tone="success" tiles={tiles} />
+      <CopyableValue label={t('visaNumber')} value={document.fields.number} />
     </CardFrame>
   );
 }
@@ -74,7 +74,7 @@ function ReservationCard({ document }: { document: DocumentOf<'reservation'> }):
         document={document}
         subtitle={joinDetails(date && formatDay(date), time && formatTime(time))}
       />
-      <CodeFact label={t('confirmation')} value={confirmation} />
+      <CopyableValue label={t('confirmation')} value={confirmation} />
     </CardFrame>
   );
 }

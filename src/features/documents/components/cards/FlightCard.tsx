@@ -1,26 +1,23 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ArrivalWeather } from './ArrivalWeather';
-import { CodeFact, Fact } from './CardFacts';
 import { CARD_PADDING, CardFrame, CardHeader } from './CardFrame';
+import { CopyableValue, LabeledValue } from './CardValues';
 import { DashedLine } from './DashedLine';
 import { FlightNote } from './FlightNote';
 import { FlightRoute } from './FlightRoute';
+import { Perforation } from '../../../../components/Perforation';
 import { useToday } from '../../../../hooks/useToday';
-import { createStylesHook } from '../../../../theme/createStylesHook';
-import { radii } from '../../../../theme/metrics';
 import { formatDay, formatTime } from '../../../../utils/dateFormats';
+import { findCityByCode } from '../../../cities/findCityByCode';
 import { type DocumentOf } from '../../documentTypes';
-import { findCityByCode, getArrivalDate, isConnection, type Segment } from '../../flightSegments';
-
-const NOTCH_SIZE = 24;
+import { getArrivalDate, isConnection, type Segment } from '../../flightSegments';
 
 /** A boarding pass: each flight above a perforation, and the stub below the last one. */
 export function FlightCard({ document }: { document: DocumentOf<'flight'> }): ReactNode {
   const { t } = useTranslation('documents', { keyPrefix: 'card' });
-  const styles = useStyles();
   const { segments, confirmation } = document.fields;
   // With several flights, times on the stub would not say which flight they belong to.
   const onlySegment = segments.length === 1 ? segments[0] : undefined;
@@ -30,7 +27,7 @@ export function FlightCard({ document }: { document: DocumentOf<'flight'> }): Re
       {segments.length === 0 && (
         <>
           <CardHeader document={document} isOnSolid />
-          <Perforation />
+          <SegmentDivider />
         </>
       )}
       {segments.map((segment, index) => (
@@ -42,14 +39,14 @@ export function FlightCard({ document }: { document: DocumentOf<'flight'> }): Re
             )}
             <ArrivalNotes segment={segment} hasWeather={!isConnection(segment, segments[index + 1])} />
           </View>
-          <Perforation />
+          <SegmentDivider />
         </Fragment>
       ))}
       {[boardingTime, depTime, confirmation].some(Boolean) && (
         <View style={styles.stub}>
-          <Fact isOnSolid label={t('boarding')} value={boardingTime && formatTime(boardingTime)} />
-          <Fact isOnSolid label={t('departs')} value={depTime && formatTime(depTime)} />
-          <CodeFact isOnSolid label={t('confirmation')} value={confirmation} />
+          <LabeledValue isOnSolid label={t('boarding')} value={boardingTime && formatTime(boardingTime)} />
+          <LabeledValue isOnSolid label={t('departs')} value={depTime && formatTime(depTime)} />
+          <CopyableValue isOnSolid label={t('confirmation')} value={confirmation} />
         </View>
       )}
     </CardFrame>
@@ -72,31 +69,16 @@ function ArrivalNotes({ segment, hasWeather }: { segment: Segment; hasWeather: b
   );
 }
 
-function Perforation(): ReactNode {
-  const styles = useStyles();
+function SegmentDivider(): ReactNode {
   return (
-    <View style={styles.perforation}>
-      <View style={styles.notch} />
+    <Perforation cardPadding={CARD_PADDING} style={styles.perforation}>
       <DashedLine />
-      <View style={styles.notch} />
-    </View>
+    </Perforation>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   segment: { gap: 4, paddingBottom: 2 },
   stub: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
-  perforation: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: CARD_PADDING - NOTCH_SIZE / 2,
-    marginHorizontal: -CARD_PADDING - NOTCH_SIZE / 2,
-    marginVertical: -10,
-  },
-  notch: {
-    width: NOTCH_SIZE,
-    height: NOTCH_SIZE,
-    borderRadius: radii.round,
-    backgroundColor: colors.background,
-  },
-}));
+  perforation: { gap: 4, marginVertical: -10 },
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Icon, type IconName } from '../../../../components/Icon';
 
-/** A line of small print below a flight's route. */
+/** A caption below a flight's route. */
 export function FlightNote({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View style={styles.note}>

@@ -7,12 +7,12 @@ import { AppText } from '../../../../components/AppText';
 import { Badge } from '../../../../components/Badge';
 import { Icon } from '../../../../components/Icon';
 import { formatDay, formatTime } from '../../../../utils/dateFormats';
-import { joinDetails } from '../../../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../../../utils/text';
 import { findAirlineName } from '../../../bookings';
-import { findCityByCode, formatFlightNumber, type Segment } from '../../flightSegments';
+import { findCityByCode } from '../../../cities/findCityByCode';
+import { formatFlightNumber, type Segment } from '../../flightSegments';
 
 const AIRPORT_CODE_LENGTH = 3;
-const NO_BREAK_SPACE = '\u00a0';
 
 interface Endpoint {
   airport: string | null;
@@ -43,7 +43,7 @@ export function FlightRoute({ segment }: { segment: Segment }): ReactNode {
     <View style={styles.route}>
       <View style={styles.heading}>
         <AppText variant="label" color="onSolidSecondary" style={styles.airline}>
-          {joinDetails(airlineName, depDate && formatDay(depDate).replaceAll(' ', NO_BREAK_SPACE))}
+          {joinDetails(airlineName, depDate && preventLineBreaks(formatDay(depDate)))}
         </AppText>
         {flightNo ? <Badge tone="onSolid" label={formatFlightNumber(flightNo)} /> : null}
       </View>

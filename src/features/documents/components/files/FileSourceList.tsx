@@ -9,12 +9,13 @@ import { type IconName } from '../../../../components/Icon';
 import { IconTile } from '../../../../components/IconTile';
 import { ListRow } from '../../../../components/ListRow';
 import { showError } from '../../../../components/messages';
+import { useOpenSettings } from '../../../../hooks/useOpenSettings';
 import { getErrorText } from '../../../../i18n/getErrorText';
 import { useServices } from '../../../../services/DeviceServices';
 import { type FileSource } from '../../../../services/filePicker';
 import { type LocalFile } from '../../../../services/fileStore';
 import { useAppTheme } from '../../../../theme/theme';
-import { CodedError } from '../../../../utils/CodedError';
+import { hasErrorCode } from '../../../../utils/CodedError';
 import { validateFile } from '../../documentFiles';
 
 const SOURCE_ICONS: Record<FileSource, IconName> = {
@@ -37,21 +38,22 @@ export function FileSourceList({
   children,
 }: FileSourceListProps): ReactNode {
   const { t } = useTranslation(['documents', 'common']);
-  const { filePicker, system } = useServices();
+  const { filePicker } = useServices();
+  const openSettings = useOpenSettings();
   const { colors } = useAppTheme();
 
   async function reportError(error: unknown): Promise<void> {
-    if (!(error instanceof CodedError) || error.code !== 'camera_permission_denied') return showError(error);
+    if (!hasErrorCode(error, 'camera_permission_denied')) return showError(error);
     const shouldOpenSettings = await chooseAction({
       icon: 'camera',
       title: t('sources.cameraDenied'),
       message: getErrorText(error),
       choices: [{ label: t('common:openSettings'), variant: 'primary', value: true }],
     });
-    if (shouldOpenSettings) await system.openSettings().catch(showError);
+    if (shouldOpenSettings) openSettings();
   }
 
-  const picking = useMutation({
+  const fileSelection = useMutation({
     async mutationFn(source: FileSource) {
       const file = await filePicker.pickFile(source);
       if (!file) return;
@@ -60,7 +62,7 @@ export function FileSourceList({
     },
     onError: (error) => void reportError(error),
   });
-  const openSource = picking.isPending ? picking.variables : null;
+  const pendingSource = fileSelection.isPending ? fileSelection.variables : null;
 
   return (
     <Group>
@@ -70,9 +72,11 @@ export function FileSourceList({
           leading={<IconTile icon={SOURCE_ICONS[source]} />}
           title={t(`sources.${source}`)}
           subtitle={t(`sources.${source}Hint`)}
-          trailing={source === openSource ? <ActivityIndicator aria-hidden color={colors.link} /> : undefined}
-          disabled={picking.isPending}
-          onPress={() => picking.mutate(source)}
+          trailing={
+            source === pendingSource ? <ActivityIndicator aria-hidden color={colors.link} /> : undefined
+          }
+          disabled={fileSelection.isPending}
+          onPress={() => fileSelection.mutate(source)}
         />
       ))}
       {children}

@@ -14,7 +14,7 @@ export function FileViewer({ file }: { file: ViewableFile }): ReactNode {
   const { t } = useTranslation('documents', { keyPrefix: 'viewer' });
   const { PdfViewer, system } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
-  const markFailed = useCallback(() => setHasFailed(true), []);
+  const markViewerFailed = useCallback(() => setHasFailed(true), []);
 
   if (hasFailed) {
     return (
@@ -30,7 +30,7 @@ export function FileViewer({ file }: { file: ViewableFile }): ReactNode {
     );
   }
   const Viewer = getFileKind(file) === 'pdf' ? PdfViewer : ZoomableImage;
-  return <Viewer uri={file.uri} onError={markFailed} />;
+  return <Viewer uri={file.uri} onError={markViewerFailed} />;
 }
 
 const styles = StyleSheet.create({ failure: { flex: 1, justifyContent: 'center', paddingBottom: 68 } });

@@ -11,7 +11,7 @@ import { playConfirmationHaptic, showError } from '../../../../components/messag
 import { StackScreen } from '../../../../components/StackScreen';
 import { useDiscardPrompt } from '../../../../hooks/useDiscardPrompt';
 import { getErrorCodeText } from '../../../../i18n/getErrorText';
-import { TripPlaceholder } from '../../../trips/components/TripPlaceholder';
+import { MissingTrip } from '../../../trips/components/MissingTrip';
 import { useOwnTrips } from '../../../trips/hooks/useTrips';
 import { createDocumentContent, createFormValues, FIELD_SCHEMAS } from '../../documentFields';
 import { type DocumentContent } from '../../documentTypes';
@@ -70,7 +70,7 @@ export function DocumentForm({
     setIsRemoving(false);
   }
 
-  if (!trip) return <TripPlaceholder result={{ status: 'unavailable' }} />;
+  if (!trip) return <MissingTrip />;
   const footer = (
     <>
       {/* The invalid field may have scrolled out of view. */}

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useDelayedFlag } from '../hooks/useDelayedFlag';
+import { useDelayedFlag } from '../useDelayedFlag';
 
 jest.useFakeTimers();
 

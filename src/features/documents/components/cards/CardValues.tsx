@@ -10,17 +10,22 @@ import { MIN_TOUCH_SIZE, radii } from '../../../../theme/metrics';
 import { useAppTheme } from '../../../../theme/theme';
 import { type Tone, tones } from '../../../../theme/tones';
 
-interface FactProps {
+interface LabeledValueProps {
   label: string;
   value: string | null | undefined;
   isOnSolid?: boolean;
 }
 
 /** A labelled value. It renders nothing when `value` is empty. */
-export function Fact({ label, value, isOnSolid, trailing }: FactProps & { trailing?: ReactNode }): ReactNode {
+export function LabeledValue({
+  label,
+  value,
+  isOnSolid,
+  trailing,
+}: LabeledValueProps & { trailing?: ReactNode }): ReactNode {
   if (!value) return null;
   return (
-    <View style={styles.fact}>
+    <View style={styles.field}>
       <AppText variant="label" color={isOnSolid ? 'onSolidSecondary' : 'textSecondary'}>
         {label}
       </AppText>
@@ -34,8 +39,8 @@ export function Fact({ label, value, isOnSolid, trailing }: FactProps & { traili
   );
 }
 
-/** A Fact that copies its value on tap. */
-export function CodeFact(props: FactProps): ReactNode {
+/** A LabeledValue that copies its value on tap. */
+export function CopyableValue(props: LabeledValueProps): ReactNode {
   const { t } = useTranslation('documents');
   const { label, value, isOnSolid } = props;
   if (!value) return null;
@@ -45,7 +50,7 @@ export function CodeFact(props: FactProps): ReactNode {
       onPress={() => copyText(value).catch(showError)}
       style={styles.code}
     >
-      <Fact
+      <LabeledValue
         {...props}
         trailing={
           <Icon name="copy-outline" size={17} color={isOnSolid ? 'onSolidSecondary' : 'textSecondary'} />
@@ -55,13 +60,13 @@ export function CodeFact(props: FactProps): ReactNode {
   );
 }
 
-interface FactTilesProps {
+interface ValueTilesProps {
   tone: Tone;
   /** The first non-empty line of a tile is its headline. A tile without one is omitted. */
   tiles: { label: string; lines: (string | null)[] }[];
 }
 
-export function FactTiles({ tone, tiles }: FactTilesProps): ReactNode {
+export function ValueTiles({ tone, tiles }: ValueTilesProps): ReactNode {
   const backgroundColor = useAppTheme().colors[tones[tone].container];
   const filledTiles = tiles
     .map(({ label, lines }) => ({ label, lines: lines.filter(Boolean) }))
@@ -71,7 +76,7 @@ export function FactTiles({ tone, tiles }: FactTilesProps): ReactNode {
     <View style={styles.tiles}>
       {filledTiles.map(({ label, lines: [headline, caption] }) => (
         <View key={label} accessible style={[styles.tile, { backgroundColor }]}>
-          <Fact label={label} value={headline} />
+          <LabeledValue label={label} value={headline} />
           {caption ? (
             <AppText variant="secondary" color="textSecondary">
               {caption}
@@ -84,7 +89,7 @@ export function FactTiles({ tone, tiles }: FactTilesProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fact: { gap: 2 },
+  field: { gap: 2 },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   value: { flexShrink: 1 },
   code: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', alignSelf: 'flex-start' },
