@@ -48,6 +48,7 @@ module.exports = defineConfig([
   {
     files: ['index.ts', 'src/**'],
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         {
