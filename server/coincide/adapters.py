@@ -1,4 +1,4 @@
-"""The external systems that an entry point hands to the API and the worker."""
+"""The external systems that an entry point injects into the API and the worker."""
 
 from dataclasses import dataclass
 

@@ -1,4 +1,4 @@
-"""The per-process resources that routers, job handlers and CLI commands share."""
+"""The per-process resources that routers and job handlers share."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -31,7 +31,7 @@ class AppContext:
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
             retry=Retry(NoBackoff(), retries=1),
         )
-        self._autocommit_engine = create_database_engine(settings.database_url, is_autocommit=True)
+        self.autocommit_engine = create_database_engine(settings.database_url, is_autocommit=True)
         self._session_factory = sessionmaker(self.engine, expire_on_commit=False)
 
     def open_read_session(self) -> Session:
@@ -40,7 +40,7 @@ class AppContext:
         Under READ COMMITTED a transaction gives reads no further guarantee. Locks, events and outbox
         jobs need `begin_transaction`.
         """
-        return Session(self._autocommit_engine)
+        return Session(self.autocommit_engine)
 
     @contextmanager
     def begin_transaction(self) -> Iterator[Session]:
@@ -52,7 +52,7 @@ class AppContext:
 
     def close(self) -> None:
         self.engine.dispose()
-        self._autocommit_engine.dispose()
+        self.autocommit_engine.dispose()
         self.celery.close()
         self.redis.close()
 

@@ -29,7 +29,7 @@ def enforce_rate_limit(
     )
     limiter = FixedWindowRateLimiter(storage)
     try:
-        # hit() counts even when it refuses, so test() keeps a refused cost from using up the window.
+        # hit() counts even when it refuses, so test() keeps a refused cost from consuming the quota.
         if limiter.test(limit, name, subject, cost=cost) and limiter.hit(limit, name, subject, cost=cost):
             return
         reset_time = limiter.get_window_stats(limit, name, subject).reset_time

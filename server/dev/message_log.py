@@ -1,4 +1,4 @@
-"""Where the e-mail and push stand-ins record their messages."""
+"""The message stores of the fake e-mail and push senders."""
 
 import json
 from collections import defaultdict

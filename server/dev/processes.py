@@ -35,7 +35,7 @@ class Server:
 
 @dataclass(frozen=True, kw_only=True)
 class LaunchOptions:
-    """The defaults select the development entry points, whose adapters are stand-ins."""
+    """The defaults select the development entry points, whose adapters are fakes."""
 
     python_executable: str = sys.executable
     serve_command: Sequence[str] = (sys.executable, "-m", "dev.serve")

@@ -60,7 +60,7 @@ def create_dev_router(message_log: MessageLog) -> APIRouter:
     @router.get("/accounts")
     def list_accounts(context: Context) -> list[DevAccount]:
         statement = select(User).order_by(User.created_at, User.display_name).limit(MAX_LISTED_ACCOUNTS)
-        with context.begin_transaction() as session:
+        with context.open_read_session() as session:
             return [DevAccount.model_validate(user) for user in session.scalars(statement)]
 
     @router.post("/accounts")

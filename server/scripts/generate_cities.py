@@ -6,13 +6,9 @@ import typer
 
 from scripts.reference_data.airlines import create_airline_rows
 from scripts.reference_data.airports import apply_airport_elevations, create_airport_rows, load_airports
-from scripts.reference_data.cities import (
-    apply_overrides,
-    apply_released_ids,
-    create_city_rows,
-    create_district_rows,
-)
+from scripts.reference_data.cities import apply_overrides, create_city_rows, create_district_rows
 from scripts.reference_data.localities import list_localities
+from scripts.reference_data.released_ids import apply_released_ids, merge_released_rows
 from scripts.reference_data.selection import select_cities
 from scripts.reference_data.tables import DATA_DIRECTORY, read_table, write_table
 from scripts.reference_data.territories import create_country_rows, create_region_rows
@@ -35,7 +31,7 @@ def generate_cities(output_directory: Path = DATA_DIRECTORY) -> None:
         airport_localities={airport.locality for airport in airports.values()},
     )
 
-    write_table(cities_path, create_city_rows(selection, released_rows))
+    write_table(cities_path, merge_released_rows(create_city_rows(selection), released_rows))
     write_table(output_directory / "districts.csv", create_district_rows(selection))
     write_table(
         output_directory / "airports.csv", create_airport_rows(airports, selection.parents_by_district)

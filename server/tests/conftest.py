@@ -72,6 +72,14 @@ def factory(context):
 
 
 @pytest.fixture
+def signed_in_user(client, factory):
+    """The user whose token `client` sends by default."""
+    user = factory.create_user()
+    client.headers.update(factory.create_auth_headers(user))
+    return user
+
+
+@pytest.fixture
 def run_jobs(context):
     """Return a function that runs the due outbox jobs in this process until none is left."""
 

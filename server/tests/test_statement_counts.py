@@ -1,68 +1,76 @@
 """The number of SQL statements of a request must not depend on the number of rows that it handles."""
 
-from uuid import uuid4
-
 import pytest
 
-from coincide.documents.models import Document
 from coincide.friends.models import FriendRequest
-from coincide.trips.service import enqueue_overlap_job
+from coincide.users.overlap_jobs import enqueue_overlap_recomputation
+from tests.documents.helpers import insert_document
 from tests.factory import get_future_date
 from tests.recorders import record_statements
 
 ROUTES = [
     "GET /map",
     "GET /trips",
+    "PATCH /trips/{trip.id}",
+    "DELETE /trips/{trip.id}",
+    "GET /trips/{trip.id}/nearby",
+    "GET /trips/{trip.id}/documents",
+    "GET /documents",
     "GET /overlaps",
     "GET /visits",
+    "GET /notifications",
     "GET /friends",
+    "DELETE /friends/{friend.id}",
     "GET /friend-requests",
     "GET /circles",
-    "GET /documents",
-    "GET /notifications",
-    "GET /trips/{trip_id}/nearby",
-    "GET /trips/{trip_id}/documents",
+    "POST /circles",
+    "PATCH /circles/{circle.id}",
+    "DELETE /circles/{circle.id}",
     "POST /contacts/match",
-    "PATCH /trips/{trip_id}",
-    "DELETE /trips/{trip_id}",
+    "GET /calendar/{user.calendar_feed_token}.ics",
+    "GET /me/export",
     "DELETE /me",
 ]
 
 
-def insert_related_rows(factory, viewer, trip):
-    """Insert one more row for each list that the viewer can read, and return the new friend."""
-    friend = factory.create_user()
-    factory.create_friendship(viewer, friend)
-    factory.create_circle(owner=viewer, members=[friend])
-    factory.create_circle(owner=friend, members=[viewer])
-    factory.create_trip(owner=viewer)
+def insert_related_rows(factory, *, user, friend, circle, trip):
+    """Insert one more row for each list that `user` can read."""
+    factory.create_friendship(user, friend)
+    factory.create_circle(owner=user, members=[friend])
+    factory.create_circle(owner=friend, members=[user])
+    factory.create_trip(owner=user, circle=circle)
     factory.create_trip(owner=friend)
     factory.create_trip(owner=friend, start_date=get_future_date(35), end_date=get_future_date(36))
-    file_columns = {"file_key": str(uuid4()), "mime_type": "application/pdf", "byte_count": 1}
-    factory.insert_rows(
-        FriendRequest(sender_id=factory.create_user().id, recipient_id=viewer.id),
-        Document(id=uuid4(), owner_id=viewer.id, trip_id=trip.id, type="visa", fields={}, **file_columns),
-    )
-    return friend
+    factory.insert_rows(FriendRequest(sender_id=factory.create_user().id, recipient_id=user.id))
+    insert_document(factory, trip)
+
+
+def build_bodies_by_route(friends):
+    return {
+        "PATCH /trips/{trip.id}": {"title": "Reunion"},
+        "POST /circles": {"name": "Uni", "memberIds": [str(friend.id) for friend in friends]},
+        "PATCH /circles/{circle.id}": {"memberIds": []},
+        "POST /contacts/match": {"emailHashes": [friend.email_hash for friend in friends], "phoneHashes": []},
+    }
 
 
 @pytest.fixture
 def count_statements(client, context, factory, run_jobs):
     def count_route_statements(route, *, row_count):
-        viewer = factory.create_user(home_city_id="PAR")
-        trip = factory.create_trip(owner=viewer)
-        friends = [insert_related_rows(factory, viewer, trip) for _ in range(row_count)]
+        user = factory.create_user(home_city_id="PAR", calendar_feed_token=f"token{row_count}")
+        friends = [factory.create_user(home_city_id="LIS") for _ in range(row_count)]
+        circle = factory.create_circle(owner=user, members=friends)
+        trip = factory.create_trip(owner=user, circle=circle)
+        for friend in friends:
+            insert_related_rows(factory, user=user, friend=friend, circle=circle, trip=trip)
         with context.begin_transaction() as session:
-            enqueue_overlap_job(session, trip)
+            enqueue_overlap_recomputation(session, user_id=user.id)
         run_jobs()
-        method, path = route.format(trip_id=trip.id).split()
-        bodies = {
-            "POST": {"emailHashes": [friend.email_hash for friend in friends], "phoneHashes": []},
-            "PATCH": {"title": "Reunion"},
-        }
-        headers = factory.create_auth_headers(viewer)
+        method, path = route.format(user=user, friend=friends[0], circle=circle, trip=trip).split()
+        body = build_bodies_by_route(friends).get(route)
+        headers = factory.create_auth_headers(user)
         with record_statements() as statements:
-            client.request(method, path, json=bodies.get(method), headers=headers).raise_for_status()
+            client.request(method, path, json=body, headers=headers).raise_for_status()
         return len(statements)
 
     return count_route_statements

@@ -15,7 +15,7 @@ from coincide.documents.queries import select_own_documents
 from coincide.friends.models import FriendRequest
 from coincide.friends.queries import list_friend_requests, list_friends
 from coincide.invites.models import Invite
-from coincide.notifications.queries import list_newest_notifications
+from coincide.notifications.queries import list_notifications
 from coincide.trips.queries import list_own_trips
 from coincide.users.models import User
 from coincide.users.schemas import Profile
@@ -45,7 +45,7 @@ def load_account_export(session: Session, *, user: User) -> AccountExport:
             "friend_requests_received.json": list_friend_requests(session, recipient_id=user.id),
             "friend_requests_sent.json": [SentFriendRequest.model_validate(row) for row in sent_requests],
             "invites.json": [ExportedInvite.model_validate(invite) for invite in invites],
-            "notifications.json": list_newest_notifications(session, recipient_id=user.id),
+            "notifications.json": list_notifications(session, recipient_id=user.id),
             "documents.json": [
                 ExportedDocument(document=document, extracted=document.extracted, file_path=path)
                 for path, document in documents_by_path.items()

@@ -8,8 +8,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
+from coincide.advisory_locks import acquire_advisory_lock
 from coincide.auth.models import AttemptKind, SignInAttempt
-from coincide.auth.subjects import lock_subject
 from coincide.errors import RateLimitError
 
 ATTEMPT_WINDOW = timedelta(hours=1)
@@ -35,7 +35,7 @@ def enforce_attempt_limit(session: Session, *, limit: AttemptLimit, subject_hmac
     The subject stays locked until the transaction ends, which makes a following `record_attempt` exact.
     Callers check the IP address before the e-mail address, so the lock order prevents deadlocks.
     """
-    lock_subject(session, subject_hmac)
+    acquire_advisory_lock(session, subject_hmac)
     # The limit applies until the attempt that is max_count-th from the newest leaves the window.
     blocking_attempt_age = session.scalar(
         select(func.extract("epoch", func.clock_timestamp() - SignInAttempt.created_at))

@@ -5,11 +5,12 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import Session
 
+from coincide.advisory_locks import acquire_advisory_lock
 from coincide.auth.google_identity import GoogleIdentity
 from coincide.auth.models import AuthSession
 from coincide.auth.schemas import SignedIn, Signup, SignupRequired
 from coincide.auth.sessions import Principal, create_session_token
-from coincide.auth.subjects import compute_hmac, lock_subject
+from coincide.auth.subjects import compute_hmac
 from coincide.auth.tokens import decode_token, encode_token
 from coincide.config import Settings
 from coincide.errors import ConflictError, InvalidInputError
@@ -54,7 +55,7 @@ def sign_up(session: Session, *, settings: Settings, fields: Signup) -> SignedIn
     if claims is None:
         raise InvalidInputError("signup_token_invalid", "signupToken is malformed or expired")
     email, google_subject = claims["email"], claims.get("google_subject")
-    lock_subject(session, compute_hmac(settings, email))
+    acquire_advisory_lock(session, compute_hmac(settings, email))
     user = find_and_lock_user(session, User.email == email)
     if user is None and google_subject is not None:
         user = find_and_lock_user(session, User.google_subject == google_subject)

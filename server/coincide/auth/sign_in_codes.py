@@ -10,9 +10,10 @@ from datetime import UTC, datetime, timedelta
 
 from sqlalchemy.orm import Session
 
+from coincide.advisory_locks import acquire_advisory_lock
 from coincide.auth import attempts
 from coincide.auth.models import SignInCode
-from coincide.auth.subjects import compute_hmac, lock_subject
+from coincide.auth.subjects import compute_hmac
 from coincide.config import Settings
 from coincide.context import AppContext
 from coincide.emails.rendering import render_email
@@ -74,7 +75,7 @@ def require_remaining_attempt(stored_code: SignInCode) -> None:
 
 
 def store_code(session: Session, *, email_hmac: str, code_hmac: str) -> None:
-    lock_subject(session, email_hmac)
+    acquire_advisory_lock(session, email_hmac)
     expires_at = datetime.now(UTC) + timedelta(minutes=CODE_LIFETIME_MINUTES)
     session.merge(
         SignInCode(email_hmac=email_hmac, code_hmac=code_hmac, attempt_count=0, expires_at=expires_at)

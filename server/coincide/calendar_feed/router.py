@@ -28,7 +28,7 @@ class CalendarFeedNotFoundError(NotFoundError):
 
 @router.get("/me/calendar-feed")
 def get_calendar_feed(context: Context, caller: Caller) -> CalendarFeed:
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         token = session.scalar(select(User.calendar_feed_token).filter_by(id=caller.user_id))
     return build_calendar_feed(context.settings, token)
 
@@ -61,7 +61,7 @@ def download_calendar(context: Context, token: str) -> Response:
     # PostgreSQL rejects a text parameter that contains NUL.
     if not TOKEN_PATTERN.fullmatch(token):
         raise CalendarFeedNotFoundError
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         owner_id = session.scalar(select(User.id).filter_by(calendar_feed_token=token))
         if owner_id is None:
             raise CalendarFeedNotFoundError

@@ -15,7 +15,7 @@ router = APIRouter(tags=["circles"])
 
 @router.get("/circles")
 def list_circles(context: Context, caller: Caller) -> list[Circle]:
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         return queries.list_circles(session, owner_id=caller.user_id)
 
 
@@ -29,7 +29,7 @@ def create_circle(context: Context, caller: Caller, body: CircleCreate) -> Circl
 
 @router.patch("/circles/{circle_id}")
 def update_circle(context: Context, caller: Caller, circle_id: UUID, body: CircleUpdate) -> Circle:
-    """Change the given fields. A member gets an event only if a trip appears or vanishes for them."""
+    """Change the given fields. A member gets an event only if their visible trips change."""
     with context.begin_transaction() as session:
         lock_user(session, caller.user_id)
         circle = queries.get_own_circle(session, owner_id=caller.user_id, circle_id=circle_id)

@@ -3,11 +3,11 @@ from uuid import UUID
 
 from pydantic import MISSING, Field
 
-from coincide.schemas import SINGLE_LINE, RequestSchema, Schema
+from coincide.schemas import NOT_BLANK, SINGLE_LINE, RequestSchema, Schema
 
 MAX_MEMBERS_PER_CIRCLE = 50
 
-CircleName = Annotated[str, Field(min_length=1, max_length=40), SINGLE_LINE]
+CircleName = Annotated[str, Field(min_length=1, max_length=40), SINGLE_LINE, NOT_BLANK]
 MemberIds = Annotated[list[UUID], Field(max_length=MAX_MEMBERS_PER_CIRCLE)]
 
 

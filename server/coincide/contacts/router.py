@@ -24,7 +24,7 @@ def match_contacts(context: Context, caller: Caller, body: ContactMatchRequest) 
         cost=max(1, body.hash_count),
         fail_open=False,
     )
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         return service.match_contacts(
             session, settings=context.settings, user_id=caller.user_id, contacts=body
         )

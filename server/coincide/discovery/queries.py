@@ -1,4 +1,4 @@
-"""Friends' trips that are of interest without being overlaps."""
+"""Reads of home city visits and nearby trips."""
 
 from datetime import timedelta
 from uuid import UUID

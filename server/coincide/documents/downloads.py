@@ -1,4 +1,4 @@
-"""What the responses with a user's private files have in common."""
+"""The headers and OpenAPI description of a private file download."""
 
 from collections.abc import Iterable
 

@@ -21,14 +21,14 @@ router.include_router(upload_router)
 @router.get("/documents")
 def list_documents(context: Context, caller: Caller) -> list[Document]:
     """List the documents of all of the caller's trips."""
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         documents = session.scalars(queries.select_own_documents(caller.user_id))
         return [Document.model_validate(document) for document in documents]
 
 
 @router.get("/trips/{trip_id}/documents")
 def list_trip_documents(context: Context, caller: Caller, trip_id: UUID) -> list[Document]:
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         get_own_trip(session, owner_id=caller.user_id, trip_id=trip_id)
         documents = session.scalars(queries.select_own_documents(caller.user_id).filter_by(trip_id=trip_id))
         return [Document.model_validate(document) for document in documents]
@@ -68,7 +68,7 @@ def delete_document(
     responses={200: describe_download(FILE_EXTENSIONS.keys())},
 )
 def download_document_file(context: Context, caller: Caller, document_id: UUID) -> StreamingResponse:
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         document = queries.get_own_document(session, owner_id=caller.user_id, document_id=document_id)
     return StreamingResponse(
         context.adapters.file_storage.read_file(document.file_key),

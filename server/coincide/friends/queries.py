@@ -13,7 +13,7 @@ from coincide.users.models import User
 
 def list_friends(session: Session, *, user_id: UUID, friend_id: UUID | None = None) -> list[schemas.Friend]:
     """List all friends of `user_id`, or only `friend_id`."""
-    # The rows that point at user_id hold what user_id hides. The opposite rows must stay secret.
+    # Select the rows whose friend_id is user_id. A reverse row's can_view_trips is private to the friend.
     statement = (
         select(
             User.id, User.display_name, User.home_city_id, Friendship.can_view_trips, Friendship.created_at

@@ -19,13 +19,13 @@ router = APIRouter(tags=["friends"])
 
 @router.get("/friends")
 def list_friends(context: Context, caller: Caller) -> list[Friend]:
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         return queries.list_friends(session, user_id=caller.user_id)
 
 
 @router.patch("/friends/{user_id}")
 def update_friend(context: Context, caller: Caller, user_id: UUID, body: FriendUpdate) -> Friend:
-    """Hide or show the caller's trips. The friend gets an event only if a trip appears or vanishes."""
+    """Hide or show the caller's trips. The friend gets an event only if their visible trips change."""
     with context.begin_transaction() as session:
         lock_users(session, caller.user_id, user_id)
         had_visible_trip = has_visible_trip(session, owner_id=caller.user_id, viewer_id=user_id)
@@ -50,7 +50,7 @@ def remove_friend(context: Context, caller: Caller, user_id: UUID) -> None:
 @router.get("/friend-requests")
 def list_friend_requests(context: Context, caller: Caller) -> list[FriendRequest]:
     """List the incoming pending requests, newest first."""
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         return queries.list_friend_requests(session, recipient_id=caller.user_id)
 
 

@@ -11,6 +11,7 @@ from coincide.errors import ConflictError, NotFoundError
 from coincide.friends.models import FriendRequest, Friendship
 from coincide.outbox.service import enqueue_job
 from coincide.realtime.events import emit_change
+from coincide.users.overlap_jobs import enqueue_overlap_recomputation
 
 MAX_FRIENDS_PER_USER = 1000
 
@@ -45,7 +46,7 @@ def create_friendship(session: Session, *, user_id: UUID, friend_id: UUID) -> No
         raise ConflictError("friend_limit_reached", f"A user may have at most {MAX_FRIENDS_PER_USER} friends")
 
     directions = [(user_id, friend_id), (friend_id, user_id)]
-    # The update omits can_view_trips, so hidden trips stay hidden when a removed friend returns.
+    # The update omits can_view_trips, so hidden trips stay hidden when a friendship is reactivated.
     upsert = (
         insert(Friendship)
         .values([{"user_id": source_id, "friend_id": target_id} for source_id, target_id in directions])
@@ -95,4 +96,4 @@ def emit_friendship_change(session: Session, *, user_id: UUID, friend_id: UUID) 
 def emit_visibility_change(session: Session, *, owner_id: UUID, viewer_ids: Iterable[UUID]) -> None:
     """Make `viewer_ids` refetch their trips, and schedule overlap recomputation for `owner_id`."""
     emit_change(session, resource="trips", user_ids=viewer_ids)
-    enqueue_job(session, task_name="overlaps.recompute", payload={"user_id": str(owner_id)})
+    enqueue_overlap_recomputation(session, user_id=owner_id)

@@ -18,7 +18,7 @@ async def get_health() -> dict[str, str]:
 @router.get("/health/ready")
 def get_readiness(context: Context) -> Readiness:
     """Answer 503 unless PostgreSQL is reachable and migrated. Saves succeed without Redis."""
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         if has_pending_migrations(session.connection()):
             raise ServiceUnavailableError("migration_pending", "Run `coincide migrate-database`")
     try:

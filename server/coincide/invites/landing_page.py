@@ -38,7 +38,7 @@ def get_landing_page(context: Context, client_ip: ClientIp, code: str) -> HTMLRe
         response.headers.update(error.headers)
         return response
     code = normalize_invite_code(code)
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         invite = find_invite_preview(session, code=code)
     if invite is None:
         return render_page(

@@ -26,7 +26,7 @@ def create_invite(context: Context, caller: Caller) -> OwnInvite:
 @router.get("/invites")
 def list_open_invites(context: Context, caller: Caller) -> list[OwnInvite]:
     """List the caller's unused, unexpired invites, newest first."""
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         invites = service.list_open_invites(session, inviter_id=caller.user_id)
         return [serialize_invite(context.settings, invite) for invite in invites]
 
@@ -34,7 +34,7 @@ def list_open_invites(context: Context, caller: Caller) -> list[OwnInvite]:
 @router.get("/invites/{code:path}", dependencies=[Depends(limit_invite_lookups)])
 def get_invite(context: Context, code: InviteCode) -> InvitePreview:
     """Look up an invite without consuming it. `code` may be in any case, spaced, or the whole link."""
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         preview = service.find_invite_preview(session, code=code)
     if preview is None:
         raise service.InviteInvalidError

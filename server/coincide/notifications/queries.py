@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from coincide.cities.catalog import get_city
 from coincide.friends.models import FriendRequest, Friendship
 from coincide.notifications.models import NotificationRecord
-from coincide.notifications.schemas import MAX_LISTED_NOTIFICATIONS, Notification
+from coincide.notifications.schemas import Notification
 from coincide.overlaps.matches import IS_RECORD_OF_MATCH, IS_RECORD_UP_TO_DATE, MATCHES
 from coincide.overlaps.models import OverlapRecord
 from coincide.users.models import User
@@ -55,9 +55,12 @@ _VISIBLE_NOTIFICATIONS = (
 )
 
 
-def list_newest_notifications(session: Session, *, recipient_id: UUID) -> list[Notification]:
+def list_notifications(
+    session: Session, *, recipient_id: UUID, max_count: int | None = None
+) -> list[Notification]:
+    """List the recipient's notifications, newest first."""
     statement = _VISIBLE_NOTIFICATIONS.where(NotificationRecord.recipient_id == recipient_id)
-    return load_notifications(session, statement.limit(MAX_LISTED_NOTIFICATIONS))
+    return load_notifications(session, statement.limit(max_count))
 
 
 def list_batch_notifications(session: Session, *, recipient_id: UUID, batch_id: UUID) -> list[Notification]:

@@ -3,7 +3,12 @@ from fastapi import APIRouter
 from coincide.auth.dependencies import Caller
 from coincide.context import Context
 from coincide.notifications import devices, queries, service
-from coincide.notifications.schemas import DeviceRegistration, Notification, NotificationIds
+from coincide.notifications.schemas import (
+    MAX_LISTED_NOTIFICATIONS,
+    DeviceRegistration,
+    Notification,
+    NotificationIds,
+)
 from coincide.users.locks import lock_user
 
 router = APIRouter(tags=["notifications"])
@@ -12,8 +17,10 @@ router = APIRouter(tags=["notifications"])
 @router.get("/notifications")
 def list_notifications(context: Context, caller: Caller) -> list[Notification]:
     """List the newest 100 notifications whose overlap, visit, request or friendship the caller still sees."""
-    with context.begin_transaction() as session:
-        return queries.list_newest_notifications(session, recipient_id=caller.user_id)
+    with context.open_read_session() as session:
+        return queries.list_notifications(
+            session, recipient_id=caller.user_id, max_count=MAX_LISTED_NOTIFICATIONS
+        )
 
 
 @router.post("/notifications/read", status_code=204)

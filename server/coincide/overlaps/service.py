@@ -1,4 +1,4 @@
-"""Keeps the `overlaps` table in step with the live matches, which decides who is notified."""
+"""Synchronizes the `overlaps` table with the live matches. The difference determines who is notified."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
@@ -8,7 +8,6 @@ from uuid import UUID, uuid4
 from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, literal, select
 from sqlalchemy.orm import Session
 
-from coincide.outbox.service import enqueue_job
 from coincide.overlaps.matches import (
     IS_RECORD_OF_MATCH,
     IS_RECORD_UP_TO_DATE,
@@ -18,6 +17,8 @@ from coincide.overlaps.matches import (
 )
 from coincide.overlaps.models import OverlapRecord
 from coincide.users.locks import lock_users
+from coincide.users.models import User
+from coincide.users.overlap_jobs import enqueue_overlap_recomputation
 
 RECOMPUTE_TASK = "overlaps.recompute"
 
@@ -57,7 +58,7 @@ def get_unnotified_recipient_ids(session: Session, *, user_id: UUID) -> set[UUID
 def record_new_matches(session: Session, *, recipient_id: UUID) -> dict[UUID, Match]:
     """Record the recipient's new and changed matches, and return those to notify of, by record id.
 
-    A visit needs no notification if the recipient also has an overlap with the same trip.
+    A visit needs no notification if an overlap with the same trip is pushed to the recipient.
     """
     matches = lock_matches(session, recipient_id=recipient_id)
     new_matches = {uuid4(): match for match in matches if not match.is_recorded}
@@ -65,11 +66,14 @@ def record_new_matches(session: Session, *, recipient_id: UUID) -> dict[UUID, Ma
     session.add_all(build_record(record_id, match) for record_id, match in new_matches.items())
     session.flush()
 
-    overlapping_trip_ids = {match.friend_trip_id for match in matches if not match.is_visit}
+    are_overlaps_pushed = session.scalar(select(User.notify_overlaps).filter_by(id=recipient_id))
+    pushed_trip_ids = {
+        match.friend_trip_id for match in matches if are_overlaps_pushed and not match.is_visit
+    }
     return {
         record_id: match
         for record_id, match in new_matches.items()
-        if not (match.is_visit and match.friend_trip_id in overlapping_trip_ids)
+        if not (match.is_visit and match.friend_trip_id in pushed_trip_ids)
     }
 
 
@@ -113,7 +117,7 @@ def discard_unsent_records(session: Session, *, recipient_id: UUID, record_ids: 
     lock_users(session, recipient_id)
     delete_records(session, record_ids)
     # If a trip was re-shared meanwhile, its job found the record and notified nobody.
-    enqueue_job(session, task_name=RECOMPUTE_TASK, payload={"user_id": str(recipient_id)})
+    enqueue_overlap_recomputation(session, user_id=recipient_id)
 
 
 def delete_records(session: Session, record_ids: Collection[UUID]) -> None:

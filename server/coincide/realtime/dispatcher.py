@@ -59,7 +59,7 @@ class EventDispatcher:
 
     async def _consume_events(self) -> None:
         settings = self._context.settings
-        # TCP keepalive detects a Redis host that disappears without closing the connection.
+        # TCP keepalive detects a Redis host that becomes unreachable without closing the connection.
         redis = Redis.from_url(
             settings.redis_url, socket_connect_timeout=REDIS_TIMEOUT_SECONDS, socket_keepalive=True
         )
@@ -90,7 +90,7 @@ class EventDispatcher:
                 subscriber.mark_revoked()
 
     def _filter_existing_session_ids(self, auth_session_ids: set[UUID]) -> set[UUID]:
-        with self._context.begin_transaction() as session:
+        with self._context.open_read_session() as session:
             return set(session.scalars(select(AuthSession.id).where(AuthSession.id.in_(auth_session_ids))))
 
     def _list_subscribers(self, user_ids: Iterable[UUID]) -> list[Subscriber]:

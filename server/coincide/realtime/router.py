@@ -71,7 +71,7 @@ async def authenticate_websocket(websocket: WebSocket, context: AppContext) -> P
 
 
 def load_principal(context: AppContext, token: str) -> Principal:
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         return authenticate_token(session, settings=context.settings, token=token)
 
 

@@ -5,10 +5,10 @@ from uuid import UUID
 from pydantic import MISSING, Field
 
 from coincide.cities.schemas import City, CityId
-from coincide.schemas import MULTILINE, SINGLE_LINE, LocalDate, RequestSchema, Schema
+from coincide.schemas import MULTILINE, NOT_BLANK, SINGLE_LINE, LocalDate, RequestSchema, Schema
 from coincide.trips.models import TripSource, Visibility
 
-Title = Annotated[str, Field(min_length=1, max_length=80), SINGLE_LINE]
+Title = Annotated[str, Field(min_length=1, max_length=80), SINGLE_LINE, NOT_BLANK]
 Notes = Annotated[str, Field(max_length=1000), MULTILINE]
 CalendarEventId = Annotated[str, Field(max_length=500), SINGLE_LINE]
 

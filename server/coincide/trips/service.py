@@ -9,11 +9,11 @@ from sqlalchemy.orm import Session
 from coincide.circles.models import Circle
 from coincide.cities.catalog import get_city
 from coincide.errors import ConflictError, InvalidInputError
-from coincide.outbox.service import enqueue_job
 from coincide.realtime.events import emit_change
 from coincide.trips.models import Trip
 from coincide.trips.schemas import TripCreate, TripUpdate
 from coincide.trips.visibility import get_viewer_ids
+from coincide.users.overlap_jobs import enqueue_overlap_recomputation
 
 MAX_TRIP_DAYS = 365
 MAX_TRIPS_PER_USER = 5000
@@ -91,4 +91,4 @@ def get_shared_values(fields: TripCreate) -> dict[str, object]:
 
 
 def enqueue_overlap_job(session: Session, trip: Trip) -> None:
-    enqueue_job(session, task_name="overlaps.recompute", payload={"user_id": str(trip.owner_id)})
+    enqueue_overlap_recomputation(session, user_id=trip.owner_id)

@@ -17,7 +17,7 @@ router = APIRouter(tags=["users"])
 
 @router.get("/me")
 def get_profile(context: Context, caller: Caller) -> Profile:
-    with context.begin_transaction() as session:
+    with context.open_read_session() as session:
         user = session.get(User, caller.user_id)
         if user is None:
             raise UnauthorizedError("The account was deleted during the request")

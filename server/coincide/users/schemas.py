@@ -5,10 +5,10 @@ from uuid import UUID
 from pydantic import MISSING, Field
 
 from coincide.cities.schemas import City, CityId
-from coincide.schemas import SINGLE_LINE, RequestSchema, Schema
+from coincide.schemas import NOT_BLANK, SINGLE_LINE, RequestSchema, Schema
 from coincide.users.models import Units
 
-DisplayName = Annotated[str, Field(min_length=1, max_length=50), SINGLE_LINE]
+DisplayName = Annotated[str, Field(min_length=1, max_length=50), SINGLE_LINE, NOT_BLANK]
 PhoneNumber = Annotated[str, Field(max_length=40)]
 
 

@@ -4,9 +4,9 @@ import phonenumbers
 from sqlalchemy.orm import Session
 
 from coincide.errors import InvalidInputError
-from coincide.outbox.service import enqueue_job
 from coincide.realtime.events import emit_change
 from coincide.users.models import User
+from coincide.users.overlap_jobs import enqueue_overlap_recomputation
 from coincide.users.schemas import ProfileUpdate
 
 
@@ -19,7 +19,7 @@ def update_profile(session: Session, *, user: User, changes: ProfileUpdate) -> s
     for name in changed_fields:
         setattr(user, name, values[name])
     if "home_city_id" in changed_fields:
-        enqueue_job(session, task_name="overlaps.recompute", payload={"user_id": str(user.id)})
+        enqueue_overlap_recomputation(session, user_id=user.id)
     emit_change(session, resource="profile", user_ids=[user.id])
     return changed_fields
 

@@ -7,9 +7,11 @@ from sqlalchemy import delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from coincide.advisory_locks import acquire_advisory_lock
 from coincide.cities.catalog import get_city
 from coincide.outbox.service import enqueue_job
 from coincide.realtime.events import emit_change
+from coincide.users.locks import lock_user
 from coincide.weather.forecast_provider import ForecastProvider
 from coincide.weather.models import ForecastRequest
 from coincide.weather.snapshots import list_fresh_snapshots, replace_snapshots
@@ -20,11 +22,12 @@ REQUEST_TTL = timedelta(minutes=30)
 
 def lock_requests(session: Session, *, city_id: str) -> None:
     """Serialize changes to the requests of `city_id` until the transaction ends."""
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"forecast_requests:{city_id}"))))
+    acquire_advisory_lock(session, f"forecast_requests:{city_id}")
 
 
 def request_refresh(session: Session, *, city_id: str, user_id: UUID) -> None:
     """Subscribe `user_id` to the next refresh, and enqueue it unless it is already pending."""
+    lock_user(session, user_id)
     lock_requests(session, city_id=city_id)
     if not session.scalar(select(exists().where(ForecastRequest.city_id == city_id))):
         enqueue_job(session, task_name=REFRESH_FORECAST_TASK, payload={"city_id": city_id})

@@ -3,7 +3,8 @@
 from dataclasses import dataclass
 
 from scripts.reference_data.alternate_names import join_alternate_names, select_tagged_names
-from scripts.reference_data.localities import Locality, parse_elevation
+from scripts.reference_data.localities import parse_elevation
+from scripts.reference_data.models import Locality
 from scripts.reference_data.sources import get_page_rank, load_iata_locations, load_ourairports
 from scripts.reference_data.tables import OutputRow, SourceRow
 

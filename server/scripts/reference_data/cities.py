@@ -5,21 +5,10 @@ from collections import defaultdict
 from coincide.cities.names import create_name_key, split_list
 from scripts.reference_data.airports import Airport
 from scripts.reference_data.alternate_names import is_plain_name, join_alternate_names
-from scripts.reference_data.localities import Locality
+from scripts.reference_data.models import Locality
 from scripts.reference_data.selection import Selection
-from scripts.reference_data.tables import OVERRIDE_DIRECTORY, OutputRow, SourceRow, read_table
+from scripts.reference_data.tables import OVERRIDE_DIRECTORY, OutputRow, read_table
 from scripts.reference_data.territories import get_region_name, load_country_names
-
-
-def apply_released_ids(localities: list[Locality], released_rows: list[SourceRow]) -> None:
-    """Keep each released id on its locality when the sources add, change or reassign an IATA code."""
-    ids_by_geoname_id = {row["geoname_id"]: row["id"] for row in released_rows if row["geoname_id"]}
-    reserved_ids = set(ids_by_geoname_id.values())
-    for locality in localities:
-        if locality.geoname_id in ids_by_geoname_id:
-            locality.id = ids_by_geoname_id[locality.geoname_id]
-        elif locality.id in reserved_ids:
-            locality.id = f"G{locality.geoname_id}"
 
 
 def apply_overrides(localities: list[Locality], airports: dict[str, Airport]) -> None:
@@ -63,7 +52,7 @@ def create_district_rows(selection: Selection) -> list[OutputRow]:
     ]
 
 
-def is_best_known(district: Locality, *, namesakes: list[Locality]) -> bool:
+def is_most_prominent(district: Locality, *, namesakes: list[Locality]) -> bool:
     """Return False for Venice in Los Angeles, which must not compete with the Italian city."""
     return not any(city.is_destination or city.population >= district.population for city in namesakes)
 
@@ -87,9 +76,8 @@ def create_city_row(city: Locality, district_names: list[str]) -> OutputRow:
     }
 
 
-def create_city_rows(selection: Selection, released_rows: list[SourceRow]) -> list[OutputRow]:
-    """Return the selected cities, plus every released row that the sources no longer contain."""
-    rows_by_id: dict[str, OutputRow] = {row["id"]: row for row in released_rows}
+def create_city_rows(selection: Selection) -> list[OutputRow]:
+    rows = []
     cities_by_name_key = defaultdict(list)
     for city in selection.cities:
         for key in get_name_keys(city):
@@ -99,7 +87,7 @@ def create_city_rows(selection: Selection, released_rows: list[SourceRow]) -> li
         district_names = [
             district.name
             for district in districts_by_city.get(city, [])
-            if is_best_known(district, namesakes=cities_by_name_key[create_name_key(district.name)])
+            if is_most_prominent(district, namesakes=cities_by_name_key[create_name_key(district.name)])
         ]
-        rows_by_id[city.id] = create_city_row(city, district_names)
-    return [rows_by_id[city_id] for city_id in sorted(rows_by_id)]
+        rows.append(create_city_row(city, district_names))
+    return rows

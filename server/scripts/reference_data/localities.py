@@ -2,10 +2,10 @@
 
 import re
 from collections import defaultdict
-from dataclasses import dataclass, field
 from statistics import mode
 
 from scripts.reference_data.alternate_names import select_local_script_names, select_tagged_names
+from scripts.reference_data.models import Locality
 from scripts.reference_data.sources import get_page_rank, load_geonames_towns, load_iata_locations
 from scripts.reference_data.tables import SourceRow
 
@@ -17,32 +17,6 @@ FORMAL_AFFIX_PATTERN = re.compile(
     r"| ?[(,].*"
     r"|( International| Municipal| Regional)? (Airport|Airfield|Airstrip|Heliport|Seaplane Base)$"
 )
-
-
-@dataclass(kw_only=True, eq=False)
-class Locality:
-    id: str
-    geoname_id: str
-    name: str
-    alternate_names: list[str]
-    feature_code: str
-    country_code: str
-    region_code: str
-    lat: float
-    lng: float
-    elevation_m: int
-    timezone: str
-    population: int
-    iata_codes: list[str] = field(default_factory=list)
-    is_destination: bool = False
-
-    @property
-    def is_town(self) -> bool:
-        return self.feature_code.startswith("PPL")
-
-    def set_primary_name(self, name: str) -> None:
-        self.alternate_names.insert(0, self.name)
-        self.name = name
 
 
 def parse_elevation(row: SourceRow) -> int:

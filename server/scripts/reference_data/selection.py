@@ -7,7 +7,7 @@ from math import floor, sqrt
 
 from coincide.cities.distance import compute_distance_km
 from coincide.cities.names import create_name_key
-from scripts.reference_data.localities import Locality
+from scripts.reference_data.models import Locality
 
 MIN_CITY_POPULATION = 150_000
 MIN_MAIN_MARKET_CITY_POPULATION = 50_000

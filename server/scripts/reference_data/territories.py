@@ -7,7 +7,7 @@ from babel import Locale, localedata
 
 from coincide.cities.names import split_list
 from scripts.reference_data.alternate_names import LANGUAGES, get_local_languages, join_alternate_names
-from scripts.reference_data.localities import Locality
+from scripts.reference_data.models import Locality
 from scripts.reference_data.sources import load_geonames_towns, load_iata_locations
 from scripts.reference_data.tables import OVERRIDE_DIRECTORY, OutputRow, read_table
 

@@ -22,10 +22,8 @@ TABLES_WITHOUT_USER_DATA = {"weather_snapshots"}
 
 
 @pytest.fixture
-def user(client, factory):
-    user = factory.create_user(email="deleted@example.com")
-    client.headers.update(factory.create_auth_headers(user))
-    return user
+def user(signed_in_user):
+    return signed_in_user
 
 
 @pytest.fixture

@@ -6,13 +6,12 @@ import pytest
 
 from coincide.friends.models import FriendRequest
 from tests.documents.helpers import PNG_CONTENT, disable_storage, insert_document, upload_document
+from tests.factory import build_trip_body
 
 
 @pytest.fixture
-def user(client, factory):
-    user = factory.create_user(email="ana@example.com")
-    client.headers.update(factory.create_auth_headers(user))
-    return user
+def user(signed_in_user):
+    return signed_in_user
 
 
 def download_export(client):
@@ -61,6 +60,17 @@ def test_invites_are_exported(client):
     code = client.post("/invites").json()["code"]
 
     assert [invite["code"] for invite in json.loads(download_export(client)["invites.json"])] == [code]
+
+
+def test_notifications_past_list_limit_are_exported(client, factory, run_jobs, user):
+    friend = factory.create_user()
+    factory.create_friendship(user, friend)
+    for _ in range(11):
+        factory.create_trip(owner=friend)
+        client.post("/trips", json=build_trip_body())
+    run_jobs()
+
+    assert len(json.loads(download_export(client)["notifications.json"])) == 11 * 11
 
 
 def test_export_holds_no_private_data_of_friend(client, factory, user):

@@ -4,8 +4,6 @@ import re
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
-from sqlalchemy import select, update
-
 from coincide.errors import ServiceUnavailableError
 
 EMAIL = "ben@example.com"
@@ -53,13 +51,3 @@ def map_concurrently(function, arguments):
     barrier = Barrier(len(arguments))
     with ThreadPoolExecutor(len(arguments), initializer=barrier.wait) as executor:
         return list(executor.map(function, arguments))
-
-
-def list_rows(context, model):
-    with context.begin_transaction() as session:
-        return session.scalars(select(model)).all()
-
-
-def update_rows(context, model, **values):
-    with context.begin_transaction() as session:
-        session.execute(update(model).values(**values))

@@ -1,6 +1,5 @@
 from collections import Counter
 from dataclasses import replace
-from datetime import timedelta
 
 import pytest
 from fastapi.testclient import TestClient
@@ -18,9 +17,9 @@ from tests.auth.helpers import (
     obtain_code,
     raise_smtp_failure,
     request_code,
-    update_rows,
     verify_code,
 )
+from tests.database import backdate_column
 
 
 def request_codes(client, *, count):
@@ -38,10 +37,6 @@ def count_concurrent_errors(client, *, code, request_count):
     wrong_codes = [get_wrong_code(code)] * request_count
     responses = map_concurrently(lambda wrong_code: verify_code(client, wrong_code), wrong_codes)
     return Counter(response.json()["code"] for response in responses)
-
-
-def backdate_attempts(context, age):
-    update_rows(context, SignInAttempt, created_at=SignInAttempt.created_at - age)
 
 
 def test_fifth_attempt_is_accepted(client):
@@ -89,7 +84,7 @@ def test_send_limit_is_exact_for_concurrent_requests_from_different_ips(client):
 
 def test_retry_after_is_time_until_oldest_send_leaves_window(client, context):
     request_code(client)
-    backdate_attempts(context, timedelta(minutes=40))
+    backdate_column(context, SignInAttempt.created_at, minutes=40)
     request_codes(client, count=4)
 
     response = request_code(client)
@@ -100,7 +95,7 @@ def test_retry_after_is_time_until_oldest_send_leaves_window(client, context):
 
 def test_sends_older_than_one_hour_are_not_counted(client, context):
     request_codes(client, count=5)
-    backdate_attempts(context, timedelta(hours=1))
+    backdate_column(context, SignInAttempt.created_at, hours=1)
 
     assert request_code(client).status_code == 204
 
@@ -146,5 +141,5 @@ def test_ip_failure_limit_spans_addresses_of_that_ip_only(client, monkeypatch):
         ("fe80::1%eth0", "fe80::/64"),
     ],
 )
-def test_normalize_client_ip(host, expected):
+def test_client_ip_is_ipv4_address_or_ipv6_network(host, expected):
     assert normalize_client_ip(host) == expected

@@ -12,7 +12,8 @@ from google.auth import crypt, jwt
 from coincide.auth.google_verifier import GoogleAuthTokenVerifier
 from coincide.users.models import User
 from tests.auth.certificates import generate_certificate
-from tests.auth.helpers import get_error, list_rows, sign_up
+from tests.auth.helpers import get_error, sign_up
+from tests.database import list_rows
 from tests.invites.helpers import create_invite
 
 CLIENT_ID = "coincide-client"

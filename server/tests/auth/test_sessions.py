@@ -1,14 +1,9 @@
-from datetime import timedelta
-
 from coincide.auth.models import AuthSession, SignInAttempt, SignInCode
 from coincide.auth.tasks import delete_expired_auth_rows
-from tests.auth.helpers import get_error, list_rows, request_code, update_rows
+from tests.auth.helpers import get_error, request_code
+from tests.database import backdate_column, list_rows
 from tests.invites.helpers import PAST_TIME
 from tests.recorders import record_events
-
-
-def backdate_sessions(context, *, days):
-    update_rows(context, AuthSession, last_used_at=AuthSession.last_used_at - timedelta(days=days))
 
 
 def test_sign_out_revokes_only_the_callers_token(client, factory):
@@ -32,16 +27,16 @@ def test_sign_out_emits_session_change(client, context, factory):
 
 def test_session_expires_after_90_idle_days(client, context, factory):
     headers = factory.create_auth_headers(factory.create_user())
-    backdate_sessions(context, days=91)
+    backdate_column(context, AuthSession.last_used_at, days=91)
 
     assert get_error(client.get("/me", headers=headers)) == (401, "unauthorized")
 
 
 def test_request_renews_session(client, context, factory):
     headers = factory.create_auth_headers(factory.create_user())
-    backdate_sessions(context, days=89)
+    backdate_column(context, AuthSession.last_used_at, days=89)
     client.get("/me", headers=headers)
-    backdate_sessions(context, days=89)
+    backdate_column(context, AuthSession.last_used_at, days=89)
 
     assert client.get("/me", headers=headers).status_code == 200
 

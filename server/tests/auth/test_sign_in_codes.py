@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import pytest
 
 from coincide.auth.models import SignInAttempt, SignInCode
@@ -8,14 +6,13 @@ from tests.auth.helpers import (
     get_error,
     get_wrong_code,
     list_emails,
-    list_rows,
     map_concurrently,
     obtain_code,
     raise_smtp_failure,
     request_code,
-    update_rows,
     verify_code,
 )
+from tests.database import backdate_column, count_checked_out_connections, list_rows
 
 
 def test_member_signs_in_with_code(client, factory):
@@ -87,7 +84,7 @@ def test_code_is_rejected_for_another_address(client):
 @pytest.mark.parametrize(("age_minutes", "expected_error_code"), [(5, None), (10, "code_expired")])
 def test_code_expires_after_ten_minutes(client, context, age_minutes, expected_error_code):
     code = obtain_code(client)
-    update_rows(context, SignInCode, expires_at=SignInCode.expires_at - timedelta(minutes=age_minutes))
+    backdate_column(context, SignInCode.expires_at, minutes=age_minutes)
 
     assert verify_code(client, code).json().get("code") == expected_error_code
 
@@ -120,7 +117,7 @@ def test_no_database_connection_is_held_while_sending(client, context, adapters,
     monkeypatch.setattr(
         adapters.email_sender,
         "send_email",
-        lambda _email: connection_counts.append(context.engine.pool.checkedout()),
+        lambda _email: connection_counts.append(count_checked_out_connections(context)),
     )
 
     request_code(client)

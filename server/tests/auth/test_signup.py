@@ -5,7 +5,8 @@ import pytest
 from coincide.friends.models import Friendship
 from coincide.invites.models import WaitlistEntry
 from coincide.users.models import User
-from tests.auth.helpers import EMAIL, get_error, list_rows, map_concurrently, obtain_signup_token, sign_up
+from tests.auth.helpers import EMAIL, get_error, map_concurrently, obtain_signup_token, sign_up
+from tests.database import list_rows
 from tests.invites.helpers import PAST_TIME, create_invite
 
 

@@ -73,7 +73,7 @@ def build_object_of_unknown_keys():
     return {f"{index:x}": 0 for index in range(100_000)}
 
 
-def get_refusal(response):
+def get_status_and_detail(response):
     return response.status_code, response.json()["detail"]
 
 
@@ -88,7 +88,7 @@ def test_json_body_of_exactly_1_megabyte_is_accepted(client):
     [lambda: bytes(MEGABYTE + 1), generate_body_larger_than_cap],
     ids=["declared length", "chunked"],
 )
-def test_json_body_limit(client, build_body):
+def test_json_body_limit_is_named_in_error(client, build_body):
     response = client.post("/trips", content=build_body(), headers=JSON_HEADERS)
 
     assert response.status_code == 413
@@ -134,34 +134,37 @@ def test_deeply_nested_json_is_refused(client):
     assert client.post("/trips", content="[" * MEGABYTE, headers=JSON_HEADERS).status_code == 400
 
 
-def test_file_size_limit(client, trip):
+def test_file_size_limit_is_named_in_error(client, trip):
     body = chain([MULTIPART_FILE_START], generate_body_larger_than_cap())
 
     response = client.post(f"/trips/{trip.id}/documents", content=body, headers=MULTIPART_HEADERS)
 
-    assert get_refusal(response) == (413, "A file may be at most 15 MB")
+    assert get_status_and_detail(response) == (413, "A file may be at most 15 MB")
 
 
-def test_files_per_trip_limit(client, factory, trip):
+def test_files_per_trip_limit_is_named_in_error(client, factory, trip):
     for _ in range(100):
         insert_document(factory, trip)
 
-    assert get_refusal(upload_document(client, trip)) == (409, "A trip may have at most 100 files")
+    assert get_status_and_detail(upload_document(client, trip)) == (409, "A trip may have at most 100 files")
 
 
-def test_storage_limit(client, factory, trip):
+def test_storage_limit_is_named_in_error(client, factory, trip):
     insert_document(factory, trip, byte_count=2048 * MEGABYTE - 1)
 
-    assert get_refusal(upload_document(client, trip)) == (409, "A user may store at most 2 GB")
+    assert get_status_and_detail(upload_document(client, trip)) == (409, "A user may store at most 2 GB")
 
 
-def test_booking_text_limit(client, trip):
+def test_booking_text_limit_is_named_in_error(client, trip):
     response = upload_document(client, trip, parts={"extracted": json.dumps({"text": "x" * 100_000})})
 
-    assert get_refusal(response) == (422, "body.extracted: String should have at most 100000 characters")
+    assert get_status_and_detail(response) == (
+        422,
+        "body.extracted: String should have at most 100000 characters",
+    )
 
 
-def test_trip_limit(client, factory, trip):
+def test_trip_limit_is_named_in_error(client, factory, trip):
     values = {
         name: getattr(trip, name) for name in ("owner_id", "title", "city_id", "start_date", "end_date")
     }
@@ -169,10 +172,10 @@ def test_trip_limit(client, factory, trip):
 
     response = client.post("/trips", json=build_trip_body())
 
-    assert get_refusal(response) == (409, "A user may have at most 5000 trips")
+    assert get_status_and_detail(response) == (409, "A user may have at most 5000 trips")
 
 
-def test_friend_limit(client, factory, user):
+def test_friend_limit_is_named_in_error(client, factory, user):
     friends = [User(email=f"friend{index}@example.com", display_name="Ben") for index in range(1000)]
     factory.insert_rows(*friends)
     factory.insert_rows(*(Friendship(user_id=user.id, friend_id=friend.id) for friend in friends))
@@ -180,38 +183,41 @@ def test_friend_limit(client, factory, user):
 
     response = client.post(f"/invites/{invite.code}/redeem")
 
-    assert get_refusal(response) == (409, "A user may have at most 1000 friends")
+    assert get_status_and_detail(response) == (409, "A user may have at most 1000 friends")
 
 
-def test_circle_limit(client, factory, user):
+def test_circle_limit_is_named_in_error(client, factory, user):
     factory.insert_rows(*(Circle(owner_id=user.id, name="Uni") for _ in range(100)))
 
     response = client.post("/circles", json={"name": "Uni", "memberIds": []})
 
-    assert get_refusal(response) == (409, "A user may have at most 100 circles")
+    assert get_status_and_detail(response) == (409, "A user may have at most 100 circles")
 
 
-def test_open_invite_limit(client, factory, user):
+def test_open_invite_limit_is_named_in_error(client, factory, user):
     for _ in range(100):
         create_invite(factory, inviter=user)
 
-    assert get_refusal(client.post("/invites")) == (409, "A user may have at most 100 open invites")
+    assert get_status_and_detail(client.post("/invites")) == (409, "A user may have at most 100 open invites")
 
 
-def test_contact_hash_limit(client):
+def test_contact_hash_limit_is_named_in_error(client):
     hashes = [f"{index:064x}" for index in range(5000)]
     for _ in range(4):
         client.post("/contacts/match", json={"emailHashes": hashes, "phoneHashes": []}).raise_for_status()
 
     response = client.post("/contacts/match", json={"emailHashes": hashes[:1], "phoneHashes": []})
 
-    assert get_refusal(response) == (429, "The limit for contact_hashes is 20000 per 1 day")
+    assert get_status_and_detail(response) == (429, "The limit for contact_hashes is 20000 per 1 day")
 
 
-def test_sign_in_code_limit(client):
+def test_sign_in_code_limit_is_named_in_error(client):
     for _ in range(5):
         request_code(client).raise_for_status()
 
     response = request_code(client)
 
-    assert get_refusal(response) == (429, "The limit is 5 sign-in code sends per e-mail address per hour")
+    assert get_status_and_detail(response) == (
+        429,
+        "The limit is 5 sign-in code sends per e-mail address per hour",
+    )

@@ -17,10 +17,8 @@ LONE_SURROGATE = "\ud83d"
 
 
 @pytest.fixture
-def trip(client, factory):
-    owner = factory.create_user()
-    client.headers.update(factory.create_auth_headers(owner))
-    return factory.create_trip(owner=owner)
+def trip(factory, signed_in_user):
+    return factory.create_trip(owner=signed_in_user)
 
 
 def test_landing_page_does_not_reflect_markup_in_code(client):
@@ -82,3 +80,23 @@ def test_lone_surrogate_is_refused(client, factory, trip, method, path, body):
     )
 
     assert response.status_code == 422
+
+
+@pytest.mark.parametrize("title", ["\u200b", "\u200d \ufeff", "\ufe0f", "\u3164", "\u2800"], ids=ascii)
+def test_title_without_visible_character_is_refused(client, trip, title):
+    assert get_error(client.patch(f"/trips/{trip.id}", json={"title": title})) == (422, "invalid_input")
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [("PATCH", "/me", {"displayName": "\u200b"}), ("POST", "/circles", {"name": "\u200b", "memberIds": []})],
+)
+@pytest.mark.usefixtures("signed_in_user")
+def test_name_without_visible_character_is_refused(client, method, path, body):
+    assert get_error(client.request(method, path, json=body)) == (422, "invalid_input")
+
+
+# U+1FAE9 is an emoji that is newer than Python 3.11's Unicode database.
+@pytest.mark.parametrize("title", ["👩\u200d👧", "\U0001fae9", "दिल्ली", "?"], ids=ascii)
+def test_title_of_symbols_or_combined_characters_is_accepted(client, trip, title):
+    assert client.patch(f"/trips/{trip.id}", json={"title": title}).json()["title"] == title

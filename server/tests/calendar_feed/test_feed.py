@@ -23,7 +23,7 @@ def read_events(client, feed_url):
     return vobject.readOne(client.get(feed_url).text, validate=True).contents.get("vevent", [])
 
 
-def test_feed_is_off_until_requested(client, headers):
+def test_feed_is_disabled_until_requested(client, headers):
     assert client.get("/me/calendar-feed", headers=headers).json() == {"url": None}
 
 
@@ -61,7 +61,7 @@ def test_trip_is_all_day_event_from_first_to_last_day(client, factory, owner, fe
         'Paris: "50%2C"',
     ],
 )
-def test_title_survives_round_trip(client, factory, owner, feed_url, title):
+def test_title_is_unchanged_by_round_trip(client, factory, owner, feed_url, title):
     factory.create_trip(owner=owner, title=title)
 
     assert [event.summary.value for event in read_events(client, feed_url)] == [title]

@@ -7,10 +7,8 @@ from tests.recorders import record_events, record_jobs
 
 
 @pytest.fixture(autouse=True)
-def owner(client, factory):
-    owner = factory.create_user()
-    client.headers.update(factory.create_auth_headers(owner))
-    return owner
+def owner(signed_in_user):
+    return signed_in_user
 
 
 @pytest.fixture

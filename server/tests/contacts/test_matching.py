@@ -12,10 +12,8 @@ PHONE_NUMBER = "+447700900123"
 
 
 @pytest.fixture(autouse=True)
-def caller(client, factory):
-    caller = factory.create_user()
-    client.headers.update(factory.create_auth_headers(caller))
-    return caller
+def caller(signed_in_user):
+    return signed_in_user
 
 
 def match_contacts(client, *, emails=(), phone_numbers=()):

@@ -2,9 +2,9 @@
 
 import re
 
+from dev.outbox_state import wait_for_empty_outbox
 from tests.auth.helpers import EMAIL, request_code, sign_up, verify_code
 from tests.factory import build_trip_body
-from tests.outbox.helpers import wait_for_empty_outbox
 
 
 def obtain_emailed_code(deployment, email=EMAIL):

@@ -6,10 +6,10 @@ from zipfile import ZipFile
 
 import pytest
 
+from dev.outbox_state import wait_for_empty_outbox
 from dev.processes import HOST, find_free_port, run_api, run_process, run_worker, wait_for_port
 from tests.deployment.main_job import verify_main_job
 from tests.documents.helpers import PDF_CONTENT, upload_document
-from tests.outbox.helpers import wait_for_empty_outbox
 from tests.services.deployment import create_http_client, run_deployment
 
 # These keep the AWS SDK inside moto from querying the instance metadata address.

@@ -2,11 +2,8 @@ import pytest
 
 
 @pytest.fixture
-def owner(client, factory):
-    """The user whom `client` is signed in as."""
-    owner = factory.create_user()
-    client.headers.update(factory.create_auth_headers(owner))
-    return owner
+def owner(signed_in_user):
+    return signed_in_user
 
 
 @pytest.fixture

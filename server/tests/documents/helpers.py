@@ -4,11 +4,8 @@ from io import BytesIO
 from pathlib import Path
 from uuid import uuid4
 
-from sqlalchemy import func, update
-
 from coincide.documents.models import Document
 from coincide.documents.storage import create_file_key
-from coincide.outbox.models import OutboxJob
 
 PDF_CONTENT = b"%PDF-1.7\nhotel booking"
 PNG_CONTENT = b"\x89PNG\r\n\x1a\nimage data"
@@ -46,11 +43,6 @@ def insert_document(factory, trip, **overrides):
 def list_stored_files(settings):
     directory = Path(settings.storage_url)
     return [str(path.relative_to(directory)) for path in directory.rglob("*") if path.is_file()]
-
-
-def make_jobs_due(context):
-    with context.begin_transaction() as session:
-        session.execute(update(OutboxJob).values(run_after=func.now()))
 
 
 @contextmanager

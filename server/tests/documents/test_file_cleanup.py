@@ -5,13 +5,14 @@ from uuid import uuid4
 
 import pytest
 
+from tests.database import count_checked_out_connections
 from tests.documents.helpers import (
     disable_storage,
     insert_document,
     list_stored_files,
-    make_jobs_due,
     upload_document,
 )
+from tests.outbox.helpers import make_jobs_due
 
 
 @pytest.fixture
@@ -111,7 +112,7 @@ def test_upload_fails_if_cleanup_precedes_commit(client, trip, call_after_write,
 
 def test_file_write_holds_no_database_connection(client, context, trip, call_after_write):
     connection_counts = []
-    call_after_write(lambda: connection_counts.append(context.engine.pool.checkedout()))
+    call_after_write(lambda: connection_counts.append(count_checked_out_connections(context)))
 
     upload_document(client, trip)
 

@@ -17,7 +17,7 @@ UPLOAD_PATHS = ["/trips/{trip_id}/documents", "/documents/text"]
 
 
 def stream_large_upload(app, url, headers):
-    """Offer a 100 MB file chunk by chunk. Return the response and the number of megabytes that were read."""
+    """Stream a 100 MB file chunk by chunk. Return the response and the number of megabytes that were read."""
     read_megabytes = 0
 
     async def generate_body():

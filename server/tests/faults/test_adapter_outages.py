@@ -1,12 +1,12 @@
 from coincide.invites.models import WaitlistEntry
+from dev.outbox_state import wait_for_empty_outbox
 from tests.auth.helpers import EMAIL, get_error, request_code, verify_code
 from tests.deployment.main_job import obtain_emailed_code
 from tests.documents.helpers import disable_storage
 from tests.faults.helpers import count_files, count_pushes, prepare_upload_request
-from tests.outbox.helpers import wait_for_empty_outbox
 
 
-def test_smtp_outage_does_not_use_up_sign_in_attempts(deployment):
+def test_smtp_outage_does_not_consume_sign_in_attempts(deployment):
     deployment.smtp.stop()
     errors = {get_error(request_code(deployment.client)) for _ in range(6)}
 

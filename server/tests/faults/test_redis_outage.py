@@ -31,7 +31,7 @@ def test_running_worker_consumes_jobs_after_flush(deployment, users, ben):
     assert count_pushes(deployment, users) == [1, 1]
 
 
-def test_send_limit_holds_during_outage(deployment):
+def test_send_limit_is_enforced_during_outage(deployment):
     deployment.redis.stop()
 
     responses = [request_code(deployment.client) for _ in range(6)]
@@ -39,7 +39,7 @@ def test_send_limit_holds_during_outage(deployment):
     assert [response.status_code for response in responses] == [204] * 5 + [429]
 
 
-def test_failure_limit_holds_during_outage(deployment):
+def test_failure_limit_is_enforced_during_outage(deployment):
     deployment.redis.stop()
     for _ in range(2):
         wrong_code = get_wrong_code(obtain_emailed_code(deployment))

@@ -7,11 +7,8 @@ from tests.recorders import record_events, record_jobs
 
 
 @pytest.fixture
-def user(client, factory):
-    """The user whom `client` is signed in as."""
-    user = factory.create_user()
-    client.headers.update(factory.create_auth_headers(user))
-    return user
+def user(signed_in_user):
+    return signed_in_user
 
 
 @pytest.fixture
@@ -70,7 +67,7 @@ def test_hiding_does_not_change_friend_list_of_friend(client, friend, friend_hea
 
 
 @pytest.mark.parametrize(("visibility", "expected"), [("everyone", {"trips"}), ("private", set())])
-def test_hiding_sends_event_only_if_trip_vanishes(
+def test_hiding_sends_event_only_if_visible_trips_change(
     client, context, factory, user, friend, visibility, expected
 ):
     factory.create_trip(owner=user, visibility=visibility)
@@ -91,7 +88,9 @@ def test_unhiding_recomputes_overlaps(client, context, factory, user, friend):
     assert jobs == [("overlaps.recompute", {"user_id": str(user.id)})]
 
 
-def test_hiding_survives_removal_and_new_friendship(client, context, factory, user, friend, friend_headers):
+def test_hiding_persists_after_removal_and_new_friendship(
+    client, context, factory, user, friend, friend_headers
+):
     factory.create_trip(owner=user)
     set_trips_hidden(client, friend, True)
     client.delete(f"/friends/{user.id}", headers=friend_headers)

@@ -8,7 +8,8 @@ from limits import RateLimitItemPerHour
 
 from coincide.invites.models import Invite
 from coincide.invites.tasks import delete_expired_invites
-from tests.auth.helpers import get_error, list_rows, map_concurrently
+from tests.auth.helpers import get_error, map_concurrently
+from tests.database import list_rows
 from tests.invites.helpers import PAST_TIME, create_invite
 
 

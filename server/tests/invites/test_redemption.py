@@ -1,7 +1,8 @@
 from coincide.friends.models import FriendRequest, Friendship
 from coincide.friends.service import remove_friend
 from coincide.invites.models import Invite
-from tests.auth.helpers import get_error, list_rows, map_concurrently
+from tests.auth.helpers import get_error, map_concurrently
+from tests.database import list_rows
 from tests.invites.helpers import PAST_TIME, create_invite
 
 

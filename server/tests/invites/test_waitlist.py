@@ -1,19 +1,11 @@
 from limits import RateLimitItemPerHour
-from sqlalchemy import func
 
 from coincide.invites.models import Invite, WaitlistEntry
 from coincide.invites.waitlist import admit_waitlist_entries
-from coincide.outbox.models import OutboxJob
-from tests.auth.helpers import (
-    EMAIL,
-    list_emails,
-    list_rows,
-    obtain_signup_token,
-    raise_smtp_failure,
-    sign_up,
-    update_rows,
-)
+from tests.auth.helpers import EMAIL, list_emails, obtain_signup_token, raise_smtp_failure, sign_up
+from tests.database import list_rows, update_rows
 from tests.invites.helpers import PAST_TIME, create_invite
+from tests.outbox.helpers import make_jobs_due
 
 
 def join_waitlist(client, email=EMAIL):
@@ -66,7 +58,7 @@ def test_invite_email_is_retried_after_smtp_failure(client, context, factory, ru
     with monkeypatch.context() as patch:
         patch.setattr(context.adapters.email_sender, "send_email", raise_smtp_failure)
         run_jobs()
-    update_rows(context, OutboxJob, run_after=func.now())
+    make_jobs_due(context)
 
     run_jobs()
 

@@ -4,8 +4,8 @@ import pytest
 
 from coincide.friends.requests import send_friend_request
 from coincide.outbox.service import enqueue_job
+from dev.outbox_state import count_jobs
 from tests.api_user import ApiUser
-from tests.outbox.helpers import count_jobs
 
 
 @pytest.fixture

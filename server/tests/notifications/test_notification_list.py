@@ -4,9 +4,9 @@ from uuid import uuid4
 
 import pytest
 
+from dev.outbox_state import count_jobs
 from tests.api_user import build_dates, create_api_friends
 from tests.factory import get_future_date
-from tests.outbox.helpers import count_jobs
 
 
 @pytest.fixture

@@ -2,9 +2,9 @@ import pytest
 
 from dev.fake_push_sender import FakePushSender
 from dev.message_log import RedisMessageLog
+from dev.outbox_state import wait_for_empty_outbox
 from dev.processes import run_beat, run_worker, wait_until
 from tests.api_user import build_dates, create_api_friends
-from tests.outbox.helpers import wait_for_empty_outbox
 
 
 @pytest.fixture(scope="module", autouse=True)

@@ -5,9 +5,9 @@ from sqlalchemy import func, update
 
 from coincide.notifications.models import NotificationRecord
 from coincide.notifications.pushes import MAX_PUSH_AGE
-from coincide.outbox.models import OutboxJob
+from dev.outbox_state import count_jobs
 from tests.api_user import create_api_friends
-from tests.outbox.helpers import count_jobs
+from tests.outbox.helpers import make_jobs_due
 
 
 @pytest.fixture
@@ -24,8 +24,7 @@ def failed_push(adapters, client, factory, run_jobs):
 @pytest.fixture
 def retry_jobs(context, run_jobs):
     def run_jobs_without_backoff():
-        with context.begin_transaction() as session:
-            session.execute(update(OutboxJob).values(run_after=func.now()))
+        make_jobs_due(context)
         run_jobs()
         assert count_jobs(context) == 0
 
@@ -47,6 +46,15 @@ def test_visit_toggle_suppresses_push(adapters, client, factory, run_jobs):
 
     ben.create_trip()
     run_jobs()
+
+    assert adapters.push_sender.list_pushes(ana.id) == []
+
+
+def test_hiding_trips_from_friend_cancels_pending_push(adapters, failed_push, retry_jobs):
+    ana, ben, _trip_id = failed_push
+    ben.send_request("PATCH", f"/friends/{ana.id}", {"areMyTripsHidden": True})
+
+    retry_jobs()
 
     assert adapters.push_sender.list_pushes(ana.id) == []
 

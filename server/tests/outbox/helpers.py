@@ -1,16 +1,12 @@
-from sqlalchemy import func, select, update
+from sqlalchemy import func, update
 
 from coincide.outbox.models import OutboxJob
-from dev.processes import wait_until
+from dev.outbox_state import wait_for_empty_outbox
+from tests.database import update_rows
 
 
-def count_jobs(context):
-    with context.begin_transaction() as session:
-        return session.scalar(select(func.count(OutboxJob.id)))
-
-
-def wait_for_empty_outbox(context):
-    wait_until(lambda: count_jobs(context) == 0)
+def make_jobs_due(context):
+    update_rows(context, OutboxJob, run_after=func.now())
 
 
 def drain_outbox(context):

@@ -1,22 +1,16 @@
 from contextlib import suppress
 
-from sqlalchemy import select
-
 from coincide.outbox.models import OutboxJob
 from coincide.outbox.runner import list_due_job_ids, run_job
 from coincide.outbox.service import enqueue_job, get_enqueued_job_ids
 from coincide.users.models import User
+from tests.database import list_rows
 
 
 def insert_job(context):
     with context.begin_transaction() as session:
         enqueue_job(session, task_name="sample", payload={"key": "value"})
     return get_enqueued_job_ids(session)[0]
-
-
-def list_rows(context, model):
-    with context.begin_transaction() as session:
-        return session.scalars(select(model)).all()
 
 
 def insert_user_and_raise(_context, session, _payload):

@@ -6,8 +6,8 @@ import pytest
 from coincide.celery_app import JOB_HANDLERS
 from coincide.outbox.runner import list_due_job_ids, run_job
 from coincide.outbox.service import enqueue_job
+from dev.outbox_state import count_jobs
 from tests.api_user import add_api_friend, build_dates, create_api_friends
-from tests.outbox.helpers import count_jobs
 
 
 @pytest.fixture
@@ -125,6 +125,16 @@ def test_visit_is_not_pushed_in_addition_to_overlap(paris_resident_and_friend, l
     assert [notification["kind"] for notification in ana.get_json("/notifications")] == ["overlap"]
 
 
+def test_overlapping_visit_is_pushed_if_overlap_toggle_is_disabled(paris_resident_and_friend, list_pushes):
+    ana, ben = paris_resident_and_friend
+    ana.send_request("PATCH", "/me", {"notifyOverlaps": False})
+    ana.create_trip()
+
+    ben.create_trip()
+
+    assert [push["title"] for push in list_pushes(ana)] == ["Ben is coming to Paris"]
+
+
 def test_visit_is_pushed_once_resident_is_no_longer_away(paris_resident_and_friend, list_pushes):
     ana, ben = paris_resident_and_friend
     away_trip_id = ana.create_trip(cityId="LIS")
@@ -153,8 +163,7 @@ def test_concurrent_jobs_notify_of_each_overlap_once(client, context, factory, l
 
     while job_ids := list_due_job_ids(context):
         with ThreadPoolExecutor(max_workers=8) as executor:
-            for job_id in job_ids:
-                executor.submit(run_job, context, job_id=job_id, handlers=JOB_HANDLERS)
+            list(executor.map(lambda job_id: run_job(context, job_id=job_id, handlers=JOB_HANDLERS), job_ids))
 
     assert {len(list_pushes(user)) for user in [ana, *friends]} == {1}
     assert len(ana.get_json("/notifications")) == len(friends)

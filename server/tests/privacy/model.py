@@ -119,7 +119,7 @@ class Model:
         return nearby
 
     def notify_user(self, user_id):
-        """Remember the user's new and changed matches, and return those that a push must cover."""
+        """Record the user's new and changed matches, and return those that a push must cover."""
         matches = self.list_upcoming_matches(user_id)
         overlapping_trip_ids = {match.friend_trip_id for match in matches if match.own_trip_id}
         pushed_matches = []

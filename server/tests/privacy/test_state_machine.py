@@ -52,7 +52,7 @@ class PrivacyMachine(RuleBasedStateMachine):
 
     @initialize(random=RANDOM)
     def create_group(self, random):
-        """Start with three mutual friends and a stranger, each with a circle and two trips."""
+        """Start with three mutual friends and a non-friend, each with a circle and two trips."""
         for _ in range(USER_COUNT):
             self.create_user(random)
         push_sender = self.factory.context.adapters.push_sender

@@ -3,6 +3,7 @@ from contextlib import contextmanager
 import pytest
 
 from tests.api_user import ApiUser, create_api_friends
+from tests.database import count_checked_out_connections
 
 
 @contextmanager
@@ -84,4 +85,4 @@ def test_sign_out_on_other_device_is_not_forwarded(client, factory, user):
 
 def test_open_socket_holds_no_database_connection(client, context, user):
     with open_socket(client, user):
-        assert context.engine.pool.checkedout() == 0
+        assert count_checked_out_connections(context) == 0

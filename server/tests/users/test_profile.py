@@ -3,7 +3,8 @@ import pytest
 from coincide.outbox.models import OutboxJob
 from coincide.users.contact_hash import hash_contact
 from coincide.users.models import User
-from tests.auth.helpers import get_error, list_rows
+from tests.auth.helpers import get_error
+from tests.database import list_rows
 from tests.recorders import record_events
 
 

@@ -1,27 +1,19 @@
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
-from datetime import timedelta
 from unittest.mock import DEFAULT
 
 import pytest
-from sqlalchemy import func, select, update
+from sqlalchemy import delete, select
 
 from coincide.outbox.models import OutboxJob
 from coincide.realtime.events import ChangeEvent, get_event_channel
+from coincide.users.models import User
 from coincide.weather.models import ForecastRequest, WeatherSnapshot
 from coincide.weather.tasks import delete_expired_snapshots
+from dev.outbox_state import count_jobs
+from tests.database import backdate_column
 
 TIMEOUT_SECONDS = 10
-
-
-def count_jobs(context):
-    with context.begin_transaction() as session:
-        return session.scalar(select(func.count()).select_from(OutboxJob))
-
-
-def backdate_column(context, column, **duration):
-    with context.begin_transaction() as session:
-        session.execute(update(column.class_).values({column: column - timedelta(**duration)}))
 
 
 def test_request_never_calls_provider(request_weather, fetch_forecast):
@@ -61,6 +53,17 @@ def test_concurrent_requests_enqueue_one_job(context, factory, request_weather):
         list(executor.map(lambda caller: request_weather(caller=caller), callers))
 
     assert count_jobs(context) == 1
+
+
+def test_request_concurrent_with_account_deletion_is_not_found(context, user, request_weather, monkeypatch):
+    def delete_user_and_miss_cache(_session, city_id):
+        with context.begin_transaction() as session:
+            session.execute(delete(User).filter_by(id=user.id))
+        return []
+
+    monkeypatch.setattr("coincide.weather.service.list_fresh_snapshots", delete_user_and_miss_cache)
+
+    assert request_weather().status_code == 404
 
 
 def test_refresh_notifies_every_requester(context, factory, user, request_weather, run_jobs):
