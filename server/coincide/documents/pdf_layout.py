@@ -3,7 +3,7 @@
 import math
 from collections import defaultdict
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 from pypdfium2 import PdfPage, raw
 
@@ -13,6 +13,11 @@ LINE_END_HYPHEN = "\x02"
 # A horizontal gap above these fractions of the text height separates two words or two cells.
 WORD_GAP_RATIO = 0.12
 CELL_GAP_RATIO = 0.7
+# Two words share a baseline when their bottoms differ by at most this fraction of the text height.
+BASELINE_TOLERANCE_RATIO = 0.1
+# A block with fewer rows may be one cell of a table.
+MIN_PANEL_ROW_COUNT = 5
+MAX_PANEL_WORD_COUNT = 300
 
 
 @dataclass(slots=True)
@@ -37,7 +42,8 @@ class TextBox:
 def extract_page_text(page: PdfPage, *, max_character_count: int) -> str:
     """Lay out each writing direction separately, the most frequent one first."""
     directions = sorted(read_characters(page, max_character_count).values(), key=len, reverse=True)
-    rows = [row for characters in directions for row in group_rows(group_words(characters))]
+    sections = [section for characters in directions for section in split_sections(group_words(characters))]
+    rows = [row for section in sections for row in group_rows(section)]
     text = "\n".join(format_row(row) for row in rows)
     # PDFium reports a character outside the Basic Multilingual Plane as two surrogates.
     return text.encode("utf-16", "surrogatepass").decode("utf-16", "ignore")
@@ -92,6 +98,57 @@ def split_run(run: list[TextBox]) -> list[TextBox]:
             word.text += character.text
             word.left, word.right = min(word.left, character.left), max(word.right, character.right)
     return words
+
+
+def split_sections(words: list[TextBox]) -> list[list[TextBox]]:
+    """Split `words`, given in drawing order, so that side-by-side panels are read one after the other."""
+    sections: list[list[TextBox]] = []
+    while panels := find_panels(words):
+        left_panel, right_panel = panels
+        bottom = max(word.bottom for word in left_panel + right_panel)
+        right_panel_ids = {id(word) for word in right_panel}
+        other_words = [word for word in words if id(word) not in right_panel_ids]
+        sections += [[word for word in other_words if word.center_y <= bottom], right_panel]
+        words = [word for word in other_words if word.center_y > bottom]
+    return [*sections, words]
+
+
+def find_panels(words: list[TextBox]) -> tuple[list[TextBox], list[TextBox]] | None:
+    """Return the first two adjacent blocks that are not a table's columns, such as a pass and its stub."""
+    for index, (previous, word) in enumerate(pairwise(words), start=1):
+        if word.bottom < previous.top and word.left > previous.right:
+            left_block, right_block = get_adjacent_blocks(words, index)
+            if are_independent(left_block, right_block):
+                return left_block, right_block
+    return None
+
+
+def get_adjacent_blocks(words: list[TextBox], index: int) -> tuple[list[TextBox], list[TextBox]]:
+    """Return the block that is drawn before `index`, and the block to its right that starts there."""
+    first = words[index]
+    preceding_words = reversed(words[max(0, index - MAX_PANEL_WORD_COUNT) : index])
+    left_block = list(takewhile(lambda word: word.bottom > first.top, preceding_words))
+    right_edge = max((word.right for word in left_block), default=math.inf)
+    following_words = words[index : index + MAX_PANEL_WORD_COUNT]
+    return left_block, list(takewhile(lambda word: word.left > right_edge, following_words))
+
+
+def are_independent(left_block: list[TextBox], right_block: list[TextBox]) -> bool:
+    """The columns of a table share most baselines, and independent panels do not."""
+    shorter_rows, longer_rows = sorted([group_rows(left_block), group_rows(right_block)], key=len)
+    # A form's values may all be printed slightly off the baselines of their labels.
+    is_form = len(group_rows(left_block + right_block)) == len(longer_rows)
+    if len(shorter_rows) < MIN_PANEL_ROW_COUNT or is_form:
+        return False
+    other_words = [word for row in longer_rows for word in row]
+    aligned_row_count = sum(
+        any(has_same_baseline(row[0], word) for word in other_words) for row in shorter_rows
+    )
+    return aligned_row_count * 2 < len(shorter_rows)
+
+
+def has_same_baseline(first: TextBox, second: TextBox) -> bool:
+    return abs(first.bottom - second.bottom) <= first.height * BASELINE_TOLERANCE_RATIO
 
 
 def group_rows(words: list[TextBox]) -> list[list[TextBox]]:
