@@ -13,7 +13,7 @@ import { findTimes, joinTimeWindows, type TimeToken } from './tokens/times';
 import type { HotelBooking } from './types';
 import { addDays } from '../../utils/dates';
 
-type StayRole = 'checkIn' | 'checkOut' | 'amenity';
+type StayRole = 'checkIn' | 'checkOut' | 'amenity' | 'mealPlan';
 type StayTokens = LabeledTokens<StayRole>;
 
 const DATE_TO_TIME_GAP = /^\D{0,30}$/;
@@ -35,6 +35,9 @@ const getVocabulary = createLazyValue(() =>
     // These label times only: `a room with breakfast from 13 to 20 May` gives the stay.
     amenity: `breakfast, reception, frühstück, rezeption, petit déjeuner, desayuno,
       recepción, pequeno almoço, café da manhã, colazione`,
+    // These describe the room, so a time in the next cell is not the time of breakfast.
+    mealPlan: `with breakfast, mit frühstück, avec petit déjeuner, con desayuno|colazione,
+      com pequeno-almoço|café-da-manhã`,
   }),
 );
 

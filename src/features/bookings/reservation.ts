@@ -36,7 +36,7 @@ const getNameRules = createLazyValue<NameRules>(() => ({
       locale, presso, activity|tour|experience name|, aktivität, activité, actividad, atividade, attività`,
   }),
   keywords:
-    /(museum|theater|theatre|halle|haus|stube|keller)\b|\b(restaurante?|ristorante|trattoria|osteria|pizzeria|bistrot?|brasserie|cafe|bar|grill|kitchen|taverna?|taberna|tasca|cervejaria|teatro|opera|oper|philharmonie|arena|stadium|stadion|estadio|hall|cent(er|re)|gardens?|auditori(um|o)|palace|palais|palacio|palau|palazzo|tower|club|cinema|musee|museo|musei|museu|gallery|galleria|gallerie|spa)\b/,
+    /(museum|theater|theatre|halle|haus|stube|keller)\b|\b(restaurante?|ristorante|trattoria|osteria|pizzeria|bistrot?|brasserie|cafe|bar|grill|kitchen|taverna?|taberna|tasca|cervejaria|teatro|opera|oper|philharmonie|arena|stadium|stadion|estadio|hall|cent(er|re)|gardens?|auditori(um|o)|palace|palais|palacio|palau|palazzo|castle|chateau|castillo|castelo|castello|schloss|abbey|cathedral|zoo|aquarium|caves|winery|tower|club|cinema|musee|museo|musei|museu|gallery|galleria|gallerie|spa)\b/,
 }));
 
 /** Returns the lines that hold only past dates, in a text that also holds an upcoming one. */

@@ -3,7 +3,14 @@ import { createLazyValue } from './createLazyValue';
 import { readCode } from './fields/codes';
 import { findLabeledValue } from './fields/labeledValues';
 import { createVocabulary, findPhrases } from './text/phrases';
-import { createMask, getTextAfter, getTextBefore, sortSpans, type SourceText } from './text/sourceText';
+import {
+  createMask,
+  findCell,
+  getTextAfter,
+  getTextBefore,
+  sortSpans,
+  type SourceText,
+} from './text/sourceText';
 import { type DateToken, findDateRange, findDates } from './tokens/dates';
 import { type DateOptions, getLocaleOrder, resolveDates } from './tokens/resolveDates';
 import { assignRoles } from './tokens/roles';
@@ -138,6 +145,10 @@ function isInPassportBlock(source: SourceText, { start }: DateToken): boolean {
   return PASSPORT_WORD.test(textBefore.split(VISA_WORD).at(-1) ?? '');
 }
 
+function areAligned(source: SourceText, first: DateToken, second: DateToken): boolean {
+  return first.line === second.line || findCell(source, first)?.column === findCell(source, second)?.column;
+}
+
 function findValidity(source: SourceText, allDates: DateToken[]): (DateToken | undefined)[] {
   const dates = assignRoles(source, getDateVocabulary(), { dates: allDates, times: [] }).dates.filter(
     (date) => {
@@ -150,9 +161,12 @@ function findValidity(source: SourceText, allDates: DateToken[]): (DateToken | u
     (a, b) => Number(isInPassportBlock(source, a)) - Number(isInPassportBlock(source, b)),
   );
   const findByRole = (role: string): DateToken | undefined => rankedDates.find((date) => date.role === role);
-  return (
-    findDateRange(source, dates) ?? [findByRole('validFrom') ?? findByRole('issue'), findByRole('validTo')]
+  const start = findByRole('validFrom') ?? findByRole('issue');
+  // Where the two blocks are side by side, the visa's dates share a row or a column.
+  const alignedEnd = rankedDates.find(
+    (date) => date.role === 'validTo' && start && areAligned(source, start, date),
   );
+  return findDateRange(source, dates) ?? [start, alignedEnd ?? findByRole('validTo')];
 }
 
 function findNumber(source: SourceText, dates: DateToken[]): string | undefined {

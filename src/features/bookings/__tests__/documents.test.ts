@@ -34,6 +34,20 @@ describe('parseHotelBooking', () => {
   });
 
   it.each([
+    'The Harbour Point Resort &\nConference Center',
+    'Sunny loft with terrace\nnear the old harbour',
+    'Bellavista Lakeside\nHotel & Spa',
+  ])('joins the wrapped name %j', (name) => {
+    expect(parseHotelBooking(`${name}\n${stayText}`, options).name).toBe(name.replace('\n', ' '));
+  });
+
+  it.each(['Lisbon', 'Deluxe Room', 'Bed and breakfast'])('does not append %j to the name', (nextLine) => {
+    const text = `Grand Hotel Miradouro do Castelo\n${nextLine}\nRua Augusta 12, 1100-053 Lisboa\n${stayText}`;
+
+    expect(parseHotelBooking(text, options).name).toBe('Grand Hotel Miradouro do Castelo');
+  });
+
+  it.each([
     ['3 - 10 PM', '15:00'],
     ['11:30 - 2 PM', '11:30'],
     ['15-20 Uhr', '15:00'],

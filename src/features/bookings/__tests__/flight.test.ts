@@ -123,7 +123,7 @@ describe('text length', () => {
     expect(parseFlight(flightText.padStart(MAX_BOOKING_TEXT_LENGTH, 'terms ')).trip.cityId).toBe('LIS');
   });
 
-  it('is refused past the limit', () => {
+  it('is rejected above the limit', () => {
     expect(parseFlight(flightText.padStart(MAX_BOOKING_TEXT_LENGTH + 1, 'terms '))).toBeNull();
   });
 });

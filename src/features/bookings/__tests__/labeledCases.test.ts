@@ -21,7 +21,7 @@ const EMPTY_FIELDS_BY_TAG = {
 };
 
 // The texts are invented and model-labelled.
-const cases = ['baseCases.jsonl', 'layoutCases.jsonl', 'senderCases.jsonl']
+const cases = ['baseCases.jsonl', 'layoutCases.jsonl', 'renderedCases.jsonl', 'senderCases.jsonl']
   .flatMap((fileName) =>
     readFileSync(join(__dirname, 'fixtures', fileName), 'utf8')
       .trim()

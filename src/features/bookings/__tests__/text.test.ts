@@ -1,13 +1,21 @@
 import { joinRecognizedLines } from '..';
 import { joinCalendarTiles } from '../text/calendarTiles';
 import { cleanLines } from '../text/cleanLines';
+import { stackFlightPanels } from '../text/flightPanels';
 import { foldText } from '../text/foldText';
-import { pairLabelBlocks } from '../text/labelBlocks';
+import { joinWrappedHeaders, pairLabelBlocks } from '../text/labelBlocks';
 import { createVocabulary, expandPhrases, findPhrases } from '../text/phrases';
 import { createSourceText } from '../text/sourceText';
 
 function createLine(text, left, top, height = 20) {
   return { text, frame: { left, top, width: 80, height } };
+}
+
+function createPage(headingTexts, bodyTexts) {
+  return [...headingTexts, ...bodyTexts].map((text, index) => {
+    const height = index < headingTexts.length ? 32 : 16;
+    return { text, frame: { left: 0, top: index * 40, width: (text.length * height) / 2, height } };
+  });
 }
 
 describe('joinRecognizedLines', () => {
@@ -28,6 +36,17 @@ describe('joinRecognizedLines', () => {
     expect(joinRecognizedLines(lines)).toBe('LHR  Gate\nA26');
   });
 
+  it.each([
+    ['joins a heading that wraps at the page width', ['Hilton Garden Inn', 'Savannah'], ' '],
+    ['keeps two short headings apart', ['Hamlet', 'Globe'], '\n'],
+  ])('%s', (_, headingTexts, separator) => {
+    const bodyTexts = ['321 West Bay Street, Savannah, GA 31401', 'Thursday', 'Apr 22'];
+
+    expect(joinRecognizedLines(createPage(headingTexts, bodyTexts))).toBe(
+      [headingTexts.join(separator), ...bodyTexts].join('\n'),
+    );
+  });
+
   it('returns an empty text for no lines', () => {
     expect(joinRecognizedLines([])).toBe('');
   });
@@ -36,7 +55,7 @@ describe('joinRecognizedLines', () => {
 describe('cleanLines', () => {
   it.each([
     ['a status bar', '21:47 5G 64%\nGate A26'],
-    ['a mail envelope', 'From: desk@example.com\nDate: 7 Jan 2027\nGate A26'],
+    ['mail headers', 'From: desk@example.com\nDate: 7 Jan 2027\nGate A26'],
     ['a forwarding separator', '----- Forwarded message -----\nGate A26'],
     ['recommendations', 'Gate A26\nYou might also like\nHotel Adler'],
     ['quoting and emphasis', '> *Gate A26*'],
@@ -56,6 +75,10 @@ describe('cleanLines', () => {
 
   it('separates a time from an adjoining word', () => {
     expect(cleanLines('Lisbon11:30')).toEqual(['Lisbon 11:30']);
+  });
+
+  it('repairs the misread plus sign of a day offset', () => {
+    expect(cleanLines('Lisbon 5:45 AM*1')).toEqual(['Lisbon 5:45 AM+1']);
   });
 
   it('rejoins a hard-wrapped paragraph', () => {
@@ -81,6 +104,35 @@ describe('layout', () => {
 
   it('joins the days and months of adjacent calendar tiles', () => {
     expect(joinCalendarTiles(['30  2', 'MAY  JUNE'])).toEqual(['30 MAY  2 JUNE']);
+  });
+
+  it('joins calendar tiles across a line of the adjacent text', () => {
+    expect(joinCalendarTiles(['30  2', 'Porto', 'MAY  JUNE'])).toEqual(['30 MAY  2 JUNE', 'Porto']);
+  });
+
+  it('joins the wrapped labels of a header row', () => {
+    expect(joinWrappedHeaders(['Issue  Expiry', 'Name  Date  Date'])).toEqual([
+      'Name  Issue Date  Expiry Date',
+    ]);
+  });
+
+  it.each([
+    ['Outbound', 'Return'],
+    ['Dublin - Faro', 'Faro - Dublin'],
+    ['Departs 06:25', 'Departs 09:55'],
+  ])('stacks the flight panels that start with %j and %j', (left, right) => {
+    expect(stackFlightPanels([`${left}  ${right}`, 'FR7032  FR7033'])).toEqual([
+      left,
+      'FR7032',
+      right,
+      'FR7033',
+    ]);
+  });
+
+  it('keeps the departure and arrival columns of one flight', () => {
+    const lines = ['Departs  Arrives', '06:25  09:20'];
+
+    expect(stackFlightPanels(lines)).toEqual(lines);
   });
 });
 

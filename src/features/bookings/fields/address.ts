@@ -40,9 +40,9 @@ const POSTAL_CODE = new RegExp(
 );
 const CONTACT_DETAILS =
   /\b(tel\w{0,6}|phone|ph|fon|fax|t|e-?mail)\b([.:]{0,2} ?[+(\d]|[.:]$)|\+\d|\(\d{3}\) ?\d|\b\d{3}[-.]\d{3}[-.]\d{4}|\bwww\.|[\w.]+@|\b(get|show|view|see)( on)? (directions|map)/;
-const CAPTION_LEAD_IN =
+const CAPTION_PREFIX =
   /^(.{0,40}[ '](located at|address is|adresse (ist|lautet|est)|dirección es|(endereço|morada) é|indirizzo è)|location|address|\w*adresse|\w*anschrift|lage|dirección|endereço|morada|indirizzo) ?:? /i;
-const NAME_LEAD_IN =
+const NAME_PREFIX =
   /^[^\d,]{3,30} [^\d,()]{2,30}?(,| [-·•]) (?=\d{1,3},? \D|\d{4,5} [^,]+ (St|Ave|Blvd|Rd|Road|Dr|Way|Hwy|Pkwy)|\D{4,40} \d{1,3}\b|(Rua|Largo|Praça|Av|Via|Piazza|Calle|Plaza|Rue|Place)\b)/;
 const OTHER_FIELD =
   /[:€£$]|\b(eur|usd|gbp|total|confirm\w*|booking|reserv\w*|number|ref|reference|id|order|itinerary|member|ending|nights?|nachte|nuits|noches|noites|notti|guests?|adult\w*|vat|minutes?|min|points|seats?|reihe|fila)\b|^(platz|place|row) \w{1,3}$/;
@@ -79,12 +79,17 @@ function canHoldAddress(cell: Cell, tokenMask: Uint8Array): boolean {
   return !OTHER_FIELD.test(foldText(readAddressText(cell))) && !OTHER_PARTY.test(foldText(cell.text));
 }
 
+function isLocality(cell: Cell | undefined): boolean {
+  const text = cell?.text.slice(0, MAX_LINE_LENGTH) ?? '';
+  return (POSTAL_CODE.test(text) || Boolean(findCountryEnd(text))) && !OTHER_FIELD.test(foldText(text));
+}
+
 function findNextCell(source: SourceText, cell: Cell): Cell | undefined {
   const cellBeside = source.rows[cell.line]?.[cell.column + 1];
-  const text = cellBeside?.text.slice(0, MAX_LINE_LENGTH) ?? '';
-  return (POSTAL_CODE.test(text) || findCountryEnd(text)) && !OTHER_FIELD.test(foldText(text))
-    ? cellBeside
-    : findCellBelow(source, cell);
+  const cellBelow = findCellBelow(source, cell);
+  // A right-aligned address continues in the last cell of the next row.
+  const lastCellBelow = cellBeside ? undefined : source.rows[cell.line + 1]?.at(-1);
+  return [cellBeside, cellBelow, lastCellBelow].find(isLocality) ?? cellBelow;
 }
 
 /** Appends the cells after `first` that hold a district, a postal code or a country. */
@@ -131,10 +136,10 @@ function startsAddress(source: SourceText, cell: Cell): boolean {
 }
 
 /** Removes what precedes the street in `Hotel Adler · Dorfplatz 3 · 6370 Kitzbühel` or `Location Via Roma 1`. */
-function removeLeadIn(cell: Cell): Cell {
-  const leadIn = CAPTION_LEAD_IN.exec(cell.text)?.[0] ?? NAME_LEAD_IN.exec(cell.text)?.[0] ?? '';
-  if (STREET_TYPE_FIRST.test(foldText(leadIn))) return cell;
-  return { ...cell, start: cell.start + leadIn.length, text: cell.text.slice(leadIn.length) };
+function removePrefix(cell: Cell): Cell {
+  const prefix = CAPTION_PREFIX.exec(cell.text)?.[0] ?? NAME_PREFIX.exec(cell.text)?.[0] ?? '';
+  if (STREET_TYPE_FIRST.test(foldText(prefix))) return cell;
+  return { ...cell, start: cell.start + prefix.length, text: cell.text.slice(prefix.length) };
 }
 
 function belongsToOtherParty(source: SourceText, cell: Cell): boolean {
@@ -155,7 +160,7 @@ export function findAddresses(source: SourceText, tokenMask: Uint8Array): Addres
     return isAddress ? [cell] : [];
   });
   const unlabeledCells = listSentences(source)
-    .map(removeLeadIn)
+    .map(removePrefix)
     .filter((cell) => canHoldAddress(cell, tokenMask) && startsAddress(source, cell))
     .filter((cell) => !belongsToOtherParty(source, cell));
   return [...labeledCells, ...unlabeledCells].map((cell) => readAddress(source, cell, tokenMask));

@@ -1,6 +1,7 @@
 import type { Address } from './address';
 import { findLabeledValue, listSentences, trimSymbols } from './labeledValues';
 import { canBeName, isBoilerplate, removeCitySuffix } from './nameShape';
+import { continuesName } from './wrappedNames';
 import { foldText } from '../text/foldText';
 import { isLabelText } from '../text/labelBlocks';
 import { findPhrases, type PhraseTable } from '../text/phrases';
@@ -8,6 +9,7 @@ import {
   type Cell,
   createMask,
   createSpan,
+  getLinesBefore,
   getTextAfter,
   getTextBefore,
   type SourceText,
@@ -63,7 +65,7 @@ const SUBTITLE =
   /\b(hosted by|entire (home|place|rental|flat|apartment)|gastgeber|logement entier|hote ?:|anfitri|intero alloggio|\d (reviews|bewertungen|avis|opiniones|avaliacoes|recensioni))/;
 const BOOKING_WORD = new RegExp(
   [
-    'book|reserv|confirm|stay|table|room|night|welcom|see you|thank|appointment|ticket|visit|order',
+    'book|reserv|confirm|stay|table|room|bed |night|welcom|see you|thank|appointment|ticket|visit|order',
     'buchung|gebucht|aufenthalt|tisch|sejour|chambre|attendons|merci|estancia|estadia|mesa|esperamos',
     'gracias|obrigad|prenot|soggiorno|tavolo|aspettiamo|grazie',
   ].join('|'),
@@ -78,10 +80,12 @@ const PREPOSITION = new RegExp(
 );
 /** A capitalised preposition begins a name, as in `Chez Marguerite`. */
 const PREPOSITION_IN_NAME = /^(Chez|Da|Al|Au) /;
-const NAME_WORD = String.raw`(?:St\.|[dl]'\p{Lu}|\p{Lu})[\p{L}\d'-]*`;
+const NAME_WORD = String.raw`(?:St\.|[dl]'\p{Lu}|\p{Ll}*\p{Lu})[\p{L}\d'-]*`;
 const NAME_PARTICLE =
   '(?:&|and|by|of|the|de|del|della|dei|des|di|du|da|das|do|dos|la|las|le|los|al|am|an|der|zum|zur|y) ';
 const PROPER_NAME = new RegExp(`^${NAME_WORD}(?: (?:${NAME_PARTICLE}){0,2}${NAME_WORD})*`, 'u');
+/** A name that has its own article or preposition starts there: `Restaurant Zum Hirschen`. */
+const CATEGORY_PREFIX = /^Restaurant (?=(Zu[mr]|Chez|The) )/;
 const GREETING_SUBJECT = /^(L'établissement|La struttura|El alojamiento|O alojamento|Die Unterkunft) /;
 const GREETING_VERB =
   / (is expecting you|erwartet (sie|dich)|vous attend|te espera|ti aspetta|esta a sua espera|is confirmed)/;
@@ -103,7 +107,7 @@ function findLabeledName(source: SourceText, rules: NameRules): BusinessName | u
 function readProperName(source: SourceText, start: number, tokenMask: Uint8Array): string {
   const tokenOffset = tokenMask.subarray(start, start + MAX_NAME_LENGTH).indexOf(1);
   const text = source.text.slice(start, start + (tokenOffset < 0 ? MAX_NAME_LENGTH : tokenOffset));
-  return PROPER_NAME.exec(text)?.[0] ?? '';
+  return PROPER_NAME.exec(text.replace(CATEGORY_PREFIX, ''))?.[0] ?? '';
 }
 
 /** Finds the name in sentences such as `your table at The Copper Pot is booked`. */
@@ -116,10 +120,13 @@ function findSentenceNames(source: SourceText, rules: NameRules, tokenMask: Uint
     const articleStart = span.end - article.length;
     const hasCapitalArticle = /[A-Z]/.test(source.text.charAt(articleStart));
     const text = readProperName(source, hasCapitalArticle ? articleStart : span.end, tokenMask);
-    const sentence = getTextBefore(source, span) + matchedText + getTextAfter(source, span);
+    const hasKeyword = rules.keywords.test(foldText(text));
+    // A line that starts with the preposition continues the sentence of the line above.
+    const textBefore = getTextBefore(source, span) || (hasKeyword ? getLinesBefore(source, span) : '');
+    const sentence = textBefore + matchedText + getTextAfter(source, span);
     if (!canBeName(text) || !BOOKING_WORD.test(sentence)) return [];
 
-    const isBusiness = BUSINESS_PREPOSITIONS.includes(preposition) || rules.keywords.test(foldText(text));
+    const isBusiness = BUSINESS_PREPOSITIONS.includes(preposition) || hasKeyword;
     if (!isBusiness && !text.includes(' ')) return [];
     return [
       {
@@ -141,7 +148,7 @@ function readTitle(cell: Cell, tokenMask: Uint8Array): string | undefined {
     .slice(0, GREETING_VERB.exec(foldText(cell.text))?.index)
     .replace(GREETING_SUBJECT, '');
   const hasToken = tokenMask.subarray(cell.start, cell.start + text.length).includes(1);
-  if (hasToken || text.length > MAX_NAME_LENGTH || /[a-z]{3}[.!,]$/.test(text)) return undefined;
+  if (hasToken || text.length > MAX_NAME_LENGTH || /[a-z]{3}[.!,]$|\?$/.test(text)) return undefined;
   const parts = text
     .split(/ [-·•] /)
     .slice(0, /conf[ie]rm|book|reserv|buchung|prenot/i.test(text) ? undefined : 1);
@@ -153,8 +160,11 @@ function readTitle(cell: Cell, tokenMask: Uint8Array): string | undefined {
 /** Returns whether a label beside or above `cell` makes it the value of another field, such as the guest. */
 function isFieldValue(source: SourceText, { line, column }: Cell): boolean {
   const textBeside = source.rows[line]?.[column - 1]?.text ?? '';
-  const textAbove = source.rows[line - 1]?.[column]?.text ?? '';
-  return isLabelText(textBeside) || (isLabelText(textAbove) && !isBoilerplate(textAbove));
+  const [textAbove = '', nextTextAbove = ''] = [column, column + 1].map(
+    (index) => source.rows[line - 1]?.[index]?.text,
+  );
+  const hasOwnValue = textAbove.endsWith(':') && /\d/.test(nextTextAbove);
+  return isLabelText(textBeside) || (isLabelText(textAbove) && !isBoilerplate(textAbove) && !hasOwnValue);
 }
 
 /** Returns whether `row` is a tab bar or a row of buttons, such as `Mobile Key  Chat  Call`. */
@@ -162,13 +172,38 @@ function isButtonRow(row: Cell[]): boolean {
   return row.length >= 3 && row.length <= 6 && row.every(({ text }) => /^\p{L}+( \p{L}+)?$/u.test(text));
 }
 
-function findTitles(source: SourceText, addresses: Address[], tokenMask: Uint8Array): NameCandidate[] {
+/** Appends the second line of each wrapped title. The result's `line` is the title's last line. */
+function joinWrappedTitles(
+  source: SourceText,
+  titles: BusinessName[],
+  { keywords }: NameRules,
+  addressLines: Set<number | undefined>,
+): BusinessName[] {
+  const continuationLines = new Set<number>();
+  return titles.flatMap(({ text, line }) => {
+    const isFirstCell = source.rows[line]?.[0]?.text.startsWith(text);
+    if (!isFirstCell) return { text, line };
+    if (continuationLines.has(line)) return [];
+    const [firstLine = '', nextLine = ''] = [line, line + 1].map((index) => source.rows[index]?.[0]?.text);
+    const precedesAddress = addressLines.has(line + 2);
+    if (addressLines.has(line + 1) || !continuesName(firstLine, nextLine, { keywords, precedesAddress }))
+      return { text, line };
+    continuationLines.add(line + 1);
+    return { text: `${firstLine} ${nextLine}`, line: line + 1 };
+  });
+}
+
+function findTitles(
+  source: SourceText,
+  rules: NameRules,
+  { addresses, tokenMask }: NameContext,
+): NameCandidate[] {
   const addressMask = createMask(
     source,
     addresses.flatMap(({ cells }) => cells),
   );
   const addressLines = new Set(addresses.map(({ cells }) => cells[0]?.line));
-  const titles = listSentences(source).flatMap((cell) => {
+  const titleLines = listSentences(source).flatMap((cell) => {
     const addressOffset = addressMask.subarray(cell.start, cell.end).indexOf(1);
     const title =
       addressOffset < 0 ? cell : { ...cell, text: trimSymbols(cell.text.slice(0, addressOffset)) };
@@ -178,6 +213,7 @@ function findTitles(source: SourceText, addresses: Address[], tokenMask: Uint8Ar
         : readTitle(title, tokenMask);
     return text ? [{ text, line: cell.line }] : [];
   });
+  const titles = joinWrappedTitles(source, titleLines, rules, addressLines);
   return titles.map(({ text, line }, index) => {
     const nextTitleLine =
       titles.slice(index + 1, index + 4).find((title) => title.line > line)?.line ?? Infinity;
@@ -233,7 +269,7 @@ export function findBusinessName(
   if (labeledName) return labeledName;
 
   const candidates = [
-    ...findTitles(source, addresses, tokenMask).slice(0, MAX_CANDIDATE_COUNT),
+    ...findTitles(source, rules, { addresses, tokenMask }).slice(0, MAX_CANDIDATE_COUNT),
     ...findSentenceNames(source, rules, tokenMask).slice(0, MAX_CANDIDATE_COUNT),
     ...findSenderName(source),
   ]

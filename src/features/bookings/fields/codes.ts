@@ -3,6 +3,7 @@ import { isHeaderText, isLabelText } from '../text/labelBlocks';
 import { findCell, getTextAfter, type SourceText, type Span } from '../text/sourceText';
 
 const LOOKAHEAD_LENGTH = 100;
+const LOCATOR_LENGTH = 6;
 const CODE = String.raw`(\d[\doil]{2,3}(?: [\doil]{3,4}){1,3}|[a-z\d]+(?:[-./_][a-z\d]+)*)(?![\p{L}\d@]|,\d)`;
 const SEPARATOR = String.raw`[^\p{L}\d\n£$€+]*`;
 const LEADING_CODE = new RegExp(String.raw`^(?: (?:n\.?o|nr|n|numero|número)\b)?${SEPARATOR}${CODE}`, 'iu');
@@ -48,7 +49,8 @@ export function readCode(source: SourceText, label: Span, tokenMask: Uint8Array)
     // In `BOOKING REFERENCE SHOWN BELOW`, the capitals do not set a code apart.
     const continuesInCapitals = /^ [A-Z]{2,}(?![A-Z]*:)/.test(text.slice(matchedText.length));
     const isDelimited =
-      /[:#]/.test(matchedText) || (!continuesInCapitals && (!isLabelUppercase || code.length === 6));
+      /[:#]/.test(matchedText) ||
+      (!continuesInCapitals && (!isLabelUppercase || code.length === LOCATOR_LENGTH));
     return !isToken && isCode(code, isDelimited && source.text[end] !== ':') ? code : undefined;
   };
 
@@ -65,5 +67,13 @@ export function readCode(source: SourceText, label: Span, tokenMask: Uint8Array)
     if (label.start === cell.start || codes.length === 1) return codes[0];
     return label.end >= cell.end - 2 ? codes.at(-1) : undefined;
   }
-  return CAPTION_END.test(getTextAfter(source, label)) ? match(LEADING_CODE, cellBelow.start) : undefined;
+  if (!CAPTION_END.test(getTextAfter(source, label))) return undefined;
+
+  const codeBelow = match(LEADING_CODE, cellBelow.start);
+  if (source.rows[label.line]?.length !== 1 || /\d/.test(codeBelow ?? '')) return codeBelow;
+  // A label that fills its row may be right-aligned, with a logo or a title to the left of its code.
+  const lastCell = source.rows[label.line + 1]?.at(-1);
+  const lastCode = lastCell && match(LEADING_CODE, lastCell.start);
+  const isLastCellCode = lastCode === lastCell?.text && codeBelow?.length !== LOCATOR_LENGTH;
+  return isLastCellCode ? lastCode : codeBelow;
 }

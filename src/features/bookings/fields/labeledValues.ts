@@ -1,5 +1,4 @@
 import { isLabelText } from '../text/labelBlocks';
-import { SENTENCE_BOUNDARY } from '../text/smallPrint';
 import {
   type Cell,
   findCell,
@@ -8,6 +7,7 @@ import {
   type SourceText,
   type Span,
 } from '../text/sourceText';
+import { SENTENCE_BOUNDARY } from '../text/unrelatedText';
 
 const MAX_VALUE_LENGTH = 200;
 

@@ -3,6 +3,7 @@ import { getCountryTable } from '../airports/countries';
 import { createLazyValue } from '../createLazyValue';
 import { isLabelText } from '../text/labelBlocks';
 import { expandPhrases, toPhraseKey } from '../text/phrases';
+import { MONTH_BY_NAME, WEEKDAY_BY_NAME } from '../tokens/calendarNames';
 
 const MAX_WORD_COUNT = 11;
 
@@ -14,6 +15,7 @@ const BOILERPLATE_WORDS = `
   bilhetes, ingresso, ingressos, biglietto, biglietti,
   check in|out, checkin, checkout, total, adult, adults, party of, table for, host, hosted, team, lda, ltda,
   double|twin|single|king|queen|standard|deluxe room|bed|suite,
+  tasting|set|lunch|dinner menu, menu de| dégustation|degustación|degustação|degustazione, seating,
   you, your, we, ihr, ihre, dein, deine, sie, votre, vos, vous, tu, tus, sua, seu, tua, tuo,
   thank, thanks, dank, danke, merci, gracias, obrigado, obrigada, grazie,
   click, klicken, webansicht, browser, cliquez, clic, clique, clicca, offers, angebote, offres, ofertas,
@@ -29,11 +31,12 @@ const LEADING_WORDS = `
   getting, find us, how to, web|online version, adresse, anfahrt, dirección, endereço, indirizzo,
   cómo llegar|chegar, come arrivare, comment, erwachsene, adulte, adulto, tarif, tarifa,
   sent, subject, fwd, dear, hi, hello, mr, mrs, ms, hallo, liebe, lieber, sehr, bonjour, hola, olá, ciao,
-  gentile`;
+  gentile, inbox, messages, nachrichten, mensajes, mensagens, messaggi`;
 
 const BOILERPLATE_STEM = /conf[ie]rm|bestatig|buchung|reservierung|prenotazion|informa|cancel/;
 const COUNT =
   /\b(\d+ ?(x|nights?|guests?|people|person\w*|pessoas|adult\w*|erwachsene|rooms?)|(page|seite|pagina) \d+)\b/;
+const MEAL_PLAN = /^(bed (and )?breakfast|room only|(half|full) board|all inclusive|breakfast included)$/;
 const FIELD_CONTENT = /[:@€£$?#%]|\d{5}|20[23]\d|^\d{3,} |www\.|\.com\b/i;
 
 const getBoilerplatePattern = createLazyValue(() => {
@@ -43,7 +46,7 @@ const getBoilerplatePattern = createLazyValue(() => {
 
 export function isBoilerplate(text: string): boolean {
   const key = toPhraseKey(text);
-  return [getBoilerplatePattern(), BOILERPLATE_STEM, COUNT].some((pattern) => pattern.test(key));
+  return [getBoilerplatePattern(), BOILERPLATE_STEM, COUNT, MEAL_PLAN].some((pattern) => pattern.test(key));
 }
 
 function isCityOrCountry(text: string): boolean {
@@ -61,9 +64,17 @@ export function removeCitySuffix(text: string): string {
   return name === text && suffix && isCityOrCountry(suffix[1] ?? '') ? text.slice(0, suffix.index) : name;
 }
 
-/** Returns whether `text` can be the name of a hotel or a venue. */
-export function canBeName(text: string): boolean {
-  const isCapitalized = /^(\S+ ){0,2}\p{Lu}/u.test(text) && /\p{L}{3}/u.test(text);
+/** Removes the start of a tour's title such as `Rome: Colosseum Guided Tour`, which is not a label. */
+function removeCityPrefix(title: string): string {
+  const [, prefix = '', text = ''] = /^([^:]{3,30}): (\S+ \S+ .+)/.exec(title) ?? [];
+  return prefix && isCityOrCountry(prefix) ? text : title;
+}
+
+/** Returns whether `title` can be the name of a hotel or a venue. */
+export function canBeName(title: string): boolean {
+  const text = removeCityPrefix(title);
+  const isCapitalized = /^(\S+ ){0,2}\p{Lu}|^\p{Ll}+\p{Lu}/u.test(text) && /\p{L}{3}/u.test(text);
   if (!isCapitalized || text.split(' ').length > MAX_WORD_COUNT || FIELD_CONTENT.test(text)) return false;
+  if ([MONTH_BY_NAME, WEEKDAY_BY_NAME].some((names) => names.has(toPhraseKey(text)))) return false;
   return !isBoilerplate(text) && !isLabelText(text) && !text.split(',').every(isCityOrCountry);
 }

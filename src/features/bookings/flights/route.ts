@@ -48,7 +48,7 @@ function weighRoute(first: LocationToken, second: LocationToken, skippedCount: n
 export function findRoute(locations: LocationToken[]): Route | undefined {
   let best: Route | undefined;
   locations.forEach((first, index) => {
-    // One stray location may stand between the ends, such as a town in the airport's address.
+    // One unrelated location may occur between the ends, such as a town in the airport's address.
     locations.slice(index + 1, index + 3).forEach((second, skippedCount) => {
       // In two rows that both read `A  B`, the end of the first and the start of the second are no route.
       const previous = locations[index - 1];

@@ -1,11 +1,9 @@
-const BASE_LETTERS: Record<string, string> = { ß: 's', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ð: 'd' };
+import { normalizeSearchText } from '../../../utils/text';
 
 /** Lower-cases `text` and strips accents without changing its length, so offsets stay valid. */
 export function foldText(text: string): string {
   return text
-    .replace(/[\u00c0-\u024f\u1e00-\u1eff]/g, (letter) => {
-      return BASE_LETTERS[letter.toLowerCase()] ?? letter.normalize('NFD').charAt(0);
-    })
+    .replace(/[\u00c0-\u024f\u1e00-\u1eff]/g, (letter) => normalizeSearchText(letter).charAt(0))
     .toLowerCase();
 }
 

@@ -4,6 +4,8 @@ import { splitWords } from './foldText';
 const MIN_BLOCK_LENGTH = 3;
 const MAX_LABEL_LENGTH = 40;
 const MAX_HEADER_LENGTH = 120;
+const MIN_HEADER_CELL_COUNT = 2;
+const LABEL_SUFFIX = /^(number|no\.?|code|reference|date|time|birth|issue|expiry|from|until)$/i;
 
 const getLabelWords = createLazyValue(
   () =>
@@ -45,6 +47,24 @@ export function isHeaderText(text: string): boolean {
   if (text.length > MAX_HEADER_LENGTH || /\d/.test(text)) return false;
   const words = splitWords(text);
   return words.filter((word) => getLabelWords().has(word)).length > words.length * 0.7;
+}
+
+/** Joins a header row whose labels wrap: `Issue  Expiry` above `Name  Date  Date`. */
+export function joinWrappedHeaders(lines: string[]): string[] {
+  const joinedLines: string[] = [];
+  for (const line of lines) {
+    const previousLine = joinedLines.at(-1) ?? '';
+    const [prefixes, cells] = [previousLine.split('  '), line.split('  ')];
+    const suffixCount = cells.filter((cell) => LABEL_SUFFIX.test(cell)).length;
+    const isWrapped = suffixCount >= MIN_HEADER_CELL_COUNT && suffixCount === prefixes.length;
+    if (isWrapped && isHeaderText(previousLine)) {
+      const labels = cells.map((cell) => (LABEL_SUFFIX.test(cell) ? `${prefixes.shift()} ${cell}` : cell));
+      joinedLines[joinedLines.length - 1] = labels.join('  ');
+    } else {
+      joinedLines.push(line);
+    }
+  }
+  return joinedLines;
 }
 
 /** Rewrites each block of labels that precedes the block of its values as `label: value` lines. */

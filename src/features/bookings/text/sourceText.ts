@@ -1,8 +1,9 @@
 import { joinCalendarTiles } from './calendarTiles';
 import { cleanLines } from './cleanLines';
+import { stackFlightPanels } from './flightPanels';
 import { foldText } from './foldText';
-import { pairLabelBlocks } from './labelBlocks';
-import { findSenderNames } from './mailEnvelope';
+import { joinWrappedHeaders, pairLabelBlocks } from './labelBlocks';
+import { findSenderNames } from './mailHeaders';
 
 /** Bounds every look-around, which keeps the parser linear on a text without line breaks. */
 const CONTEXT_LENGTH = 60;
@@ -50,7 +51,8 @@ function repairRecognitionErrors(folded: string): string {
 }
 
 export function createSourceText(rawText: string): SourceText {
-  const lines = pairLabelBlocks(joinCalendarTiles(cleanLines(rawText)));
+  const joinedLines = joinWrappedHeaders(joinCalendarTiles(cleanLines(rawText)));
+  const lines = pairLabelBlocks(stackFlightPanels(joinedLines));
   const text = lines.join('\n');
   const folded = repairRecognitionErrors(foldText(text));
   const lineByOffset = new Uint32Array(text.length + 1);

@@ -89,8 +89,8 @@ function isPlausible(date: DateToken, matchedText: string, referenceYear: number
   // Japanese addresses begin with a block number such as `1-4-18`.
   if (/^\d-\d\d?-\d\d$/.test(matchedText)) return false;
   // The last number of `14JUL 2030` is a time, and that of `14 Jul 12` may be anything.
-  const isYearDoubtful = /\d[a-z]{3} \d{4}$|[a-z][.,]? \d\d$/.test(matchedText);
-  if (isYearDoubtful && Math.abs(year - referenceYear) > MAX_YEAR_DISTANCE) return false;
+  const isYearAmbiguous = /\d[a-z]{3} \d{4}$|[a-z][.,]? \d\d$/.test(matchedText);
+  if (isYearAmbiguous && Math.abs(year - referenceYear) > MAX_YEAR_DISTANCE) return false;
   const lowestMonth = date.isOrderAmbiguous ? Math.min(day, month) : month;
   return Math.min(day, month) >= 1 && Math.max(day, month) <= 31 && lowestMonth <= 12;
 }

@@ -45,7 +45,7 @@ function findNextOccurrence({ year, month, day }: DateToken, earliestDate: strin
   return undefined;
 }
 
-function resolveFrom(sequence: DateSequence, startDate: string): IsoDateSequence {
+function resolveSequence(sequence: DateSequence, startDate: string): IsoDateSequence {
   let earliestDate = startDate;
   return sequence.map((date) => {
     const isoDate = date && findNextOccurrence(date, earliestDate);
@@ -90,7 +90,7 @@ function chooseStartDate(dates: DateToken[], referenceDate: string): string {
   if (printedDate) return addDays(printedDate, -363);
 
   const recentStartDate = addDays(referenceDate, -RECENT_PAST_DAYS);
-  const recentDates = resolveFrom(dates, recentStartDate);
+  const recentDates = resolveSequence(dates, recentStartDate);
   const isUnfinished = (recentDates.at(-1) ?? '') >= referenceDate;
   const isWeekdayConfirmed = dates[0]?.weekday === getWeekday(recentDates[0] ?? '');
   return isUnfinished || isWeekdayConfirmed ? recentStartDate : referenceDate;
@@ -122,5 +122,5 @@ export function resolveDates(
     dates.filter((date) => date !== undefined),
     options.referenceDate,
   );
-  return resolveFrom(dates, startDate);
+  return resolveSequence(dates, startDate);
 }

@@ -35,43 +35,49 @@ const NUMBER_LABEL =
 const TIME_WINDOW_GAP =
   /^ ?(-|~|to|and|until|till|bis|und|et|a|as|y|e|(hasta|a|y) las|ate( as)?|alle|e le|jusqu'a) ?$/;
 
-function compile(pattern: string): RegExp {
+function compileTimePattern(pattern: string): RegExp {
   return new RegExp(START + pattern, 'g');
 }
 
 /** In order of precedence. */
 const TIME_FORMATS: TimeFormat[] = [
-  { pattern: compile(String.raw`(?<hour>\d\d?)[:.](?<minute>\d\d)(?::\d\d)?${MERIDIEM}`) },
-  { pattern: compile(String.raw`(?<hour>\d\d?)(?<minute>\d\d)${MERIDIEM}`) },
+  { pattern: compileTimePattern(String.raw`(?<hour>\d\d?)[:.](?<minute>\d\d)(?::\d\d)?${MERIDIEM}`) },
+  { pattern: compileTimePattern(String.raw`(?<hour>\d\d?)(?<minute>\d\d)${MERIDIEM}`) },
   // The start of a window takes its unit from the end: `3 - 10 PM`, `15-20 Uhr`.
   {
-    pattern: compile(
+    pattern: compileTimePattern(
       String.raw`(?<!(?:terminal|gate|for|of|room|table) )(?<hour>\d\d?)(?::(?<minute>\d\d))?(?=${WINDOW_END}(?: ?(?<meridiem>[ap])\.?m| ?uhr)\b)`,
     ),
   },
   // German `am` before a date is a preposition: `für 2 am 14. Mai`.
   {
-    pattern: compile(String.raw`(?<hour>\d\d?) ?(?<meridiem>[ap])\.?m\b\.?(?! \d\d?\.| [a-z]+(?:tag|woch))`),
+    pattern: compileTimePattern(
+      String.raw`(?<hour>\d\d?) ?(?<meridiem>[ap])\.?m\b\.?(?! \d\d?\.| [a-z]+(?:tag|woch))`,
+    ),
   },
-  { pattern: compile(String.raw`(?<hour>\d\d?):(?<minute>\d\d)(?::\d\d)?(?!\d)(?: ?(?:h|hrs?|uhr)\b)?`) },
-  { pattern: compile(String.raw`(?<hour>\d\d?)(?:h| h )(?<minute>\d\d)\b(?! ?(?:m|mins?)\b)`) },
-  { pattern: compile(String.raw`(?<hour>\d\d?)(?:\.(?<minute>\d\d))? ?uhr\b`) },
   {
-    pattern: compile(
+    pattern: compileTimePattern(
+      String.raw`(?<hour>\d\d?):(?<minute>\d\d)(?::\d\d)?(?!\d)(?: ?(?:h|hrs?|uhr)\b)?`,
+    ),
+  },
+  { pattern: compileTimePattern(String.raw`(?<hour>\d\d?)(?:h| h )(?<minute>\d\d)\b(?! ?(?:m|mins?)\b)`) },
+  { pattern: compileTimePattern(String.raw`(?<hour>\d\d?)(?:\.(?<minute>\d\d))? ?uhr\b`) },
+  {
+    pattern: compileTimePattern(
       String.raw`(?:12 ?)?(?:noon|midday|(?<=(?:a|avant) )midi|mediodia|meio-dia|mezzogiorno)\b`,
     ),
   },
   // No price has a leading zero.
-  { pattern: compile(String.raw`(?<hour>0\d)\.(?<minute>\d\d)(?= {2}|\n|$| [a-z]{3}\b)`) },
+  { pattern: compileTimePattern(String.raw`(?<hour>0\d)\.(?<minute>\d\d)(?= {2}|\n|$| [a-z]{3}\b)`) },
   {
-    pattern: compile(String.raw`(?<hour>\d\d?)\.(?<minute>\d\d)${NOT_AMOUNT}`),
+    pattern: compileTimePattern(String.raw`(?<hour>\d\d?)\.(?<minute>\d\d)${NOT_AMOUNT}`),
     context: {
       before: new RegExp(String.raw`${TIME_PREFIX.source}|\d\.\d\d( ?- ?| [a-z]{3} )$|20\d\d[,\s-]{1,3}$`),
       after: /^ ?(h\b|hrs|- ?\d\d?\.\d\d)/,
     },
   },
   {
-    pattern: compile(
+    pattern: compileTimePattern(
       String.raw`(?<hour>\d\d?) ?(?:h|hs|horas|heures)\b(?! ?\d| (?:before|avant|antes|prima|vor))`,
     ),
     context: {
@@ -80,10 +86,10 @@ const TIME_FORMATS: TimeFormat[] = [
       after: /^ ?- ?\d\d?h/,
     },
   },
-  { pattern: compile(String.raw`(?<=\b(?:ore|d?alle|entro le) )(?<hour>\d\d?)\b${NOT_AMOUNT}`) },
+  { pattern: compileTimePattern(String.raw`(?<=\b(?:ore|d?alle|entro le) )(?<hour>\d\d?)\b${NOT_AMOUNT}`) },
   {
     // Reservation systems print `0905 1205` after the status, the date or a label.
-    pattern: compile(
+    pattern: compileTimePattern(
       String.raw`(?<!\b[a-z\d][a-z] {1,2}|\b[a-z]\d {1,2}|flight )(?<hour>\d\d)(?<minute>\d\d)\b${NOT_AMOUNT}`,
     ),
     context: {

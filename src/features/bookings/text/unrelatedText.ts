@@ -7,11 +7,11 @@ export const SENTENCE_BOUNDARY =
 
 const MAX_SENTENCE_LENGTH = 400;
 const CURRENCY = '(?:[a-z]{0,2}[£$€]|eur|gbp|usd|chf)';
-const SMALL_PRINT = new RegExp(
+const UNRELATED_SENTENCE = new RegExp(
   [
     // Advertising
     String.raw`\b(from|ab|des|desde|da|a partir de|por|only|just) (only |nur |solo )?(${CURRENCY} ?\d|\d[\d.,]* ?${CURRENCY})`,
-    String.raw`\b(book by|save up to|(sale|offer) ends|(?<!valid )for travel|(travel|fly) between|travel period|buchbar bis|jetzt buchen|reserva antes|reservez avant|prenota entro)\b`,
+    String.raw`\b(book by|save up to|(sale|offer) ends|(?<!valid )for travel(?! authori)|(travel|fly) between|travel period|buchbar bis|jetzt buchen|reserva antes|reservez avant|prenota entro)\b`,
     // Opening hours
     String.raw`\b(mon(day)?|mo(ntag)?|lun(di|es|edi)?|seg(unda)?)\.? ?(-|to|bis|au|al?) ?(fr|sa|su|so|ve|vi|sex|do|di)[a-z]*\b`,
     String.raw`\b(open|available) (daily|every day)|\btaglich von|\b(call|contact) cent(re|er)|\bservice client\b.*ouvert`,
@@ -29,19 +29,21 @@ const RECOMMENDATION_HEADING =
 const MAX_RECOMMENDATION_LINE_COUNT = 6;
 const BOOKING_DETAIL = /check.?(in|out)\W/;
 
-function isSmallPrint(sentence: string): boolean {
+function isUnrelatedSentence(sentence: string): boolean {
   const folded = foldText(sentence);
-  return sentence.length <= MAX_SENTENCE_LENGTH && SMALL_PRINT.test(folded) && !BOOKING_DETAIL.test(folded);
+  return (
+    sentence.length <= MAX_SENTENCE_LENGTH && UNRELATED_SENTENCE.test(folded) && !BOOKING_DETAIL.test(folded)
+  );
 }
 
 /** Removes the advertising, opening hours and terms of `line`, whose cities and dates are not the booking's. */
-export function removeSmallPrint(line: string): string {
+export function removeUnrelatedSentences(line: string): string {
   return line
     .split('  ')
     .map((cell) =>
       cell
         .split(SENTENCE_BOUNDARY)
-        .filter((sentence) => !isSmallPrint(sentence))
+        .filter((sentence) => !isUnrelatedSentence(sentence))
         .join(' '),
     )
     .filter(Boolean)
