@@ -11,6 +11,7 @@ from coincide.account.router import router as account_router
 from coincide.adapters import Adapters
 from coincide.auth.router import router as auth_router
 from coincide.body_limit import BodyLimitMiddleware
+from coincide.cache_control import NoStoreMiddleware
 from coincide.calendar_feed.router import router as calendar_feed_router
 from coincide.circles.router import router as circles_router
 from coincide.cities.router import router as cities_router
@@ -59,6 +60,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

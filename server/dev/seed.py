@@ -2,7 +2,7 @@
 
 from datetime import date, timedelta
 from itertools import combinations
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
@@ -49,6 +49,8 @@ def insert_users(session: Session) -> dict[str, User]:
     for index, (display_name, city_id) in enumerate(seed_data.HOME_CITY_IDS.items()):
         first_name = display_name.split()[0]
         users[first_name] = User(
+            # The app derives a friend's colour from the id, and consecutive ids get different colours.
+            id=UUID(int=index, version=4),
             email=f"{first_name.lower()}@example.com",
             # Ofcom reserves 07700 900xxx for fiction.
             phone_number=f"+4477009001{index:02}",

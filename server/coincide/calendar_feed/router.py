@@ -66,7 +66,7 @@ def download_calendar(context: Context, token: str) -> Response:
         if owner_id is None:
             raise CalendarFeedNotFoundError
         trips = list_own_trips(session, owner_id=owner_id)
-    headers = {"Cache-Control": "private, no-store", "X-Robots-Tag": "noindex"}
+    headers = {"X-Robots-Tag": "noindex"}
     return Response(serialize_calendar(trips), media_type="text/calendar", headers=headers)
 
 

@@ -6,7 +6,6 @@ from collections.abc import Iterable
 def build_download_headers(file_name: str) -> dict[str, str]:
     """`file_name` must hold no user text."""
     return {
-        "Cache-Control": "private, no-store",
         "Content-Disposition": f'attachment; filename="{file_name}"',
         "X-Content-Type-Options": "nosniff",
     }

@@ -21,7 +21,6 @@ PAGE_HEADERS = {
     ),
     # The page's URL holds the invite code, which must not reach the app stores.
     "Referrer-Policy": "no-referrer",
-    "Cache-Control": "no-store",
     "X-Content-Type-Options": "nosniff",
 }
 
