@@ -111,3 +111,11 @@ it.each([
 ])('%s returns null for a text without a date or a code', (_, parse) => {
   expect(parse('Shopping List\nMilk\nBread', options)).toBeNull();
 });
+
+it("does not read a ticket app's button as the venue", () => {
+  const text = 'My Tickets\nSat, Jun 12, 2027, 8:00 PM\nOrder #41-20937\nTransfer  Sell';
+
+  const reservation = parseReservation(text, { referenceDate: '2027-01-09', locale: 'en-US' });
+
+  expect(reservation).toEqual({ date: '2027-06-12', time: '20:00', confirmation: '41-20937' });
+});

@@ -27,7 +27,8 @@ const BOILERPLATE_WORDS = `
 /** Words that begin a button or a salutation, but may occur inside a name such as `Sea View Hotel`. */
 const LEADING_WORDS = `
   add, back, calendar, change, contact, directions, done, download, get, help, manage, map, menu, modify, order,
-  price, print, privacy, rated, reserve, see, share, show, terms, my| trip|trips, upcoming, view, welcome,
+  price, print, privacy, rated, reserve, see, sell, share, show, terms, transfer, my| trip|trips, upcoming,
+  view, welcome,
   getting, find us, how to, web|online version, adresse, anfahrt, dirección, endereço, indirizzo,
   cómo llegar|chegar, come arrivare, comment, erwachsene, adulte, adulto, tarif, tarifa,
   sent, subject, fwd, dear, hi, hello, mr, mrs, ms, hallo, liebe, lieber, sehr, bonjour, hola, olá, ciao,
