@@ -47,8 +47,14 @@ module.exports = defineConfig([
   },
   {
     files: ['index.ts', 'src/**'],
+    // For speed: the rule rebuilds its graph for each test file, and parses packages despite ignoreExternal.
+    ignores: ['**/__tests__/**'],
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: ['index.ts', 'src/**'],
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         {
