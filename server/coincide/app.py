@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+from anyio import to_thread
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -18,6 +19,7 @@ from coincide.cities.router import router as cities_router
 from coincide.config import Settings
 from coincide.contacts.router import router as contacts_router
 from coincide.context import AppContext
+from coincide.database import POOL_SIZE
 from coincide.discovery.router import router as discovery_router
 from coincide.documents.router import router as documents_router
 from coincide.error_handlers import ErrorResponse, register_error_handlers
@@ -92,5 +94,7 @@ def create_routed_app() -> FastAPI:
 
 @asynccontextmanager
 async def manage_context(app: FastAPI) -> AsyncIterator[None]:
+    # One thread per connection of both pools. Further threads would only wait, each with its own heap.
+    to_thread.current_default_thread_limiter().total_tokens = 2 * POOL_SIZE
     yield
     app.state.context.close()

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from pydantic import BaseModel
+from pydantic import BaseModel, RootModel
 from sqlalchemy import select
 from sqlalchemy.orm import Session, undefer
 
@@ -17,6 +17,7 @@ from coincide.friends.queries import list_friend_requests, list_friends
 from coincide.invites.models import Invite
 from coincide.notifications.queries import list_notifications
 from coincide.trips.queries import list_own_trips
+from coincide.trips.schemas import OwnTrip
 from coincide.users.models import User
 from coincide.users.schemas import Profile
 
@@ -39,7 +40,7 @@ def load_account_export(session: Session, *, user: User) -> AccountExport:
     return AccountExport(
         records={
             "profile.json": Profile.model_validate(user),
-            "trips.json": list_own_trips(session, owner_id=user.id),
+            "trips.json": RootModel[list[OwnTrip]](list_own_trips(session, owner_id=user.id)),
             "friends.json": list_friends(session, user_id=user.id),
             "circles.json": list_circles(session, owner_id=user.id),
             "friend_requests_received.json": list_friend_requests(session, recipient_id=user.id),

@@ -18,7 +18,7 @@ from coincide.idempotency.service import IdempotencyKeyHeader
 from coincide.rate_limits import enforce_rate_limit
 
 # These bound a process's memory use. A request that waits for one occupies no thread.
-STORAGE_WRITE_LIMITER = CapacityLimiter(3)
+STORAGE_WRITE_LIMITER = CapacityLimiter(2)
 PDF_PROCESS_LIMITER = CapacityLimiter(2)
 PDF_TEXT_LIMIT = RateLimitItemPerMinute(30)
 

@@ -1,6 +1,6 @@
 from typing import Literal
 
-from sqlalchemy import CheckConstraint, false, true
+from sqlalchemy import CheckConstraint, Index, false, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from coincide.database import Base, CreatedAt, UserId
@@ -10,7 +10,10 @@ class Friendship(Base):
     """One direction of a friendship. Both directions always exist and have the same status."""
 
     __tablename__ = "friendships"
-    __table_args__ = (CheckConstraint("user_id <> friend_id", name="distinct_users"),)
+    __table_args__ = (
+        CheckConstraint("user_id <> friend_id", name="distinct_users"),
+        Index(None, "user_id", postgresql_include=["friend_id", "status", "can_view_trips"]),
+    )
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     friend_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)

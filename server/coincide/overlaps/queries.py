@@ -27,7 +27,7 @@ def list_overlaps(session: Session, *, viewer_id: UUID, min_date: date) -> list[
     return [
         Overlap(
             trip_id=trip_id,
-            friend_trip=SharedTrip.model_validate(friend_trip),
+            friend_trip=SharedTrip.from_entity(friend_trip),
             city_id=friend_trip.city_id,
             from_date=from_date,
             to_date=to_date,

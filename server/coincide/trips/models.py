@@ -19,7 +19,14 @@ TripSource = Literal["manual", "screenshot", "calendar"]
 class Trip(Base):
     __tablename__ = "trips"
     __table_args__ = (
-        Index(None, "owner_id", "end_date", "start_date"),
+        # The included columns let GET /map read only the index.
+        Index(
+            None,
+            "owner_id",
+            "end_date",
+            "start_date",
+            postgresql_include=["id", "title", "city_id", "visibility", "circle_id"],
+        ),
         CheckConstraint("end_date >= start_date", name="date_order"),
         CheckConstraint("(visibility = 'circle') = (circle_id IS NOT NULL)", name="circle_visibility"),
     )

@@ -38,7 +38,7 @@ def get_visible_trip(session: Session, *, viewer_id: UUID, trip_id: UUID) -> Tri
 
 def list_own_trips(session: Session, *, owner_id: UUID) -> list[OwnTrip]:
     statement = select(Trip).where(Trip.owner_id == owner_id).order_by(Trip.start_date, Trip.id)
-    return [OwnTrip.model_validate(trip) for trip in session.scalars(statement)]
+    return [OwnTrip.from_entity(trip) for trip in session.scalars(statement)]
 
 
 def list_visible_trips(

@@ -2,6 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
+from pydantic import TypeAdapter
 
 from coincide.auth.dependencies import BearerCredentials, Caller, authenticate_credentials
 from coincide.context import Context
@@ -10,9 +11,10 @@ from coincide.errors import InvalidInputError
 from coincide.idempotency.service import IdempotencyKeyHeader, claim_idempotency_key
 from coincide.schemas import MAX_DATE, MIN_DATE, LocalDate
 from coincide.trips import queries, service
-from coincide.trips.rows import SHARED_TRIPS_ADAPTER
 from coincide.trips.schemas import OwnTrip, SharedTrip, TripCreate, TripUpdate
 from coincide.users.locks import lock_user
+
+SHARED_TRIPS_ADAPTER = TypeAdapter(list[SharedTrip])
 
 router = APIRouter(tags=["trips"])
 
@@ -48,7 +50,7 @@ def get_trip(context: Context, caller: Caller, trip_id: UUID) -> OwnTrip | Share
     with context.open_read_session() as session:
         trip = queries.get_visible_trip(session, viewer_id=caller.user_id, trip_id=trip_id)
         schema = OwnTrip if trip.owner_id == caller.user_id else SharedTrip
-        return schema.model_validate(trip)
+        return schema.from_entity(trip)
 
 
 @router.post("/trips", status_code=201)
@@ -60,7 +62,7 @@ def create_trip(
         lock_user(session, caller.user_id)
         if claim_idempotency_key(session, user_id=caller.user_id, key=idempotency_key):
             service.create_trip(session, owner_id=caller.user_id, fields=body)
-        return OwnTrip.model_validate(queries.get_own_trip(session, owner_id=caller.user_id, trip_id=body.id))
+        return OwnTrip.from_entity(queries.get_own_trip(session, owner_id=caller.user_id, trip_id=body.id))
 
 
 @router.patch("/trips/{trip_id}")
@@ -77,7 +79,7 @@ def update_trip(
         trip = queries.get_own_trip(session, owner_id=caller.user_id, trip_id=trip_id)
         if claim_idempotency_key(session, user_id=caller.user_id, key=idempotency_key):
             service.update_trip(session, trip=trip, changes=body)
-        return OwnTrip.model_validate(trip)
+        return OwnTrip.from_entity(trip)
 
 
 @router.delete("/trips/{trip_id}", status_code=204)

@@ -4,7 +4,6 @@ from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlalchemy import Row, Select
 from sqlalchemy.orm import aliased
 
@@ -16,7 +15,6 @@ from coincide.users.models import User
 SharedColumns = tuple[UUID, UUID, str, str, str, date, date]
 
 _OWNER = aliased(User, name="owners")
-SHARED_TRIPS_ADAPTER = TypeAdapter(list[SharedTrip])
 
 
 def select_shared_columns(trips: Select[Trip]) -> Select[*SharedColumns]:
@@ -36,20 +34,9 @@ def select_shared_columns(trips: Select[Trip]) -> Select[*SharedColumns]:
     )
 
 
-def build_shared_trips(rows: Iterable[Row[*SharedColumns] | SharedColumns]) -> list[SharedTrip]:
+def build_shared_trips(rows: Iterable[Row[*SharedColumns]]) -> list[SharedTrip]:
     cities = load_cities()
-    return SHARED_TRIPS_ADAPTER.validate_python(
-        [
-            {
-                "id": trip_id,
-                "ownerId": owner_id,
-                "ownerName": owner_name,
-                "title": title,
-                "cityId": city_id,
-                "city": cities[city_id],
-                "startDate": start_date,
-                "endDate": end_date,
-            }
-            for trip_id, owner_id, owner_name, title, city_id, start_date, end_date in rows
-        ]
-    )
+    return [
+        SharedTrip(trip_id, owner_id, owner_name, title, city_id, start_date, end_date, cities[city_id])
+        for trip_id, owner_id, owner_name, title, city_id, start_date, end_date in rows
+    ]

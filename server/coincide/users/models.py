@@ -1,7 +1,7 @@
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, true
+from sqlalchemy import ForeignKey, Index, true
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from coincide.cities.catalog import get_city
@@ -15,6 +15,7 @@ Units = Literal["metric", "imperial"]
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (Index(None, "id", postgresql_include=["display_name"]),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str] = mapped_column(unique=True)

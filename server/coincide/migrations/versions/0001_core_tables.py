@@ -98,6 +98,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("google_subject", name=op.f("uq_users_google_subject")),
     )
+    op.create_index(op.f("ix_users_id"), "users", ["id"], postgresql_include=["display_name"])
     op.create_index(op.f("ix_users_email_hash"), "users", ["email_hash"], unique=False)
     op.create_index(op.f("ix_users_invited_by"), "users", ["invited_by"], unique=False)
     op.create_index(op.f("ix_users_phone_hash"), "users", ["phone_hash"], unique=False)
@@ -170,6 +171,12 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_friendships_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "friend_id", name=op.f("pk_friendships")),
+    )
+    op.create_index(
+        op.f("ix_friendships_user_id"),
+        "friendships",
+        ["user_id"],
+        postgresql_include=["friend_id", "status", "can_view_trips"],
     )
     op.create_index(op.f("ix_friendships_friend_id"), "friendships", ["friend_id"], unique=False)
     op.create_table(
@@ -256,6 +263,7 @@ def upgrade() -> None:
         "trips",
         ["owner_id", "end_date", "start_date"],
         unique=False,
+        postgresql_include=["id", "title", "city_id", "visibility", "circle_id"],
     )
 
 
