@@ -39,6 +39,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  updates: { enabled: false },
   ios: {
     bundleIdentifier: bundleId,
     buildNumber: String(BUILD_NUMBER),

@@ -5,7 +5,7 @@ import { type ColorName } from '../theme/colors';
 import { useAppTheme } from '../theme/theme';
 import { fontFamilies, textVariants } from '../theme/typography';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: keyof typeof textVariants;
   weight?: keyof typeof fontFamilies;
   color?: ColorName;

@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
 import { useAppTheme } from '../theme/theme';
 import { type Tone, tones } from '../theme/tones';
 
-export interface NoticeProps {
+interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: IconName;

@@ -26,7 +26,7 @@ export interface QueueEntry {
   isDropped?: boolean;
 }
 
-export function upsertById<Item extends { id: string }>(items: Item[], item: Item): Item[] {
+function upsertById<Item extends { id: string }>(items: Item[], item: Item): Item[] {
   if (!items.some(({ id }) => id === item.id)) return [...items, item];
   return items.map((existingItem) => (existingItem.id === item.id ? item : existingItem));
 }
