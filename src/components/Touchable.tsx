@@ -1,39 +1,35 @@
-import { type ReactNode, useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { type ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-const ScalingPressable = Animated.createAnimatedComponent(Pressable);
-const PRESSED_SCALE = 0.96;
-
-export interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'children' | 'onPressIn' | 'onPressOut'
-> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** The base of every control: a button that scales down while pressed. */
+/**
+ * The base of every control: a button that scales down while pressed. It is not an animated component,
+ * because a screen mounts dozens of these and the animation wrappers dominated its mount time.
+ */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
-  const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
   return (
-    <ScalingPressable
+    <Pressable
       role="button"
       disabled={disabled}
-      onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
-      style={[
+      style={({ pressed }) => [
         style,
-        {
-          transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE : 1 }],
-          transitionProperty: 'transform',
-          transitionDuration: 120,
-        },
-        isPressed && { opacity: 0.85 },
-        disabled && { opacity: 0.5 },
+        pressed && styles.pressed,
+        pressed && !isMotionReduced && styles.scaled,
+        disabled && styles.disabled,
       ]}
       {...pressableProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.85 },
+  scaled: { transform: [{ scale: 0.96 }] },
+  disabled: { opacity: 0.5 },
+});

@@ -3,6 +3,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTabPreloading } from './useTabPreloading';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -17,6 +18,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation('common', { keyPrefix: 'tabs' });
   const styles = useStyles();
   const { bottomOffset } = useTabBarLayout();
+  useTabPreloading(navigation);
 
   function renderTab(name: keyof TabParamList): ReactNode {
     const isSelected = state.routeNames[state.index] === name;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Deferred } from '../../../components/Deferred';
 import { Group } from '../../../components/Group';
 import { Section } from '../../../components/Section';
 import { DocumentSection } from '../../documents/components/DocumentSection';
@@ -48,22 +49,25 @@ export function OwnTripDetail({ trip }: { trip: LocalTrip }): ReactNode {
       }
     >
       <TripSummary trip={trip} badges={[visibilityBadge, getStatusBadge(trip, overlapIndex)]} />
-      <FriendsThereSection trip={trip} overlaps={overlaps} />
-      <NearbySection trip={trip} />
-      <PushPermissionPrompt />
-      <DocumentSection trip={trip} />
-      {trip.notes ? (
-        <Section
-          title={t('detail.notes')}
-          badge={{ icon: 'lock-closed', label: t('visibility.privateHint') }}
-        >
-          <Group>
-            <AppText selectable style={styles.notes}>
-              {trip.notes}
-            </AppText>
-          </Group>
-        </Section>
-      ) : null}
+      <Deferred>
+        {' '}
+        <FriendsThereSection trip={trip} overlaps={overlaps} />
+        <NearbySection trip={trip} />
+        <PushPermissionPrompt />
+        <DocumentSection trip={trip} />
+        {trip.notes ? (
+          <Section
+            title={t('detail.notes')}
+            badge={{ icon: 'lock-closed', label: t('visibility.privateHint') }}
+          >
+            <Group>
+              <AppText selectable style={styles.notes}>
+                {trip.notes}
+              </AppText>
+            </Group>
+          </Section>
+        ) : null}
+      </Deferred>{' '}
     </TripDetailLayout>
   );
 }

@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
+import { Deferred } from '../../../components/Deferred';
 import { IconButton } from '../../../components/IconButton';
 import { useRefreshControl } from '../../../sync/useRefreshControl';
 import { createStylesHook } from '../../../theme/createStylesHook';
@@ -34,7 +35,9 @@ export function TripDetailLayout({ title, map, actions, children }: TripDetailLa
 
   return (
     <View style={styles.screen}>
-      <View style={[styles.map, { height: sheetTop + radii.card }]}>{map}</View>
+      <View style={[styles.map, { height: sheetTop + radii.card }]}>
+        <Deferred>{map}</Deferred>
+      </View>
       <ScrollView
         refreshControl={refreshControl}
         scrollEventThrottle={32}

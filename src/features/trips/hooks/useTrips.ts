@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { type OwnTrip, type SharedTrip } from '../../../api/types';
 import { useAccount } from '../../../sync/AccountContext';
@@ -38,7 +38,8 @@ function createTripsResult<Item>(query: UseQueryResult, trips: Item[]): TripsRes
 /** Returns all of the user's trips, with the pending mutations applied. */
 export function useOwnTrips(): TripsResult<LocalTrip> {
   const query = useQuery(offlineQueries.ownTrips);
-  const mutations = usePendingMutations();
+  // After a save, the screen that mounts next paints before the mounted tabs recompute their lists.
+  const mutations = useDeferredValue(usePendingMutations());
   return createTripsResult(query, getMemoizedLocalTrips(query.data ?? NO_TRIPS, mutations));
 }
 
