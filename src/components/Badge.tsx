@@ -19,7 +19,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
   return (
     <View style={[styles.badge, { backgroundColor: colors[container] }]}>
       {icon && <Icon name={icon} size={13} color={content} />}
-      <AppText variant="chip" color={content} numberOfLines={1} style={styles.label}>
+      <AppText variant="chip" color={content} numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingHorizontal: 10,
     paddingVertical: 4,
-    borderRadius: radii.round,
+    borderRadius: radii.input,
   },
   label: { flexShrink: 1 },
 });

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: 16 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

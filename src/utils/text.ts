@@ -6,10 +6,10 @@ const BASE_LETTERS: Record<string, string> = { ß: 's', ø: 'o', ł: 'l', đ: 'd
 
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
 
-/** A right-to-left name is wrapped in Unicode isolates, so that it does not reorder the text around it. */
+/** A right-to-left name is wrapped in left-to-right marks, so that it does not reorder the text around it. */
 export function getFirstName(displayName: string): string {
   const firstName = displayName.trim().split(/\s+/)[0] ?? displayName;
-  return RIGHT_TO_LEFT_PATTERN.test(firstName) ? `\u2068${firstName}\u2069` : firstName;
+  return RIGHT_TO_LEFT_PATTERN.test(firstName) ? `\u200e${firstName}\u200e` : firstName;
 }
 
 export function preventLineBreaks(text: string): string {

@@ -52,9 +52,9 @@ export function OwnTripDetail({ trip }: { trip: LocalTrip }): ReactNode {
       <Deferred>
         {' '}
         <FriendsThereSection trip={trip} overlaps={overlaps} />
-        <NearbySection trip={trip} />
         <PushPermissionPrompt />
         <DocumentSection trip={trip} />
+        <NearbySection trip={trip} />
         {trip.notes ? (
           <Section
             title={t('detail.notes')}
