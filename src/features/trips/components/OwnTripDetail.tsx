@@ -50,7 +50,6 @@ export function OwnTripDetail({ trip }: { trip: LocalTrip }): ReactNode {
     >
       <TripSummary trip={trip} badges={[visibilityBadge, getStatusBadge(trip, overlapIndex)]} />
       <Deferred>
-        {' '}
         <FriendsThereSection trip={trip} overlaps={overlaps} />
         <PushPermissionPrompt />
         <DocumentSection trip={trip} />
