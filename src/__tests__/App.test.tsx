@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { pressButton, renderApp } from '../testing/renderApp';
+import { buildOwnTrip } from '../testing/builders';
+import { FakeApi } from '../testing/FakeApi';
+import { openTab, pressButton, renderApp } from '../testing/renderApp';
 
 it('returns to the tabs from the error boundary', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
@@ -41,4 +43,19 @@ it('closes only the top sheet on Android back', async () => {
 
   await waitFor(() => expect(screen.queryByLabelText('City or airport')).toBeNull());
   expect(screen.getByText('Where to?')).toBeVisible();
+});
+
+/** React Native cannot render these strings, but the browser preview and Jest accept them. */
+function listStringsOutsideText(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(listStringsOutsideText);
+}
+
+it('renders every string of the tabs and Trip detail inside a Text', async () => {
+  await renderApp({ api: new FakeApi({ ownTrips: [buildOwnTrip({ title: 'Reunion' })] }) });
+  for (const name of ['Calendar', 'Friends', 'Profile', 'Map']) await openTab(name);
+  await pressButton(/^Reunion/);
+  await screen.findByText('Friends there');
+
+  expect([screen.toJSON()].flat().flatMap(listStringsOutsideText)).toEqual([]);
 });

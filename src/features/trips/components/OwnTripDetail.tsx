@@ -66,7 +66,7 @@ export function OwnTripDetail({ trip }: { trip: LocalTrip }): ReactNode {
             </Group>
           </Section>
         ) : null}
-      </Deferred>{' '}
+      </Deferred>
     </TripDetailLayout>
   );
 }
