@@ -49,10 +49,11 @@ class Deployment:
         settings.database_url = f"postgresql://postgres@{HOST}:{postgres_port}/postgres"
         settings.redis_url = f"redis://{HOST}:{redis_port}"
         settings.push_gateway_url = f"http://{HOST}:{gateway_port}"
-        self._cli_path = str(Path(python_executable).with_name("coincide"))
+        # `poetry -C` can write a relative shebang, which fails in another working directory.
+        self._cli_command = [python_executable, str(Path(python_executable).with_name("coincide"))]
         self.launch_options = options = LaunchOptions(
             python_executable=python_executable,
-            serve_command=[self._cli_path, "serve"],
+            serve_command=[*self._cli_command, "serve"],
             worker_module="coincide.worker",
             extra_environment={
                 "SMTP_HOST": HOST,
@@ -107,7 +108,9 @@ class Deployment:
         """Run `coincide` with `arguments` and return its output."""
         with TemporaryFile() as output_file:
             options = replace(self.launch_options, log_file=output_file)
-            with processes.run_entry_point([self._cli_path, *arguments], self.settings, options) as process:
+            with processes.run_entry_point(
+                [*self._cli_command, *arguments], self.settings, options
+            ) as process:
                 process.wait(TIMEOUT_SECONDS)
             output_file.seek(0)
             output = output_file.read().decode().strip()
