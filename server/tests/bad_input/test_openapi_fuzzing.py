@@ -33,6 +33,7 @@ def create_config_variables(factory):
 def test_no_operation_answers_with_server_error(deployment, operation_filter):
     # Schemathesis's pytest plugin gives all operations one node id under pytest 9.2.
     command = [
+        sys.executable,
         Path(sys.executable).with_name("schemathesis"),
         f"--config-file={Path(__file__).with_name('schemathesis.toml')}",
         "run",
