@@ -45,6 +45,11 @@ async def stream_changes(websocket: WebSocket, context: Context) -> None:
         principal = await authenticate_websocket(websocket, context)
     except WebSocketDisconnect:
         return
+    except WebSocketException as error:
+        # Starlette's own handler raises if the client has already disconnected.
+        with suppress(WebSocketDisconnect):
+            await websocket.close(error.code, error.reason)
+        return
     with dispatcher.register_subscriber(principal) as subscriber:
         await dispatcher.synchronize_subscribers([subscriber])
         async with asyncio.TaskGroup() as tasks:
