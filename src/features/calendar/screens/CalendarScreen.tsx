@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -44,8 +44,6 @@ export function CalendarScreen(): ReactNode {
   );
   const calendar = useCalendarTrips(range);
   const filter = usePeopleFilter();
-  // Lets a new month paint before its chips are measured.
-  const legendTrips = useDeferredValue(calendar.trips);
   const listTitle = t(period === 'upcoming' ? 'list.upcoming' : 'list.past');
 
   function renderContent(): ReactNode {
@@ -83,7 +81,7 @@ export function CalendarScreen(): ReactNode {
         />
       }
     >
-      <FilterChips filter={filter} trips={legendTrips} />
+      <FilterChips filter={filter} trips={calendar.trips} />
       {!calendar.error && <SyncNotice style={styles.syncNotice} />}
       {renderContent()}
     </TabScreen>

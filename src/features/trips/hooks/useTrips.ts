@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { type OwnTrip, type SharedTrip } from '../../../api/types';
 import { useAccount } from '../../../sync/AccountContext';
@@ -38,8 +38,7 @@ function createTripsResult<Item>(query: UseQueryResult, trips: Item[]): TripsRes
 /** Returns all of the user's trips, with the pending mutations applied. */
 export function useOwnTrips(): TripsResult<LocalTrip> {
   const query = useQuery(offlineQueries.ownTrips);
-  // After a save, the screen that mounts next paints before the mounted tabs recompute their lists.
-  const mutations = useDeferredValue(usePendingMutations());
+  const mutations = usePendingMutations();
   return createTripsResult(query, getMemoizedLocalTrips(query.data ?? NO_TRIPS, mutations));
 }
 
