@@ -12,6 +12,8 @@ interface MapCameraControls {
   camera: MapCamera;
   isFitted: boolean;
   setCamera: (camera: MapCamera) => void;
+  /** Adopts the camera at which the view came to rest. */
+  acceptViewCamera: (viewCamera: MapCamera) => void;
   resetCamera: () => void;
 }
 
@@ -27,10 +29,20 @@ export function useMapCamera(groups: CityGroup[], frame: MapFrame, resetKey: str
   const [override, setOverride] = useState<{ camera: MapCamera; resetKey: string } | null>(null);
   if (override && override.resetKey !== resetKey) setOverride(null);
 
+  const camera = override?.camera ?? fittedCamera;
+
+  function setCamera(nextCamera: MapCamera): void {
+    setOverride(isSameCamera(nextCamera, fittedCamera) ? null : { camera: nextCamera, resetKey });
+  }
+
   return {
-    camera: override?.camera ?? fittedCamera,
+    camera,
     isFitted: override === null,
-    setCamera: (camera) => setOverride(isSameCamera(camera, fittedCamera) ? null : { camera, resetKey }),
+    setCamera,
+    acceptViewCamera(viewCamera) {
+      // The end of an animation to `camera` must not undo a newer camera that has yet to render.
+      if (!isSameCamera(viewCamera, camera)) setCamera(viewCamera);
+    },
     resetCamera: () => setOverride(null),
   };
 }

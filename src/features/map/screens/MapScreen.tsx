@@ -44,7 +44,11 @@ export function MapScreen(): ReactNode {
     () => prioritizeGroups(prioritizeGroups(groups, hasOverlap), ({ city }) => city.id === activeCityId),
     [groups, activeCityId],
   );
-  const { camera, isFitted, setCamera, resetCamera } = useMapCamera(groups, frame, selectionKey);
+  const { camera, isFitted, setCamera, acceptViewCamera, resetCamera } = useMapCamera(
+    groups,
+    frame,
+    selectionKey,
+  );
   if (isFitted && activeCityId !== null) setActiveCityId(null);
 
   function showTripCity({ city }: Trip): void {
@@ -72,7 +76,7 @@ export function MapScreen(): ReactNode {
         size={frame}
         camera={camera}
         attributionInset={contentInset + ESTIMATED_CAROUSEL_HEIGHT}
-        onCameraChange={setCamera}
+        onCameraChange={acceptViewCamera}
         onPinPress={openPin}
       />
       <View style={[styles.overlay, { paddingTop: insets.top, paddingBottom: contentInset }]}>
