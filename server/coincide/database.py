@@ -7,6 +7,8 @@ from uuid import UUID
 from sqlalchemy import DateTime, Engine, Enum, ForeignKey, MetaData, Text, create_engine, func, make_url
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
+from coincide.connection_ping import ping_idle_connections
+
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 3
 # Every statement is a short index look-up. With PostgreSQL's defaults, the planner starts parallel
@@ -37,14 +39,17 @@ class Base(DeclarativeBase):
 
 
 def create_database_engine(database_url: str, *, is_autocommit: bool = False) -> Engine:
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
         max_overflow=0,
-        pool_pre_ping=True,
+        # Reusing the latest connection lets most checkouts skip the ping.
+        pool_use_lifo=True,
         isolation_level="AUTOCOMMIT" if is_autocommit else "READ COMMITTED",
         skip_autocommit_rollback=True,
         # Statement parameters hold e-mail addresses and notes, which must not reach the logs.
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": PLANNER_OPTIONS},
     )
+    ping_idle_connections(engine)
+    return engine
