@@ -51,7 +51,7 @@ def sign_in_with_google(
 
 
 def sign_up(session: Session, *, settings: Settings, fields: Signup) -> SignedIn:
-    claims = decode_token(settings, audience=SIGNUP_AUDIENCE, token=fields.signup_token)
+    claims = decode_token(settings.secret_key, audience=SIGNUP_AUDIENCE, token=fields.signup_token)
     if claims is None:
         raise InvalidInputError("signup_token_invalid", "signupToken is malformed or expired")
     email, google_subject = claims["email"], claims.get("google_subject")
@@ -86,7 +86,9 @@ def sign_in_user(session: Session, *, settings: Settings, user: User) -> SignedI
 
 
 def create_signup_token(settings: Settings, **claims: str) -> str:
-    return encode_token(settings, audience=SIGNUP_AUDIENCE, claims=claims, lifetime=SIGNUP_TOKEN_LIFETIME)
+    return encode_token(
+        settings.secret_key, audience=SIGNUP_AUDIENCE, claims=claims, lifetime=SIGNUP_TOKEN_LIFETIME
+    )
 
 
 def find_and_lock_user(session: Session, condition: ColumnElement[bool]) -> User | None:

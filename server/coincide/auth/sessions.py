@@ -2,8 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
+from pydantic import SecretStr
 from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.orm import Session
 
@@ -32,15 +34,21 @@ def create_session_token(session: Session, *, settings: Settings, user_id: UUID)
     session.add(auth_session)
     session.flush()
     claims = {"sid": str(auth_session.id)}
-    return encode_token(settings, audience=SESSION_AUDIENCE, claims=claims, lifetime=None)
+    return encode_token(settings.secret_key, audience=SESSION_AUDIENCE, claims=claims, lifetime=None)
+
+
+@lru_cache(maxsize=4096)
+def decode_auth_session_id(secret_key: SecretStr, token: str) -> UUID:
+    """A session token has no expiry claim, so its signature stays valid. An exception is never cached."""
+    claims = decode_token(secret_key, audience=SESSION_AUDIENCE, token=token)
+    if claims is None:
+        raise UnauthorizedError("The bearer token is not a valid session token")
+    return UUID(claims["sid"])
 
 
 def authenticate_token(session: Session, *, settings: Settings, token: str) -> Principal:
     """Return the principal of `token` and renew its auth session, or raise UnauthorizedError."""
-    claims = decode_token(settings, audience=SESSION_AUDIENCE, token=token)
-    if claims is None:
-        raise UnauthorizedError("The bearer token is not a valid session token")
-    auth_session_id = UUID(claims["sid"])
+    auth_session_id = decode_auth_session_id(settings.secret_key, token)
     row = session.connection().execute(AUTH_SESSION_STATEMENT, {"auth_session_id": auth_session_id}).first()
     if row is None:
         raise UnauthorizedError("The auth session was revoked")

@@ -18,12 +18,14 @@ class MatchTokenInvalidError(InvalidInputError):
 
 def create_match_token(settings: Settings, *, sender_id: UUID, recipient_id: UUID) -> str:
     claims = {"sub": str(sender_id), "recipient_id": str(recipient_id)}
-    return encode_token(settings, audience=MATCH_AUDIENCE, claims=claims, lifetime=MATCH_TOKEN_LIFETIME)
+    return encode_token(
+        settings.secret_key, audience=MATCH_AUDIENCE, claims=claims, lifetime=MATCH_TOKEN_LIFETIME
+    )
 
 
 def verify_match_token(settings: Settings, *, sender_id: UUID, token: str) -> UUID:
     """Return the id of the member to whom `sender_id` may send a request."""
-    claims = decode_token(settings, audience=MATCH_AUDIENCE, token=token)
+    claims = decode_token(settings.secret_key, audience=MATCH_AUDIENCE, token=token)
     if claims is None or claims["sub"] != str(sender_id):
         raise MatchTokenInvalidError
     return UUID(claims["recipient_id"])
