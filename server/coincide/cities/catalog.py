@@ -7,6 +7,8 @@ from functools import cache
 from importlib.resources import files
 from zoneinfo import ZoneInfo
 
+from pydantic import TypeAdapter
+
 from coincide.cities.schemas import City
 from coincide.errors import InvalidInputError
 
@@ -18,7 +20,8 @@ def read_data_table(file_name: str) -> Iterator[dict[str, str]]:
 
 @cache
 def load_cities() -> dict[str, City]:
-    return {row["id"]: City.model_validate(row) for row in read_data_table("cities.csv")}
+    adapter = TypeAdapter(City)
+    return {row["id"]: adapter.validate_python(row) for row in read_data_table("cities.csv")}
 
 
 def get_city(city_id: str) -> City:

@@ -1,6 +1,7 @@
+from dataclasses import dataclass
 from typing import Annotated
 
-from pydantic import ConfigDict, Field
+from pydantic import Field, with_config
 
 from coincide.schemas import RequestSchema, Schema
 
@@ -10,9 +11,10 @@ MAX_LOCATION_COUNT = 1000
 CityId = Annotated[str, Field(max_length=16)]
 
 
-class City(Schema):
-    model_config = ConfigDict(frozen=True)
-
+# Each process holds 9,000 cities, and a model takes about 1 kB more than a dataclass with slots.
+@with_config(Schema.model_config)
+@dataclass(frozen=True, slots=True)
+class City:
     id: str
     name: str
     region: str

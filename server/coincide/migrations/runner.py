@@ -1,3 +1,4 @@
+from dataclasses import asdict
 from functools import cache
 from pathlib import Path
 
@@ -26,7 +27,7 @@ def migrate_database(database_url: str) -> None:
     upsert = statement.on_conflict_do_update(index_elements=[CityRecord.id], set_=dict(statement.excluded))
     engine = create_database_engine(database_url)
     with engine.begin() as connection:
-        connection.execute(upsert, [city.model_dump() for city in load_cities().values()])
+        connection.execute(upsert, [asdict(city) for city in load_cities().values()])
     engine.dispose()
 
 

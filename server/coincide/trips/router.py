@@ -1,6 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Query, Response
 from pydantic import TypeAdapter
 
@@ -15,6 +16,8 @@ from coincide.trips.schemas import OwnTrip, SharedTrip, TripCreate, TripUpdate
 from coincide.users.locks import lock_user
 
 SHARED_TRIPS_ADAPTER = TypeAdapter(list[SharedTrip])
+# The map is bound by the CPU. More threads add no throughput, and each keeps a heap for its largest response.
+MAP_THREAD_LIMITER = CapacityLimiter(4)
 
 router = APIRouter(tags=["trips"])
 
@@ -22,7 +25,7 @@ router = APIRouter(tags=["trips"])
 # This route authenticates and serializes in its own thread. A Caller dependency and a returned model would
 # each add a thread switch, and under load the models would accumulate in memory while they wait for one.
 @router.get("/map", response_model=list[SharedTrip])
-def list_visible_trips(
+async def list_visible_trips(
     context: Context,
     credentials: BearerCredentials,
     from_date: Annotated[LocalDate, Query(alias="from")] = MIN_DATE,
@@ -31,12 +34,17 @@ def list_visible_trips(
     """List every trip that the caller may see and that has a day in the range, ends included."""
     if to_date < from_date:
         raise InvalidInputError("end_before_start", f"to={to_date} precedes from={from_date}")
-    with context.open_read_session() as session:
-        caller = authenticate_credentials(session, settings=context.settings, credentials=credentials)
-        trips = queries.list_visible_trips(
-            session, viewer_id=caller.user_id, from_date=from_date, to_date=to_date
-        )
-    return Response(SHARED_TRIPS_ADAPTER.dump_json(trips, by_alias=True), media_type="application/json")
+
+    def build_response_body() -> bytes:
+        with context.open_read_session() as session:
+            caller = authenticate_credentials(session, settings=context.settings, credentials=credentials)
+            trips = queries.list_visible_trips(
+                session, viewer_id=caller.user_id, from_date=from_date, to_date=to_date
+            )
+        return SHARED_TRIPS_ADAPTER.dump_json(trips, by_alias=True)
+
+    body = await to_thread.run_sync(build_response_body, limiter=MAP_THREAD_LIMITER)
+    return Response(body, media_type="application/json")
 
 
 @router.get("/trips")

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from coincide.cities.catalog import get_city
@@ -59,6 +61,6 @@ def test_nearby_trips_of_friend_trip_are_not_found(client, factory):
 
 
 def test_distance_crosses_antimeridian():
-    west, east = (get_city("AKL").model_copy(update={"lat": 0, "lng": lng}) for lng in (179.5, -179.5))
+    west, east = (replace(get_city("AKL"), lat=0, lng=lng) for lng in (179.5, -179.5))
 
     assert compute_distance_km(west, east) == pytest.approx(111.2, abs=0.1)
