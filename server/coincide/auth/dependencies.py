@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection
 
 from coincide.auth.sessions import Principal, authenticate_token
 from coincide.config import Settings
@@ -13,16 +13,16 @@ BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPB
 
 
 def authenticate_credentials(
-    session: Session, *, settings: Settings, credentials: HTTPAuthorizationCredentials | None
+    connection: Connection, *, settings: Settings, credentials: HTTPAuthorizationCredentials | None
 ) -> Principal:
     if credentials is None:
         raise UnauthorizedError("The Authorization header has no bearer token")
-    return authenticate_token(session, settings=settings, token=credentials.credentials)
+    return authenticate_token(connection, settings=settings, token=credentials.credentials)
 
 
 def authenticate_request(context: Context, credentials: BearerCredentials) -> Principal:
-    with context.open_read_session() as session:
-        return authenticate_credentials(session, settings=context.settings, credentials=credentials)
+    with context.autocommit_engine.connect() as connection:
+        return authenticate_credentials(connection, settings=context.settings, credentials=credentials)
 
 
 Caller = Annotated[Principal, Depends(authenticate_request)]

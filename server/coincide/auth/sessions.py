@@ -6,7 +6,7 @@ from functools import lru_cache
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import bindparam, func, select, update
+from sqlalchemy import Connection, bindparam, func, select, update
 from sqlalchemy.orm import Session
 
 from coincide.auth.models import AuthSession
@@ -46,15 +46,15 @@ def decode_auth_session_id(secret_key: SecretStr, token: str) -> UUID:
     return UUID(claims["sid"])
 
 
-def authenticate_token(session: Session, *, settings: Settings, token: str) -> Principal:
+def authenticate_token(connection: Connection, *, settings: Settings, token: str) -> Principal:
     """Return the principal of `token` and renew its auth session, or raise UnauthorizedError."""
     auth_session_id = decode_auth_session_id(settings.secret_key, token)
-    row = session.connection().execute(AUTH_SESSION_STATEMENT, {"auth_session_id": auth_session_id}).first()
+    row = connection.execute(AUTH_SESSION_STATEMENT, {"auth_session_id": auth_session_id}).first()
     if row is None:
         raise UnauthorizedError("The auth session was revoked")
     idle_time = datetime.now(UTC) - row.last_used_at
     if idle_time > IDLE_TIMEOUT:
         raise UnauthorizedError(f"The auth session expired after {IDLE_TIMEOUT.days} idle days")
     if idle_time > RENEWAL_INTERVAL:
-        session.execute(update(AuthSession).filter_by(id=auth_session_id).values(last_used_at=func.now()))
+        connection.execute(update(AuthSession).filter_by(id=auth_session_id).values(last_used_at=func.now()))
     return Principal(user_id=row.user_id, auth_session_id=auth_session_id)

@@ -76,8 +76,8 @@ async def authenticate_websocket(websocket: WebSocket, context: AppContext) -> P
 
 
 def load_principal(context: AppContext, token: str) -> Principal:
-    with context.open_read_session() as session:
-        return authenticate_token(session, settings=context.settings, token=token)
+    with context.autocommit_engine.connect() as connection:
+        return authenticate_token(connection, settings=context.settings, token=token)
 
 
 async def send_messages(websocket: WebSocket, subscriber: Subscriber) -> None:

@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Connection, bindparam, select
 from sqlalchemy.orm import Session
 
 from coincide.errors import NotFoundError
@@ -42,7 +42,7 @@ def list_own_trips(session: Session, *, owner_id: UUID) -> list[OwnTrip]:
 
 
 def list_visible_trips(
-    session: Session, *, viewer_id: UUID, from_date: date, to_date: date
+    connection: Connection, *, viewer_id: UUID, from_date: date, to_date: date
 ) -> list[SharedTrip]:
     parameters = {"viewer_id": viewer_id, "from_date": from_date, "to_date": to_date}
-    return build_shared_trips(session.connection().execute(VISIBLE_TRIPS_IN_RANGE, parameters).all())
+    return build_shared_trips(connection.execute(VISIBLE_TRIPS_IN_RANGE, parameters).all())

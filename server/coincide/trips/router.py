@@ -36,10 +36,10 @@ async def list_visible_trips(
         raise InvalidInputError("end_before_start", f"to={to_date} precedes from={from_date}")
 
     def build_response_body() -> bytes:
-        with context.open_read_session() as session:
-            caller = authenticate_credentials(session, settings=context.settings, credentials=credentials)
+        with context.autocommit_engine.connect() as connection:
+            caller = authenticate_credentials(connection, settings=context.settings, credentials=credentials)
             trips = queries.list_visible_trips(
-                session, viewer_id=caller.user_id, from_date=from_date, to_date=to_date
+                connection, viewer_id=caller.user_id, from_date=from_date, to_date=to_date
             )
         return SHARED_TRIPS_ADAPTER.dump_json(trips, by_alias=True)
 
