@@ -40,6 +40,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   updates: { enabled: false },
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: bundleId,
     buildNumber: String(BUILD_NUMBER),

@@ -17,7 +17,13 @@ process.env.EXPO_PUBLIC_API_URL = 'https://coincide.example';
 function createProject(platform, testPattern) {
   // The platform presets omit the Babel preset, which the base preset supplies.
   const [transformer, babelOptions] = transform['\\.[jt]sx?$'];
-  const babelTransform = [transformer, { ...babelOptions, caller: { ...babelOptions.caller, platform } }];
+  // Tests run the React Compiler's output, as the phone does.
+  const caller = { ...babelOptions.caller, platform };
+  const sourceTransform = [
+    transformer,
+    { ...babelOptions, caller: { ...caller, supportsReactCompiler: true } },
+  ];
+  const packageTransform = [transformer, { ...babelOptions, caller }];
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
@@ -25,7 +31,7 @@ function createProject(platform, testPattern) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
-    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transform: { '/node_modules/.+\\.(mjs|[jt]sx?)$': packageTransform, '\\.tsx?$': sourceTransform },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

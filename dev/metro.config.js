@@ -2,9 +2,13 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = {
-  ...getDefaultConfig(__dirname),
-  watchFolders: ['../src', '../assets', '../node_modules'].map((directory) =>
-    path.resolve(__dirname, directory),
-  ),
-};
+const phoneConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
+config.watchFolders = ['../src', '../assets', '../node_modules'].map((directory) =>
+  path.resolve(__dirname, directory),
+);
+
+module.exports = config;

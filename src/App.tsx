@@ -13,8 +13,10 @@ import { NavigationRoot } from './navigation/NavigationRoot';
 import { type DeviceServices, ServicesContext } from './services/DeviceServices';
 import { AccountProvider } from './sync/AccountProvider';
 import { ThemeProvider } from './theme/ThemeProvider';
+import { useAppFonts } from './theme/useAppFonts';
 
 export function App({ services }: { services: DeviceServices }): ReactNode {
+  const areFontsReady = useAppFonts();
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={i18n}>
@@ -23,9 +25,7 @@ export function App({ services }: { services: DeviceServices }): ReactNode {
             <KeyboardProvider>
               <ThemeProvider>
                 <ErrorBoundary FallbackComponent={CrashScreen}>
-                  <AccountProvider>
-                    <NavigationRoot />
-                  </AccountProvider>
+                  <AccountProvider>{areFontsReady && <NavigationRoot />}</AccountProvider>
                 </ErrorBoundary>
                 <DialogHost />
                 <MessageHost />

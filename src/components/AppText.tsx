@@ -1,8 +1,8 @@
 import { type ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { type ColorName } from '../theme/colors';
-import { useAppTheme } from '../theme/theme';
+import { createStylesHook } from '../theme/createStylesHook';
 import { fontFamilies, textVariants } from '../theme/typography';
 
 interface AppTextProps extends TextProps {
@@ -20,17 +20,28 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { colors } = useAppTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={2}
       style={[
-        textVariants[variant],
-        { color: colors[color], textAlign: isCentered ? 'center' : 'left' },
-        weight && { fontFamily: fontFamilies[weight] },
+        variantStyles[variant],
+        colorStyles[color],
+        isCentered ? styles.centered : styles.leftAligned,
+        weight && weightStyles[weight],
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+/** Returns one style for each entry of `values`, which sets `property` to the entry's value. */
+function buildStyles(property: 'color' | 'fontFamily', values: object): Record<string, TextStyle> {
+  return Object.fromEntries(Object.entries(values).map(([name, value]) => [name, { [property]: value }]));
+}
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' }, leftAligned: { textAlign: 'left' } });
+const variantStyles = StyleSheet.create(textVariants);
+const weightStyles = StyleSheet.create(buildStyles('fontFamily', fontFamilies));
+const useColorStyles = createStylesHook((colors) => buildStyles('color', colors));

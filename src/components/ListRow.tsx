@@ -27,9 +27,10 @@ export function ListRow({
   subtitleColor = 'textSecondary',
   leading,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />,
+  trailing,
   ...touchableProps
 }: ListRowProps): ReactNode {
+  const chevron = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />;
   const content = (
     <>
       {leading}
@@ -43,7 +44,7 @@ export function ListRow({
           </AppText>
         ) : null}
       </View>
-      {trailing}
+      {trailing === undefined ? chevron : trailing}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -34,6 +34,7 @@ import { type RootStackParamList } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** With Metro's inline requires, `getComponent` evaluates a screen's module only when the screen opens. */
 export function RootStack(): ReactNode {
   const { account } = useSessionControls();
   return (
@@ -42,44 +43,44 @@ export function RootStack(): ReactNode {
       <Stack.Group navigationKey={account?.userId ?? 'signedOut'}>
         {account ? (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
             <Stack.Screen
               name="TripDetail"
-              component={TripDetailScreen}
+              getComponent={() => TripDetailScreen}
               getId={({ params }) => params.tripId}
             />
-            <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
-            <Stack.Screen name="Notifications" component={NotificationsScreen} />
-            <Stack.Screen name="Friend" component={FriendScreen} />
-            <Stack.Screen name="Circle" component={CircleScreen} />
-            <Stack.Screen name="Invites" component={InvitesScreen} />
-            <Stack.Screen name="FindContacts" component={FindContactsScreen} />
-            <Stack.Screen name="CalendarSubscription" component={CalendarSubscriptionScreen} />
-            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="DocumentViewer" getComponent={() => DocumentViewerScreen} />
+            <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
+            <Stack.Screen name="Friend" getComponent={() => FriendScreen} />
+            <Stack.Screen name="Circle" getComponent={() => CircleScreen} />
+            <Stack.Screen name="Invites" getComponent={() => InvitesScreen} />
+            <Stack.Screen name="FindContacts" getComponent={() => FindContactsScreen} />
+            <Stack.Screen name="CalendarSubscription" getComponent={() => CalendarSubscriptionScreen} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} />
             <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
-              <Stack.Screen name="AddTrip" component={AddTripScreen} />
-              <Stack.Screen name="EditTrip" component={EditTripScreen} />
-              <Stack.Screen name="CorrectTrip" component={CorrectTripScreen} />
-              <Stack.Screen name="ImportBooking" component={ImportBookingScreen} />
-              <Stack.Screen name="ImportCalendar" component={ImportCalendarScreen} />
-              <Stack.Screen name="AddDocument" component={AddDocumentScreen} />
-              <Stack.Screen name="EditDocument" component={EditDocumentScreen} />
-              <Stack.Screen name="CorrectDocument" component={CorrectDocumentScreen} />
-              <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+              <Stack.Screen name="AddTrip" getComponent={() => AddTripScreen} />
+              <Stack.Screen name="EditTrip" getComponent={() => EditTripScreen} />
+              <Stack.Screen name="CorrectTrip" getComponent={() => CorrectTripScreen} />
+              <Stack.Screen name="ImportBooking" getComponent={() => ImportBookingScreen} />
+              <Stack.Screen name="ImportCalendar" getComponent={() => ImportCalendarScreen} />
+              <Stack.Screen name="AddDocument" getComponent={() => AddDocumentScreen} />
+              <Stack.Screen name="EditDocument" getComponent={() => EditDocumentScreen} />
+              <Stack.Screen name="CorrectDocument" getComponent={() => CorrectDocumentScreen} />
+              <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
             </Stack.Group>
           </>
         ) : (
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
         )}
         {/* A member reaches these too, from an invite link or after the token expired. */}
-        <Stack.Screen name="EnterInvite" component={EnterInviteScreen} />
-        <Stack.Screen name="Invite" component={InviteScreen} />
-        <Stack.Screen name="Waitlist" component={WaitlistScreen} />
-        <Stack.Screen name="WaitlistConfirmation" component={WaitlistConfirmationScreen} />
-        <Stack.Screen name="SignIn" component={SignInScreen} />
-        <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
-        <Stack.Screen name="NoAccount" component={NoAccountScreen} />
-        <Stack.Screen name="CreateProfile" component={CreateProfileScreen} />
+        <Stack.Screen name="EnterInvite" getComponent={() => EnterInviteScreen} />
+        <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
+        <Stack.Screen name="Waitlist" getComponent={() => WaitlistScreen} />
+        <Stack.Screen name="WaitlistConfirmation" getComponent={() => WaitlistConfirmationScreen} />
+        <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+        <Stack.Screen name="VerifyCode" getComponent={() => VerifyCodeScreen} />
+        <Stack.Screen name="NoAccount" getComponent={() => NoAccountScreen} />
+        <Stack.Screen name="CreateProfile" getComponent={() => CreateProfileScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -19,31 +19,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { bottomOffset } = useTabBarLayout();
   useTabPreloading(navigation);
-
-  function renderTab(name: keyof TabParamList): ReactNode {
-    const isSelected = state.routeNames[state.index] === name;
-    const color = isSelected ? 'link' : 'textSecondary';
-    return (
-      <Touchable
-        role="tab"
-        aria-label={t(name)}
-        aria-selected={isSelected}
-        onPress={() => navigation.navigate(name)}
-        style={styles.tab}
-      >
-        <Icon name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} color={color} />
-        <AppText variant="chip" color={color} numberOfLines={1} allowFontScaling={false} style={styles.label}>
-          {t(name)}
-        </AppText>
-      </Touchable>
-    );
-  }
+  const selectedName = state.routeNames[state.index];
 
   return (
     <View style={[styles.bar, { bottom: bottomOffset }]}>
       <View role="tablist" style={styles.tabList}>
-        {renderTab('Map')}
-        {renderTab('Calendar')}
+        <Tab name="Map" isSelected={selectedName === 'Map'} onSelect={navigation.navigate} />
+        <Tab name="Calendar" isSelected={selectedName === 'Calendar'} onSelect={navigation.navigate} />
       </View>
       <Touchable
         aria-label={t('add')}
@@ -53,10 +35,36 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         <Icon name="add" size={30} color="onSolid" />
       </Touchable>
       <View role="tablist" style={styles.tabList}>
-        {renderTab('Friends')}
-        {renderTab('Profile')}
+        <Tab name="Friends" isSelected={selectedName === 'Friends'} onSelect={navigation.navigate} />
+        <Tab name="Profile" isSelected={selectedName === 'Profile'} onSelect={navigation.navigate} />
       </View>
     </View>
+  );
+}
+
+interface TabProps {
+  name: keyof TabParamList;
+  isSelected: boolean;
+  onSelect: (name: keyof TabParamList) => void;
+}
+
+function Tab({ name, isSelected, onSelect }: TabProps): ReactNode {
+  const { t } = useTranslation('common', { keyPrefix: 'tabs' });
+  const styles = useStyles();
+  const color = isSelected ? 'link' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={t(name)}
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      <Icon name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} color={color} />
+      <AppText variant="chip" color={color} numberOfLines={1} allowFontScaling={false} style={styles.label}>
+        {t(name)}
+      </AppText>
+    </Touchable>
   );
 }
 

@@ -15,10 +15,10 @@ export function TabNavigator(): ReactNode {
   return (
     <>
       <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-        <Tab.Screen name="Map" component={MapScreen} />
-        <Tab.Screen name="Calendar" component={CalendarScreen} />
-        <Tab.Screen name="Friends" component={FriendsScreen} />
-        <Tab.Screen name="Profile" component={ProfileScreen} />
+        <Tab.Screen name="Map" getComponent={() => MapScreen} />
+        <Tab.Screen name="Calendar" getComponent={() => CalendarScreen} />
+        <Tab.Screen name="Friends" getComponent={() => FriendsScreen} />
+        <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
       </Tab.Navigator>
       <PushListener />
     </>

@@ -1,14 +1,18 @@
 import { StyleSheet } from 'react-native';
 
-import { type AppTheme, darkTheme, lightTheme, useAppTheme } from './theme';
+import { type AppTheme, useAppTheme } from './theme';
 
-/** Builds a style sheet for each colour scheme and returns the hook that selects the current one. */
+/** Returns a hook for the style sheet of the current colour scheme, which is built on first use. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: AppTheme['colors']) => Styles,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(buildStyles(lightTheme.colors));
-  const darkStyles = StyleSheet.create(buildStyles(darkTheme.colors));
+  const stylesByScheme: { light?: Styles; dark?: Styles } = {};
+
+  function getStyles({ colors, dark }: AppTheme): Styles {
+    return (stylesByScheme[dark ? 'dark' : 'light'] ??= StyleSheet.create(buildStyles(colors)));
+  }
+
   return function useStyles() {
-    return useAppTheme().dark ? darkStyles : lightStyles;
+    return getStyles(useAppTheme());
   };
 }

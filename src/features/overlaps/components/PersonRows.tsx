@@ -21,19 +21,13 @@ interface OverlapRowProps {
   linkedTripId: string;
 }
 
-export function OverlapRow({
-  person,
-  title = person.displayName,
-  overlap,
-  shownTrip,
-  linkedTripId,
-}: OverlapRowProps): ReactNode {
+export function OverlapRow({ person, title, overlap, shownTrip, linkedTripId }: OverlapRowProps): ReactNode {
   const navigation = useNavigation();
   const sharedRange = getOverlapRange(overlap);
   return (
     <ListRow
       leading={<Avatar person={person} />}
-      title={title}
+      title={title ?? person.displayName}
       subtitle={formatSharedDates(sharedRange)}
       trailing={<SharedDaysBar tripRange={shownTrip} sharedRange={sharedRange} />}
       onPress={() => navigation.navigate('TripDetail', { tripId: linkedTripId }, { pop: true })}
