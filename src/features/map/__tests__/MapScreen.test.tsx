@@ -163,6 +163,16 @@ describe('widening', () => {
     expect(await findButton('Sydney · 1 trip')).toBeOnTheScreen();
   });
 
+  it('covers each of several trips that are saved before the Map renders', async () => {
+    const savedTrip = buildOwnTrip({ city: LISBON, ...laterDates });
+    requestMapFocus({ kind: 'trip', tripId: savedTrip.id });
+    requestMapFocus({ kind: 'trip', tripId: ownTrip.id });
+
+    await renderMap({ ownTrips: [ownTrip, savedTrip] });
+
+    expect(await findButton('Lisbon · 1 trip')).toBeOnTheScreen();
+  });
+
   it("is overridden by the user's next selection", async () => {
     requestMapFocus({ kind: 'allUpcoming' });
     await renderMap({ friendTrips: [laterTrip] });

@@ -1,8 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { type Circle } from '../../../api/types';
+import { useScreenStore } from '../../../hooks/useScreenStore';
 import { useToday } from '../../../hooks/useToday';
-import { type MapFocusRequest, useMapFocusStore } from '../../../stores/mapFocusStore';
+import {
+  type MapFocusRequest,
+  removeMapFocusRequests,
+  useMapFocusStore,
+} from '../../../stores/mapFocusStore';
 import { type DateRange, hasSharedDate } from '../../../utils/dates';
 import { useCircle } from '../../friends/hooks/useCircles';
 import { isOwnTrip, type Trip } from '../../trips/localTrips';
@@ -78,14 +83,14 @@ export function useMapFilters(sortedTrips: Trip[]): MapFilters {
   const [selection, setSelection] = useState(INITIAL_SELECTION);
   const circle = useCircle(selection.circleId);
 
-  const request = useMapFocusStore((state) => state.request);
+  const requests = useScreenStore(useMapFocusStore, (state) => state.requests);
   const [newestRequest] = selection.focusRequests;
-  if (request && request !== newestRequest) {
-    setSelection({ ...selection, focusRequests: [request, ...selection.focusRequests] });
+  if (requests.length > 0 && requests[0] !== newestRequest) {
+    setSelection({ ...selection, focusRequests: [...requests, ...selection.focusRequests] });
   }
   useEffect(() => {
-    if (request) useMapFocusStore.setState({ request: null });
-  }, [request]);
+    if (requests.length > 0) removeMapFocusRequests(requests);
+  }, [requests]);
 
   const result = useMemo(
     () => filterByDates(filterByCircle(sortedTrips, circle), selection, today),

@@ -98,7 +98,7 @@ it('requests the map focus for a corrected trip', async () => {
   const api = await openRejectedEdit(422, 'end_before_start');
   await pressButton('Fix: Edited');
   const listener = jest.fn();
-  const unsubscribe = useMapFocusStore.subscribe(({ request }) => listener(request));
+  const unsubscribe = useMapFocusStore.subscribe(({ requests }) => listener(requests[0]));
 
   await pressButton('Save trip');
 

@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
+import { useScreenStore } from '../../../hooks/useScreenStore';
 import { useAccount } from '../../../sync/AccountContext';
 import { type MutationQueue } from '../../../sync/MutationQueue';
 import { type QueueEntry } from '../../../sync/mutations';
@@ -22,8 +23,8 @@ export function SyncSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () =>
   const { t } = useTranslation('sync');
   const { queue } = useAccount();
   const actions = useEntryActions();
-  const isEmpty = useStore(queue.store, () => queue.isEmpty());
-  const hasSendableEntries = useStore(queue.store, (state) => state.pendingMutations.length > 0);
+  const isEmpty = useScreenStore(queue.store, () => queue.isEmpty());
+  const hasSendableEntries = useScreenStore(queue.store, (state) => state.pendingMutations.length > 0);
 
   useEffect(() => {
     if (isEmpty) onClose();

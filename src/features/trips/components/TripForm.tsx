@@ -59,12 +59,14 @@ export function TripForm({
     onSubmit: (values) => onSubmit(parseFormValues(values)).then(playConfirmationHaptic, showError),
   });
   useDiscardPrompt(form.dirty && !form.isSubmitting);
-  const { values } = form;
+  const { values, setValues, setFieldValue, handleChange } = form;
 
   /** An empty field reports its error only after a submit attempt. */
   function getFieldError(name: keyof TripFormValues): string | undefined {
     return form.submitCount > 0 || values[name] ? form.errors[name] : undefined;
   }
+
+  const dateErrors = { startDate: getFieldError('startDate'), endDate: getFieldError('endDate') };
 
   function renderFooterSummary(): ReactNode {
     if (form.submitCount > 0 && !form.isValid)
@@ -96,7 +98,7 @@ export function TripForm({
         value={values.city}
         knownCities={knownCities}
         error={getFieldError('city')}
-        onChange={(city) => form.setValues(applyCity(values, city))}
+        onChange={(city) => setValues(applyCity(values, city))}
       />
       <View style={styles.dateRow}>
         {(['startDate', 'endDate'] as const).map((name) => (
@@ -107,8 +109,8 @@ export function TripForm({
             placeholder={t('chooseDate')}
             value={values[name]}
             defaultValue={values.startDate ?? values.endDate ?? today}
-            error={getFieldError(name)}
-            onChange={(date) => form.setFieldValue(name, date)}
+            error={dateErrors[name]}
+            onChange={(date) => setFieldValue(name, date)}
             style={styles.dateField}
           />
         ))}
@@ -119,14 +121,14 @@ export function TripForm({
         placeholder={t('titlePlaceholder')}
         value={values.title}
         error={getFieldError('title')}
-        onChangeText={form.handleChange('title')}
+        onChangeText={handleChange('title')}
         enterKeyHint="done"
         trailing={<CharacterCounter text={values.title} maxLength={MAX_TITLE_LENGTH} />}
       />
       <VisibilityField
         value={values}
         error={form.errors.circleId}
-        onChange={(audience) => form.setValues({ ...values, ...audience })}
+        onChange={(audience) => setValues({ ...values, ...audience })}
       />
       <TextField
         multiline
@@ -134,7 +136,7 @@ export function TripForm({
         placeholder={t('notesPlaceholder')}
         value={values.notes}
         error={getFieldError('notes')}
-        onChangeText={form.handleChange('notes')}
+        onChangeText={handleChange('notes')}
       />
     </StackScreen>
   );

@@ -12,12 +12,17 @@ export function useKnownCities(): City[] {
   const ownTrips = useOwnTrips().trips;
   const friends = useFriends().data;
   const homeCity = useProfile().data?.homeCity;
+  const friendDestinations = useMemo(
+    () => removeDuplicateIds(friendTrips.map((trip) => trip.city)),
+    [friendTrips],
+  );
   return useMemo(() => {
     const cities = [
-      ...[...friendTrips, ...ownTrips].map((trip) => trip.city),
+      ...friendDestinations,
+      ...ownTrips.map((trip) => trip.city),
       ...(friends ?? []).map((friend) => friend.homeCity),
       homeCity,
     ].flatMap((city) => city ?? []);
     return removeDuplicateIds(cities);
-  }, [friendTrips, ownTrips, friends, homeCity]);
+  }, [friendDestinations, ownTrips, friends, homeCity]);
 }
