@@ -14,7 +14,6 @@ export interface OverlapIndex {
 interface OverlapSources {
   overlaps: Overlap[];
   visits: SharedTrip[];
-  ownTrips: OwnTrip[];
   today: string;
 }
 
@@ -22,12 +21,15 @@ export function getOverlapRange(overlap: Overlap): DateRange {
   return { startDate: overlap.fromDate, endDate: overlap.toDate };
 }
 
-/** Indexes the server's lists, without the items that ended before `today` or that a pending edit invalidates. */
+/** Returns the server's `overlaps` without those that a pending edit of `ownTrips` invalidates. */
+export function filterValidOverlaps(overlaps: Overlap[], ownTrips: OwnTrip[]): Overlap[] {
+  const ownTripsById = new Map(ownTrips.map((trip) => [trip.id, trip]));
+  return overlaps.filter((overlap) => isWithinTrip(overlap, ownTripsById.get(overlap.tripId)));
+}
+
+/** Indexes the lists, without the items that ended before `today`. */
 export function buildOverlapIndex(sources: OverlapSources): OverlapIndex {
-  const ownTripsById = new Map(sources.ownTrips.map((trip) => [trip.id, trip]));
-  const overlaps = sources.overlaps.filter(
-    (overlap) => overlap.toDate >= sources.today && isWithinTrip(overlap, ownTripsById.get(overlap.tripId)),
-  );
+  const overlaps = sources.overlaps.filter((overlap) => overlap.toDate >= sources.today);
   const overlapsByTripId = new Map<string, Overlap[]>();
   for (const overlap of overlaps) {
     for (const tripId of [overlap.tripId, overlap.friendTrip.id]) {

@@ -85,6 +85,14 @@ describe('month view', () => {
     expect(screen.getAllByLabelText(/^\w+day,? \d/)[0]).toHaveAccessibleName(new RegExp(`^${expected}`));
   });
 
+  it("hides the next month's days until that month is shown", async () => {
+    await openCalendar();
+
+    const dayName = formatDate(getMidMonthDates(addMonths(CURRENT_MONTH, 1)).startDate, 'full');
+
+    expect(screen.getByLabelText(dayName, { includeHiddenElements: true })).not.toBeVisible();
+  });
+
   it('returns to the current month', async () => {
     await openCalendar();
     await pressButton('Next month');

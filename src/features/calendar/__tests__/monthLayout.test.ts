@@ -4,7 +4,7 @@ import { type SharedTrip } from '../../../api/types';
 import { buildFriendTrip, buildOwnTrip, LISBON, LONDON } from '../../../testing/builders';
 import { addDays } from '../../../utils/dates';
 import { buildOverlapIndex } from '../../overlaps/overlapIndex';
-import { isOwnTrip, type Trip } from '../../trips/localTrips';
+import { type Trip } from '../../trips/localTrips';
 import { findOverlaps } from '../findOverlaps';
 import { buildMonthLayout } from '../monthLayout';
 
@@ -18,7 +18,6 @@ function buildWeeks(trips: Trip[], visits: SharedTrip[] = []) {
   const sources = {
     overlaps: findOverlaps(trips),
     visits,
-    ownTrips: trips.filter(isOwnTrip),
     today: range.startDate,
   };
   return buildMonthLayout(range, trips, buildOverlapIndex(sources));

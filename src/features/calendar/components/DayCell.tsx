@@ -40,7 +40,6 @@ export function DayCell({ date, marking = {}, onPress }: DayCellProps): ReactNod
       {date?.day}
     </AppText>
   );
-  // A month mounts up to 42 cells at once, which is too many for the animated Touchable.
   return (
     <Pressable
       role="button"

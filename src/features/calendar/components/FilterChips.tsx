@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { FilterSheet } from './FilterSheet';
 import { AppText } from '../../../components/AppText';
@@ -52,9 +51,11 @@ export const FilterChips = memo(function FilterChips({ filter, trips }: FilterCh
   const sheet = useDisclosure();
   const { data: profile } = useProfile();
   const { friends, circles, selectedIds } = filter;
+  // A new month paints before its legend.
+  const legendTrips = useDeferredValue(trips);
 
   const options = useMemo((): FilterOption[] => {
-    const shownIds = new Set([...trips.map((trip) => trip.ownerId), ...selectedIds]);
+    const shownIds = new Set([...legendTrips.map((trip) => trip.ownerId), ...selectedIds]);
     const ownLabel = t('common:you');
     return [
       ...circles
@@ -65,7 +66,7 @@ export const FilterChips = memo(function FilterChips({ filter, trips }: FilterCh
         : []),
       ...buildFriendOptions(friends.filter(({ id }) => shownIds.has(id))),
     ];
-  }, [trips, profile, friends, circles, selectedIds, t]);
+  }, [legendTrips, profile, friends, circles, selectedIds, t]);
 
   if (friends.length === 0 && !filter.isActive) return null;
   return (
@@ -75,7 +76,7 @@ export const FilterChips = memo(function FilterChips({ filter, trips }: FilterCh
           <Icon name="options-outline" size={19} color={filter.isActive ? 'link' : 'text'} />
         </View>
       </Touchable>
-      <FlashList
+      <FlatList
         horizontal
         data={options}
         keyExtractor={({ id }) => id}
@@ -83,7 +84,8 @@ export const FilterChips = memo(function FilterChips({ filter, trips }: FilterCh
           <FilterChip {...item} isSelected={selectedIds.includes(item.id)} onToggle={filter.toggleId} />
         )}
         showsHorizontalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={5}
+        windowSize={3}
         style={styles.list}
         contentContainerStyle={styles.chips}
       />

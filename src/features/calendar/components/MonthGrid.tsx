@@ -96,7 +96,7 @@ export const MonthGrid = memo(function MonthGrid({
 
 const useStyles = createStylesHook((colors) => ({
   // Calendar's outermost view takes no style. A row stretches it to the full height.
-  grid: { flex: 1, flexDirection: 'row' },
+  grid: { position: 'absolute', inset: 0, flexDirection: 'row' },
   barLayer: { pointerEvents: 'none' },
   skeletonWeek: { flex: 1 },
   skeletonBar: {

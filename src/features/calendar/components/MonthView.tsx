@@ -1,10 +1,9 @@
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
-import { DaySheet } from './DaySheet';
 import { EarlierTripsNotice } from './EarlierTripsNotice';
-import { MonthGrid } from './MonthGrid';
+import { MonthPage } from './MonthPage';
 import { MonthPager } from './MonthPager';
 import { MonthToolbar } from './MonthToolbar';
 import { AppText } from '../../../components/AppText';
@@ -17,11 +16,9 @@ import { formatDate } from '../../../utils/dateFormats';
 import { type DateRange } from '../../../utils/dates';
 import { formatTripCounts } from '../calendarTexts';
 import { type CalendarTrips } from '../hooks/useCalendarTrips';
-import { type GridMetrics, MAX_GRID_FONT_SCALE, useGridMetrics } from '../hooks/useGridMetrics';
+import { MAX_GRID_FONT_SCALE, useGridMetrics } from '../hooks/useGridMetrics';
 import { type PeopleFilter } from '../hooks/usePeopleFilter';
-import { LANE_COUNT } from '../lanes';
-import { buildMonthLayout, type WeekLayout } from '../monthLayout';
-import { addMonths, getMonthRange, listWeekDates } from '../months';
+import { getMonthRange, listWeekDates } from '../months';
 
 const CARD_PADDING = 6;
 
@@ -32,14 +29,6 @@ interface MonthViewProps {
   calendar: CalendarTrips;
   filter: PeopleFilter;
   onChangeMonth: (month: string) => void;
-}
-
-/** Returns the height at which the fullest week fits. The grid grows beyond it to fill the screen. */
-function getMinGridHeight(weeks: WeekLayout[], metrics: GridMetrics): number {
-  const lineCounts = weeks.map(({ days, lanes }) =>
-    days.some((day) => day.hiddenCount > 0) ? LANE_COUNT + 1 : lanes.length,
-  );
-  return weeks.length * (metrics.dayNumberHeight + Math.max(1, ...lineCounts) * metrics.laneHeight);
 }
 
 export function MonthView({
@@ -55,17 +44,18 @@ export function MonthView({
   const metrics = useGridMetrics();
   const { contentInset } = useTabBarLayout();
   const refreshControl = useRefreshControl();
-  // `date` is retained after `isOpen` turns false, so that the sheet keeps its content while it closes.
-  const [daySheet, setDaySheet] = useState({ date: '', isOpen: false });
-  const openDaySheet = useCallback((date: string) => setDaySheet({ date, isOpen: true }), []);
 
-  const { overlapIndex, isLoading, isIncomplete } = calendar;
-  const trips = useMemo(() => calendar.trips.filter(filter.includesTrip), [calendar.trips, filter]);
-  const weeks = useMemo(
-    () => buildMonthLayout(gridRange, trips, overlapIndex),
-    [gridRange, trips, overlapIndex],
+  const { overlapIndex, loadedTrips, isLoading, isIncomplete } = calendar;
+  const { includesTrip } = filter;
+  const hasAllTrips = !filter.isActive && !isLoading && !isIncomplete;
+  const trips = calendar.trips.filter(includesTrip);
+  // The grid follows in a background render, so that a pressed chip or another screen paints first.
+  const pageProps = useDeferredValue(
+    useMemo(
+      () => ({ firstWeekday, loadedTrips, includesTrip, isLoading, hasAllTrips }),
+      [firstWeekday, loadedTrips, includesTrip, isLoading, hasAllTrips],
+    ),
   );
-  const selectedDay = weeks.flatMap((week) => week.days).find((day) => day.date === daySheet.date);
 
   function changeMonth(nextMonth: string): void {
     onChangeMonth(nextMonth);
@@ -113,28 +103,12 @@ export function MonthView({
             </AppText>
           ))}
         </View>
-        <View style={[styles.grid, { minHeight: getMinGridHeight(weeks, metrics) }]}>
-          <MonthPager month={month} onSwipe={(monthOffset) => changeMonth(addMonths(month, monthOffset))}>
-            <MonthGrid
-              month={month}
-              firstWeekday={firstWeekday}
-              weeks={weeks}
-              overlapIndex={overlapIndex}
-              isLoading={isLoading}
-              onSelectDate={openDaySheet}
-            />
-          </MonthPager>
-        </View>
-      </View>
-      {selectedDay && (
-        <DaySheet
-          day={selectedDay}
-          overlapIndex={overlapIndex}
-          hasAllTrips={!filter.isActive && !isLoading && !isIncomplete}
-          isOpen={daySheet.isOpen}
-          onClose={() => setDaySheet({ ...daySheet, isOpen: false })}
+        <MonthPager
+          month={month}
+          renderPage={(pageMonth) => <MonthPage month={pageMonth} {...pageProps} />}
+          onChangeMonth={changeMonth}
         />
-      )}
+      </View>
     </ScrollView>
   );
 }
@@ -151,5 +125,4 @@ const useStyles = createStylesHook((colors) => ({
   },
   weekdays: { flexDirection: 'row', paddingVertical: 6 },
   weekday: { flex: 1 },
-  grid: { flexGrow: 1 },
 }));

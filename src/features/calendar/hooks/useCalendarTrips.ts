@@ -4,17 +4,14 @@ import { useMemo } from 'react';
 import { useToday } from '../../../hooks/useToday';
 import { useAccount } from '../../../sync/AccountContext';
 import { fetchFriendTrips, getFriendTripsStartDate } from '../../../sync/offlineQueries';
-import { addDays, compareStartDates, type DateRange, hasSharedDate } from '../../../utils/dates';
-import { removeDuplicateIds } from '../../../utils/removeDuplicateIds';
+import { addDays, type DateRange } from '../../../utils/dates';
 import { useOverlaps } from '../../overlaps/hooks/useOverlaps';
-import { buildOverlapIndex, type OverlapIndex } from '../../overlaps/overlapIndex';
 import { type TripsResult, useAllTrips } from '../../trips/hooks/useTrips';
-import { isOwnTrip, type Trip } from '../../trips/localTrips';
-import { findOverlaps } from '../findOverlaps';
+import { type Trip } from '../../trips/localTrips';
+import { type LoadedTrips, type RangeTrips, selectRangeTrips } from '../rangeTrips';
 
-export interface CalendarTrips extends TripsResult<Trip> {
-  /** Includes the past overlaps of the range. */
-  overlapIndex: OverlapIndex;
+export interface CalendarTrips extends TripsResult<Trip>, RangeTrips {
+  loadedTrips: LoadedTrips;
   /** Friends' trips before the cached dates failed to load, so `trips` lacks them. */
   isIncomplete: boolean;
 }
@@ -38,27 +35,15 @@ export function useCalendarTrips(range: DateRange): CalendarTrips {
   });
   const earlierTrips = needsEarlierTrips ? earlierQuery.data : undefined;
 
-  const trips = useMemo(() => {
-    const tripsInRange = [...(earlierTrips ?? []), ...cached.trips].filter((trip) =>
-      hasSharedDate(trip, range),
-    );
-    return removeDuplicateIds(tripsInRange).sort(compareStartDates);
-  }, [earlierTrips, cached.trips, range]);
-  const overlapIndex = useMemo(
-    () =>
-      buildOverlapIndex({
-        overlaps: findOverlaps(trips),
-        visits,
-        ownTrips: trips.filter(isOwnTrip),
-        // The index drops what ended before this date.
-        today: range.startDate,
-      }),
-    [trips, visits, range],
+  const loadedTrips = useMemo(
+    () => ({ trips: [...(earlierTrips ?? []), ...cached.trips], visits }),
+    [earlierTrips, cached.trips, visits],
   );
+  const rangeTrips = useMemo(() => selectRangeTrips(loadedTrips, range), [loadedTrips, range]);
 
   return {
-    trips,
-    overlapIndex,
+    ...rangeTrips,
+    loadedTrips,
     isLoading:
       cached.isLoading || (needsEarlierTrips && (earlierQuery.isPending || earlierQuery.isPlaceholderData)),
     error: cached.error,

@@ -6,17 +6,21 @@ import { type Overlap, type OwnTrip } from '../../../api/types';
 import { useToday } from '../../../hooks/useToday';
 import { offlineQueries } from '../../../sync/offlineQueries';
 import { useOwnTrips } from '../../trips/hooks/useTrips';
-import { buildOverlapIndex, isWithinTrip, type OverlapIndex } from '../overlapIndex';
+import { buildOverlapIndex, filterValidOverlaps, isWithinTrip, type OverlapIndex } from '../overlapIndex';
 
 /** Returns the current and upcoming overlaps and home-city visits. Call it once per screen, not per row. */
 export function useOverlaps(): OverlapIndex {
   const today = useToday();
   const { trips: ownTrips } = useOwnTrips();
-  const { data: overlaps } = useQuery(offlineQueries.overlaps);
+  // A selected value keeps its identity while its content is equal, so an unrelated trip leaves the index as it is.
+  const { data: overlaps } = useQuery({
+    ...offlineQueries.overlaps,
+    select: (allOverlaps) => filterValidOverlaps(allOverlaps, ownTrips),
+  });
   const { data: visits } = useQuery(offlineQueries.visits);
   return useMemo(
-    () => buildOverlapIndex({ overlaps: overlaps ?? [], visits: visits ?? [], ownTrips, today }),
-    [overlaps, visits, ownTrips, today],
+    () => buildOverlapIndex({ overlaps: overlaps ?? [], visits: visits ?? [], today }),
+    [overlaps, visits, today],
   );
 }
 
