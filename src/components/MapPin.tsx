@@ -1,4 +1,5 @@
-import { type ReactNode } from 'react';
+import { dequal } from 'dequal';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -36,7 +37,13 @@ export function estimatePinSize({ people, label, hasOverlap }: MapPinProps): Siz
   return { width: width + Math.min(labelWidth, MAX_LABEL_WIDTH), height };
 }
 
-export function MapPin({ people, label, hasOverlap = false, extraCount = 0 }: MapPinProps): ReactNode {
+/** Compares props by value, because each pin layout builds new `people` arrays. */
+export const MapPin = memo(function MapPin({
+  people,
+  label,
+  hasOverlap = false,
+  extraCount = 0,
+}: MapPinProps) {
   const styles = useStyles();
   // The halo is padding, not a shadow, because Android clips a marker to its layout bounds.
   return (
@@ -64,7 +71,7 @@ export function MapPin({ people, label, hasOverlap = false, extraCount = 0 }: Ma
       )}
     </View>
   );
-}
+}, dequal);
 
 const useStyles = createStylesHook((colors) => ({
   bounds: { padding: 7, borderRadius: radii.round },

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 
 import { MapPin } from '../../../components/MapPin';
 import { i18n } from '../../../i18n/i18n';
@@ -42,9 +42,11 @@ function createMarker(pin: Pin): MapMarker {
 
 export function PinMap({ groups, size, camera, onPinPress, ...viewProps }: PinMapProps): ReactNode {
   const { MapView } = useServices();
+  // The camera starts to move at once, and the pins for its destination follow in a background render.
+  const layoutCamera = useDeferredValue(camera);
   const pinMarkers = useMemo(
-    () => layOutPins(groups, camera, size).map((pin) => ({ pin, marker: createMarker(pin) })),
-    [groups, camera, size],
+    () => layOutPins(groups, layoutCamera, size).map((pin) => ({ pin, marker: createMarker(pin) })),
+    [groups, layoutCamera, size],
   );
   const markers = pinMarkers.map(({ pin, marker }) => ({ ...marker, onPress: () => onPinPress(pin) }));
   return <MapView isInteractive camera={camera} markers={markers} {...viewProps} />;

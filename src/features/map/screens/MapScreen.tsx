@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,9 +28,12 @@ export function MapScreen(): ReactNode {
   const { contentInset } = useTabBarLayout();
   const { frame, measureHeader, measureFooter } = useMapFrame();
   const allTrips = useAllTrips();
-  const overlapIndex = useOverlaps();
+  const currentOverlapIndex = useOverlaps();
   const filters = useMapFilters(allTrips.trips);
-  const { trips, range, focusedCityId, selectionKey } = filters;
+  // Pins and cards follow in a background render, so that the header or another screen paints first.
+  const shownFilters = useDeferredValue(filters);
+  const overlapIndex = useDeferredValue(currentOverlapIndex);
+  const { trips, range, focusedCityId, selectionKey } = shownFilters;
   const summarySheet = useDisclosure();
   const [summary, setSummary] = useState<{ pin: Pin; previousCamera: MapCamera } | null>(null);
   const [activeCityId, setActiveCityId] = useState<string | null>(null);
