@@ -4,9 +4,7 @@ import { type ReactNode } from 'react';
 import { DevMenu } from './DevMenu';
 import { App } from '../src/App';
 import { createPreviewServices } from './services/createPreviewServices';
-
-// A browser scrolls a hidden overflow to reveal a focused element, such as a sheet that is sliding in.
-document.getElementById('root')?.style.setProperty('overflow', 'clip');
+import './preview.css';
 
 const services = createPreviewServices();
 
