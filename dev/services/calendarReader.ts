@@ -23,6 +23,8 @@ const SAMPLE_EVENTS = [
 ];
 
 function listSampleEvents(): CalendarEvent[] {
+  // The screenshots set this key to reach the import's empty state.
+  if (localStorage.getItem('calendar/isEmpty')) return [];
   return SAMPLE_EVENTS.flatMap(({ title, location, startOffsets, dayCount }, index) =>
     startOffsets.map((startOffset) => {
       const startDate = addDays(getToday(), startOffset);

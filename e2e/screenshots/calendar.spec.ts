@@ -2,6 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { captureScreen } from './captureScreen';
 import { createExtremeGroup, createOrdinaryGroup } from './sampleGroups';
+import { API_URL } from '../support/addresses';
 import { getButton, getVisibleText, openAppAs, openTab, presetPermission } from '../support/app';
 import { openCalendarImport, showCalendarView } from '../support/calendar';
 import { getFutureDate } from '../support/dates';
@@ -122,6 +123,28 @@ test('calendar import', async ({ page, context }) => {
   await captureScreen(page, 'calendar-import-offline');
   await getVisibleText(page, 'Imported').scrollIntoViewIfNeeded();
   await captureScreen(page, 'calendar-import-imported');
+});
+
+test('calendar import while loading, and after a failure', async ({ page }) => {
+  await presetPermission(page, 'calendar', 'granted');
+  await page.route(`${API_URL}/cities/match`, () => undefined);
+  await openAppAs(page, await createMember('Maya Lindqvist'));
+  await openCalendarImport(page);
+  await captureScreen(page, 'calendar-import-loading');
+
+  await page.route(`${API_URL}/trips`, (route) => route.abort());
+  await openAppAs(page, await createMember('Tom Okafor'));
+  await openCalendarImport(page);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'calendar-import-error');
+});
+
+test('calendar import with no events', async ({ page }) => {
+  await presetPermission(page, 'calendar', 'granted');
+  await page.addInitScript(() => localStorage.setItem('calendar/isEmpty', 'true'));
+  await openAppAs(page, await createMember('Maya Lindqvist'));
+  await openCalendarImport(page);
+  await captureScreen(page, 'calendar-import-empty');
 });
 
 test('calendar import with the permission denied', async ({ page }) => {

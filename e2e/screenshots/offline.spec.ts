@@ -62,6 +62,10 @@ for (const [name, createGroup] of Object.entries({
     await captureScreen(page, `sync-refused-map-${name}`);
     await getButton(page, /2 changes couldn't be saved/).click();
     await captureScreen(page, `sync-sheet-refused-${name}`);
+    await getButton(page, `Fix: ${trip.title}`).click();
+    await captureScreen(page, `sync-fix-trip-${name}`);
+    await getButton(page, 'Close').click();
+    await getButton(page, /2 changes couldn't be saved/).click();
     await getButton(page, `Discard: ${trip.title}`).click();
     await captureScreen(page, `sync-discard-dialog-${name}`);
   });
