@@ -1,5 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { expect, test } from '@playwright/test';
 
+import { API_URL } from './support/addresses';
 import { fillNewTrip, getButton, getVisibleText, openAppAs } from './support/app';
 import { getFutureDate } from './support/dates';
 import { createFriend, createMember, createTrip } from './support/members';
@@ -74,4 +77,25 @@ test('zooming in splits a cluster', async ({ page }) => {
   await page.mouse.wheel(0, -720);
 
   await expect(getButton(page, 'Brussels · 1 trip')).toBeVisible();
+});
+
+test('no empty state appears between the skeleton and the first pins', async ({ page }) => {
+  const member = await createMember('Maya Lindqvist');
+  await createTrip(member);
+  await page.addInitScript(() => {
+    new MutationObserver(() => {
+      if (document.body?.textContent?.includes('Add Trip'))
+        sessionStorage.setItem('hasShownEmptyState', 'true');
+    }).observe(document, { childList: true, subtree: true });
+  });
+  // The user's trips arrive last, so that one response both ends the loading and adds the pin.
+  await page.route(`${API_URL}/trips`, async (route) => {
+    await setTimeout(1500);
+    await route.continue();
+  });
+
+  await openAppAs(page, member);
+
+  await expect(getButton(page, 'Paris · 1 trip')).toBeVisible();
+  expect(await page.evaluate(() => sessionStorage.getItem('hasShownEmptyState'))).toBeNull();
 });

@@ -7,6 +7,7 @@ import { MonthPage } from './MonthPage';
 import { MonthPager } from './MonthPager';
 import { MonthToolbar } from './MonthToolbar';
 import { AppText } from '../../../components/AppText';
+import { Deferred } from '../../../components/Deferred';
 import { Notice } from '../../../components/Notice';
 import { useTabBarLayout } from '../../../hooks/useTabBarLayout';
 import { useRefreshControl } from '../../../sync/useRefreshControl';
@@ -103,11 +104,13 @@ export function MonthView({
             </AppText>
           ))}
         </View>
-        <MonthPager
-          month={month}
-          renderPage={(pageMonth) => <MonthPage month={pageMonth} {...pageProps} />}
-          onChangeMonth={changeMonth}
-        />
+        <Deferred>
+          <MonthPager
+            month={month}
+            renderPage={(pageMonth) => <MonthPage month={pageMonth} {...pageProps} />}
+            onChangeMonth={changeMonth}
+          />
+        </Deferred>
       </View>
     </ScrollView>
   );

@@ -44,9 +44,10 @@ export function PinMap({ groups, size, camera, onPinPress, ...viewProps }: PinMa
   const { MapView } = useServices();
   // The camera starts to move at once, and the pins for its destination follow in a background render.
   const layoutCamera = useDeferredValue(camera);
+  const layoutGroups = useDeferredValue(groups);
   const pinMarkers = useMemo(
-    () => layOutPins(groups, layoutCamera, size).map((pin) => ({ pin, marker: createMarker(pin) })),
-    [groups, layoutCamera, size],
+    () => layOutPins(layoutGroups, layoutCamera, size).map((pin) => ({ pin, marker: createMarker(pin) })),
+    [layoutGroups, layoutCamera, size],
   );
   const markers = pinMarkers.map(({ pin, marker }) => ({ ...marker, onPress: () => onPinPress(pin) }));
   return <MapView isInteractive camera={camera} markers={markers} {...viewProps} />;

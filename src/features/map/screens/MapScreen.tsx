@@ -27,13 +27,13 @@ export function MapScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const { contentInset } = useTabBarLayout();
   const { frame, measureHeader, measureFooter } = useMapFrame();
-  const allTrips = useAllTrips();
-  const currentOverlapIndex = useOverlaps();
-  const filters = useMapFilters(allTrips.trips);
+  const latestTrips = useAllTrips();
+  const latestFilters = useMapFilters(latestTrips.trips);
   // Pins and cards follow in a background render, so that the header or another screen paints first.
-  const shownFilters = useDeferredValue(filters);
-  const overlapIndex = useDeferredValue(currentOverlapIndex);
-  const { trips, range, focusedCityId, selectionKey } = shownFilters;
+  const allTrips = useDeferredValue(latestTrips);
+  const filters = useDeferredValue(latestFilters);
+  const overlapIndex = useDeferredValue(useOverlaps());
+  const { trips, range, focusedCityId, selectionKey } = filters;
   const summarySheet = useDisclosure();
   const [summary, setSummary] = useState<{ pin: Pin; previousCamera: MapCamera } | null>(null);
   const [activeCityId, setActiveCityId] = useState<string | null>(null);
@@ -83,7 +83,7 @@ export function MapScreen(): ReactNode {
         onPinPress={openPin}
       />
       <View style={[styles.overlay, { paddingTop: insets.top, paddingBottom: contentInset }]}>
-        <MapHeader filters={filters} overlapIndex={overlapIndex} onLayout={measureHeader} />
+        <MapHeader filters={latestFilters} overlapIndex={overlapIndex} onLayout={measureHeader} />
         <View style={styles.mapArea}>
           {!isFitted && trips.length > 0 && (
             <View style={styles.fitButton}>
