@@ -52,8 +52,13 @@ export function useViewCamera(
       showCamera(interpolateCamera(startCamera, targetCamera, Easing.out(Easing.cubic)(progress)));
       frameRequestRef.current = requestAnimationFrame(drawFrame);
     }
-    frameRequestRef.current = requestAnimationFrame(drawFrame);
-    return () => cancelAnimationFrame(frameRequestRef.current);
+    // A native map animates off the JavaScript thread. These frames would starve the pins' background render,
+    // unless that render starts first.
+    const timer = setTimeout(() => (frameRequestRef.current = requestAnimationFrame(drawFrame)));
+    return () => {
+      clearTimeout(timer);
+      cancelAnimationFrame(frameRequestRef.current);
+    };
   }, [targetCamera, isMotionReduced]);
 
   const gestureHandlers = useMapGestures({

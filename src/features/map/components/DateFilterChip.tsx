@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,17 +21,17 @@ export function DateFilterChip({ filter, onSelect }: DateFilterChipProps): React
   const { t } = useTranslation('map', { keyPrefix: 'dates' });
   const today = useToday();
   const isNarrow = useIsNarrowScreen();
-  const sheet = useDisclosure();
+  const { isOpen, open, close } = useDisclosure();
   const [isEditingRange, setIsEditingRange] = useState(false);
   const label = filter.kind === 'custom' ? formatDateRange(filter.range) : t(filter.kind);
 
   function openSheet(): void {
     setIsEditingRange(false);
-    sheet.open();
+    open();
   }
 
   function selectFilter(selectedFilter: DateFilter): void {
-    sheet.close();
+    close();
     onSelect(selectedFilter);
   }
 
@@ -44,7 +44,7 @@ export function DateFilterChip({ filter, onSelect }: DateFilterChipProps): React
         accessibilityLabel={t('chip', { value: label })}
         onPress={openSheet}
       />
-      <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={t(isEditingRange ? 'custom' : 'title')}>
+      <Sheet isOpen={isOpen} onClose={close} title={t(isEditingRange ? 'custom' : 'title')}>
         {isEditingRange ? (
           <CustomRangeForm
             initialRange={getBoundedRange(filter, today)}
@@ -53,18 +53,7 @@ export function DateFilterChip({ filter, onSelect }: DateFilterChipProps): React
         ) : (
           <View role="radiogroup" aria-label={t('title')}>
             {DATE_PRESETS.map((kind) => (
-              <OptionRow
-                key={kind}
-                role="radio"
-                title={t(kind)}
-                subtitle={
-                  kind === 'allUpcoming'
-                    ? undefined
-                    : t('until', { date: formatDay(getFilterRange({ kind }, today).endDate) })
-                }
-                isSelected={filter.kind === kind}
-                onPress={() => selectFilter({ kind })}
-              />
+              <PresetRow key={kind} kind={kind} isSelected={filter.kind === kind} onSelect={selectFilter} />
             ))}
             <OptionRow
               role="radio"
@@ -79,3 +68,23 @@ export function DateFilterChip({ filter, onSelect }: DateFilterChipProps): React
     </>
   );
 }
+
+interface PresetRowProps {
+  kind: (typeof DATE_PRESETS)[number];
+  isSelected: boolean;
+  onSelect: (filter: DateFilter) => void;
+}
+
+const PresetRow = memo(function PresetRow({ kind, isSelected, onSelect }: PresetRowProps) {
+  const { t } = useTranslation('map', { keyPrefix: 'dates' });
+  const { endDate } = getFilterRange({ kind }, useToday());
+  return (
+    <OptionRow
+      role="radio"
+      title={t(kind)}
+      subtitle={kind === 'allUpcoming' ? undefined : t('until', { date: formatDay(endDate) })}
+      isSelected={isSelected}
+      onPress={() => onSelect({ kind })}
+    />
+  );
+});

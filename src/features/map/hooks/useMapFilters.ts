@@ -106,8 +106,8 @@ export function useMapFilters(sortedTrips: Trip[]): MapFilters {
         : undefined,
     hasUserSelection: selection.dateFilter !== null || circle !== undefined,
     selectionKey: JSON.stringify(selection),
-    selectDates: (dateFilter) => setSelection({ ...selection, dateFilter, focusRequests: [] }),
-    selectCircle: (circleId) => setSelection({ ...selection, circleId }),
+    selectDates: (dateFilter) => setSelection((current) => ({ ...current, dateFilter, focusRequests: [] })),
+    selectCircle: (circleId) => setSelection((current) => ({ ...current, circleId })),
     resetFilters: () => setSelection(INITIAL_SELECTION),
   };
 }
