@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session
 
 from coincide.overlaps.matches import (
     OVERLAP_FROM_DATE,
@@ -13,26 +13,30 @@ from coincide.overlaps.matches import (
 )
 from coincide.overlaps.schemas import Overlap
 from coincide.trips.models import Trip
-from coincide.trips.schemas import SharedTrip
+from coincide.trips.rows import build_shared_trips, select_shared_columns
 
 
 def list_overlaps(session: Session, *, viewer_id: UUID, min_date: date) -> list[Overlap]:
     """List the overlaps whose last day is `min_date` or later."""
+    # The shared columns come from an index. Trip entities would read a table page for each friend's trip.
     statement = (
-        OVERLAPPING_TRIPS.add_columns(ViewerTrip.id, OVERLAP_FROM_DATE, OVERLAP_TO_DATE)
+        select_shared_columns(OVERLAPPING_TRIPS)
+        .add_columns(ViewerTrip.id, OVERLAP_FROM_DATE, OVERLAP_TO_DATE)
         .where(ViewerTrip.owner_id == viewer_id, ViewerTrip.end_date >= min_date, Trip.end_date >= min_date)
-        .options(joinedload(Trip.owner, innerjoin=True))
+        .order_by(None)
         .order_by(OVERLAP_FROM_DATE, Trip.id, ViewerTrip.id)
     )
+    rows = session.execute(statement).all()
+    friend_trips = build_shared_trips(row[:-3] for row in rows)
     return [
         Overlap(
             trip_id=trip_id,
-            friend_trip=SharedTrip.from_entity(friend_trip),
+            friend_trip=friend_trip,
             city_id=friend_trip.city_id,
             from_date=from_date,
             to_date=to_date,
         )
-        for friend_trip, trip_id, from_date, to_date in session.execute(statement)
+        for friend_trip, (*_, trip_id, from_date, to_date) in zip(friend_trips, rows, strict=True)
     ]
 
 

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Row, Select
+from sqlalchemy import Select
 from sqlalchemy.orm import aliased
 
 from coincide.cities.catalog import load_cities
@@ -34,7 +34,7 @@ def select_shared_columns(trips: Select[Trip]) -> Select[*SharedColumns]:
     )
 
 
-def build_shared_trips(rows: Iterable[Row[*SharedColumns]]) -> list[SharedTrip]:
+def build_shared_trips(rows: Iterable[SharedColumns]) -> list[SharedTrip]:
     cities = load_cities()
     return [
         SharedTrip(trip_id, owner_id, owner_name, title, city_id, start_date, end_date, cities[city_id])
