@@ -13,6 +13,7 @@ from tempfile import TemporaryDirectory
 from typing import IO, TypeVar
 from uuid import uuid4
 
+import ephemeral_port_reserve
 import httpx2
 import psutil
 
@@ -58,9 +59,9 @@ def wait_until(condition: Callable[[], ResultT], timeout_seconds: float = TIMEOU
     return result
 
 
-def find_free_port() -> int:
-    with socket.create_server((HOST, 0)) as listener:
-        port: int = listener.getsockname()[1]
+def reserve_port() -> int:
+    """Return a free port in the TIME_WAIT state, which the kernel assigns to no other socket for 60 s."""
+    port: int = ephemeral_port_reserve.reserve(HOST)
     return port
 
 
@@ -122,7 +123,7 @@ def run_api(
     port: int | None = None,
     worker_count: int = 1,
 ) -> Iterator[Server]:
-    port = port or find_free_port()
+    port = port or reserve_port()
     url = f"http://{HOST}:{port}"
     command = [*options.serve_command, f"--host={HOST}", f"--port={port}", f"--workers={worker_count}"]
     with run_entry_point(command, settings, options) as process:

@@ -7,7 +7,7 @@ from zipfile import ZipFile
 import pytest
 
 from dev.outbox_state import wait_for_empty_outbox
-from dev.processes import HOST, find_free_port, run_api, run_process, run_worker, wait_for_port
+from dev.processes import HOST, reserve_port, run_api, run_process, run_worker, wait_for_port
 from tests.deployment.main_job import verify_main_job
 from tests.documents.helpers import PDF_CONTENT, upload_document
 from tests.services.deployment import create_http_client, run_deployment
@@ -24,7 +24,7 @@ FILE_CONTENT = PDF_CONTENT.ljust(1024 * 1024)
 
 @pytest.fixture(scope="module")
 def s3_client():
-    port = find_free_port()
+    port = reserve_port()
     command = [sys.executable, "-m", "moto.server", f"--host={HOST}", f"--port={port}"]
     with (
         run_process(command, AWS_ENVIRONMENT) as process,

@@ -10,7 +10,7 @@ from aiosmtpd.smtp import AuthResult
 from coincide.emails.sender import Email
 from coincide.emails.smtp import SmtpEmailSender, SmtpSettings
 from coincide.errors import ServiceUnavailableError
-from dev.processes import find_free_port
+from dev.processes import reserve_port
 from tests.auth.certificates import generate_certificate
 from tests.services.smtp import RecordingHandler, run_smtp_server
 
@@ -28,7 +28,7 @@ def start_server(handler):
     with ExitStack() as stack:
 
         def start_smtp_server(**options):
-            port = find_free_port()
+            port = reserve_port()
             stack.enter_context(run_smtp_server(handler, port, **options))
             return port
 

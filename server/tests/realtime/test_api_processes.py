@@ -7,7 +7,7 @@ import pytest
 from websockets.exceptions import ConnectionClosedError
 from websockets.sync.client import connect
 
-from dev.processes import TIMEOUT_SECONDS, find_free_port, run_api, run_redis
+from dev.processes import TIMEOUT_SECONDS, reserve_port, run_api, run_redis
 from tests.api_user import create_api_friends
 
 
@@ -48,7 +48,7 @@ def test_sign_out_closes_socket_of_other_process(client, factory, second_api):
 
 def test_redis_restart_resynchronizes_every_socket(client, factory, settings):
     ana, ben = create_api_friends(client, factory)
-    redis_port = find_free_port()
+    redis_port = reserve_port()
     with (
         run_redis(redis_port) as redis,
         run_api(settings.model_copy(update={"redis_url": redis.url})) as api,

@@ -13,7 +13,7 @@ from dev import processes
 from dev.adapters import create_dev_adapters
 from dev.isolated_settings import create_isolated_settings
 from dev.message_log import MemoryMessageLog
-from dev.processes import HOST, TIMEOUT_SECONDS, LaunchOptions, find_free_port, wait_until
+from dev.processes import HOST, TIMEOUT_SECONDS, LaunchOptions, reserve_port, wait_until
 from tests.documents.helpers import list_stored_files
 from tests.factory import Factory
 from tests.outbox.helpers import drain_outbox
@@ -42,7 +42,7 @@ class Service:
 
 class Deployment:
     def __init__(self, directory, cluster_directory, log_file, python_executable, extra_environment):
-        postgres_port, redis_port, smtp_port, gateway_port, api_port = (find_free_port() for _ in range(5))
+        postgres_port, redis_port, smtp_port, gateway_port, api_port = (reserve_port() for _ in range(5))
         self.settings = settings = create_isolated_settings(
             name="coincide", public_url="https://coincide.example", storage_directory=directory / "storage"
         )
