@@ -37,7 +37,10 @@ export function unpackValue({ shapes, root }: PackedValue): unknown {
     if (node[0] === ARRAY_TAG) return node.slice(1).map(unpackNode);
     const names = shapes[node[0]];
     if (!names) throw new Error(`No shape exists at index=${node[0]}`);
-    return Object.fromEntries(names.map((name, index) => [name, unpackNode(node[index + 1])]));
+    // This runs for every cached object at start-up, where Object.fromEntries would allocate an array per property.
+    const properties: Record<string, unknown> = {};
+    names.forEach((name, index) => (properties[name] = unpackNode(node[index + 1])));
+    return properties;
   }
 
   return unpackNode(root);
