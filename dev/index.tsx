@@ -4,6 +4,7 @@ import { type ReactNode } from 'react';
 import { DevMenu } from './DevMenu';
 import { App } from '../src/App';
 import { createPreviewServices } from './services/createPreviewServices';
+import { suppressClicksAfterDrags } from './suppressClicksAfterDrags';
 import './preview.css';
 
 const services = createPreviewServices();
@@ -17,4 +18,5 @@ function Preview(): ReactNode {
   );
 }
 
+suppressClicksAfterDrags();
 registerRootComponent(Preview);

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { chooseCity, getButton, getVisibleText, openAppAs } from './support/app';
-import { getDayButton, openCalendarMonth, showCalendarView } from './support/calendar';
+import { chooseCity, getButton, getVisibleText, openAppAs, openTab } from './support/app';
+import { dragMonthGrid, getDayButton, openCalendarMonth, showCalendarView } from './support/calendar';
 import { getFutureDate } from './support/dates';
 import {
   createCircle,
@@ -11,7 +11,8 @@ import {
   listOwnTrips,
   updateTrip,
 } from './support/members';
-import { addDays, getMonthStart } from '../src/utils/dates';
+import { addMonths } from '../src/features/calendar/months';
+import { addDays, getMonthStart, getToday } from '../src/utils/dates';
 
 /** Returns days 10 to 14 of the month that is `dayOffset` days away, which no other month's grid shows. */
 function getMidMonthDates(dayOffset: number) {
@@ -121,4 +122,39 @@ test('the friend chips scroll to the last friend', async ({ page }) => {
   await page.mouse.wheel(1000, 0);
 
   await expect(page.getByRole('checkbox', { name: 'Zacharias' })).toBeInViewport();
+});
+
+test.describe('month pager', () => {
+  /** Returns the 15th day of the month that is `monthCount` months from now. */
+  const getMidMonthDate = (monthCount: number) =>
+    addDays(addMonths(getMonthStart(getToday()), monthCount), 14);
+
+  test.beforeEach(async ({ page }) => {
+    await openAppAs(page, await createMember('Maya Lindqvist'));
+    await openTab(page, 'Calendar');
+    await expect(getDayButton(page, getMidMonthDate(0))).toBeInViewport();
+  });
+
+  test('a swipe to the right shows the previous month', async ({ page }) => {
+    await dragMonthGrid(page, 150);
+
+    await expect(getDayButton(page, getMidMonthDate(-1))).toBeInViewport({ ratio: 0.99 });
+  });
+
+  test('the Tab key skips the days of the previous month', async ({ page }) => {
+    await expect(page.getByRole('button', { name: /day,? 15 /, includeHidden: true })).toHaveCount(3);
+
+    await getButton(page, 'Next month').press('Tab');
+
+    await expect(page.locator(':focus')).toBeInViewport();
+  });
+
+  test('Today returns from several swipes', async ({ page }) => {
+    for (let swipeIndex = 0; swipeIndex < 3; swipeIndex++) await dragMonthGrid(page, -150);
+    await expect(getDayButton(page, getMidMonthDate(3))).toBeInViewport();
+
+    await getButton(page, 'Today').click();
+
+    await expect(getDayButton(page, getMidMonthDate(0))).toBeInViewport({ ratio: 0.99 });
+  });
 });

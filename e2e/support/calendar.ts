@@ -23,6 +23,15 @@ export async function openCalendarMonth(page: Page, date: string) {
   await expect(getDayButton(page, date)).toBeVisible();
 }
 
+/** Drags horizontally from the centre of the screen. A negative `distance` drags to the left. */
+export async function dragMonthGrid(page: Page, distance: number) {
+  const { width, height } = page.viewportSize()!;
+  await page.mouse.move(width / 2, height / 2);
+  await page.mouse.down();
+  await page.mouse.move(width / 2 + distance, height / 2, { steps: 10 });
+  await page.mouse.up();
+}
+
 export async function openCalendarImport(page: Page) {
   await getButton(page, 'New trip').click();
   await getButton(page, 'From calendar').click();

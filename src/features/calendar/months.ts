@@ -8,6 +8,12 @@ export function addMonths(month: string, monthCount: number): string {
   return getMonthStart(date.toISOString());
 }
 
+/** The count is negative if `endMonth` precedes `startMonth`. */
+export function countMonthsBetween(startMonth: string, endMonth: string): number {
+  const [start, end] = [new Date(startMonth), new Date(endMonth)];
+  return (end.getUTCFullYear() - start.getUTCFullYear()) * 12 + end.getUTCMonth() - start.getUTCMonth();
+}
+
 export function getMonthRange(month: string): DateRange {
   return { startDate: month, endDate: addDays(addMonths(month, 1), -1) };
 }

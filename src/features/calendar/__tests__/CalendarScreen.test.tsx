@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   buildFriend,
@@ -54,6 +55,16 @@ describe('month view', () => {
     expect(
       screen.getByLabelText(`${DAY_NAME}, Overlap, You · Paris, Ana · Paris, Tom · Lisbon`),
     ).toBeVisible();
+  });
+
+  it('announces a month once when the user returns to it', async () => {
+    await openCalendar();
+    await pressButton('Next month');
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await pressButton('Previous month');
+
+    expect(announce.mock.calls).toEqual([[formatDate(CURRENT_MONTH, 'monthYear')]]);
   });
 
   it('names a visit to the home city', async () => {

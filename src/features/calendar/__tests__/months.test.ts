@@ -1,10 +1,17 @@
-import { addMonths, getGridRange, getMonthRange } from '../months';
+import { addMonths, countMonthsBetween, getGridRange, getMonthRange } from '../months';
 
 it.each([
   ['2027-12-01', 1, '2028-01-01'],
   ['2027-01-01', -1, '2026-12-01'],
 ])('moves from %s by %i month to %s', (month, monthCount, expected) => {
   expect(addMonths(month, monthCount)).toBe(expected);
+});
+
+it.each([
+  ['2027-11-01', '2029-01-01', 14],
+  ['2027-01-01', '2026-12-01', -1],
+])('counts the months from %s to %s', (startMonth, endMonth, expected) => {
+  expect(countMonthsBetween(startMonth, endMonth)).toBe(expected);
 });
 
 it('ends February of a leap year on the 29th', () => {

@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { Pressable, View } from 'react-native';
 import { type CalendarProps, type DateData } from 'react-native-calendars';
 
@@ -10,6 +10,9 @@ import { textVariants } from '../../../theme/typography';
 import { MAX_GRID_FONT_SCALE } from '../hooks/useGridMetrics';
 
 const DISC_SIZE = 26;
+
+/** False in a month that is off screen, whose days a hardware keyboard must skip. */
+export const IsDayFocusableContext = createContext(true);
 
 /** `marked` means an overlap, and `inactive` a date of an adjacent month. */
 export type DayMarking = NonNullable<CalendarProps['markedDates']>[string];
@@ -28,6 +31,7 @@ function getNumberColor({ marked, today, inactive }: DayMarking): ColorName {
 
 export function DayCell({ date, marking = {}, onPress }: DayCellProps): ReactNode {
   const styles = useStyles();
+  const isFocusable = use(IsDayFocusableContext);
   const hasDisc = marking.today || marking.marked;
   const dayNumber = (
     <AppText
@@ -44,6 +48,7 @@ export function DayCell({ date, marking = {}, onPress }: DayCellProps): ReactNod
     <Pressable
       role="button"
       aria-label={marking.accessibilityLabel}
+      tabIndex={isFocusable ? 0 : -1}
       onPress={() => onPress?.(date)}
       style={({ pressed }) => [styles.cell, pressed && styles.pressedCell]}
     >

@@ -1,83 +1,86 @@
-import { Activity, type ReactNode, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, startTransition, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { addMonths } from '../months';
+import { IsDayFocusableContext } from './DayCell';
+import { useGridMetrics } from '../hooks/useGridMetrics';
+import { usePageSwipe } from '../hooks/usePageSwipe';
+import { addMonths, countMonthsBetween } from '../months';
 
-const ACTIVATION_DISTANCE = 14;
-const MIN_SWIPE_DISTANCE = 60;
-// A fling counts as the distance that it would cover in this time.
-const FLING_DURATION_SECONDS = 0.1;
-const DRAG_RATIO = 0.4;
-const ENTRANCE_DISTANCE = 48;
-const TRANSITION_CONFIG = { duration: 180, easing: Easing.out(Easing.quad) };
+const PAGE_GAP = 12;
 
-interface MonthPagerProps {
+interface MonthContent {
   month: string;
   renderPage: (month: string) => ReactNode;
+}
+
+interface MonthPagerProps extends MonthContent {
   onChangeMonth: (month: string) => void;
 }
 
 /**
- * Shows one month, renders its two neighbours in idle time, and changes month on a horizontal swipe. The
- * library's `enableSwipeMonths` does nothing with a custom header, and it claims vertical drags too.
+ * Shows one month between its two neighbours, and changes month on a horizontal swipe. The library's
+ * `enableSwipeMonths` does nothing with a custom header, and it claims vertical drags too.
  */
 export function MonthPager({ month, renderPage, onChangeMonth }: MonthPagerProps): ReactNode {
-  const offset = useSharedValue(0);
-  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const previousMonthRef = useRef(month);
-  // Pages mount and unmount after the new month has painted.
-  const centerMonth = useDeferredValue(month);
-  const pageMonths = [
-    ...new Set([month, ...[-1, 0, 1].map((count) => addMonths(centerMonth, count))]),
-  ].sort();
+  const pageInterval = useGridMetrics().gridWidth + PAGE_GAP;
+  const [originMonth] = useState(month);
+  const { panGesture, position } = usePageSwipe({
+    pageIndex: countMonthsBetween(originMonth, month),
+    pageInterval,
+    onChangePage: (pageIndex) => onChangeMonth(addMonths(originMonth, pageIndex)),
+  });
 
-  // Reanimated skips both steps while the system's reduced motion setting is on.
-  useLayoutEffect(() => {
-    if (month === previousMonthRef.current) return;
-    const startOffset = month > previousMonthRef.current ? ENTRANCE_DISTANCE : -ENTRANCE_DISTANCE;
-    previousMonthRef.current = month;
-    offset.set(withSequence(withTiming(startOffset, { duration: 0 }), withTiming(0, TRANSITION_CONFIG)));
-  }, [month, offset]);
-
-  function moveByMonths(monthCount: number): void {
-    onChangeMonth(addMonths(month, monthCount));
-  }
-
-  const panGesture = Gesture.Pan()
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onUpdate(({ translationX }) => offset.set(translationX * DRAG_RATIO))
-    .onEnd(({ translationX, velocityX }, isCompleted) => {
-      const distance = translationX + velocityX * FLING_DURATION_SECONDS;
-      if (isCompleted && Math.abs(distance) >= MIN_SWIPE_DISTANCE)
-        scheduleOnRN(moveByMonths, -Math.sign(distance));
-      offset.set(withTiming(0, TRANSITION_CONFIG));
-    });
+  // The neighbours mount and update in a render of their own, after the shown month has committed.
+  const [background, setBackground] = useState<MonthContent | null>(null);
+  useEffect(() => startTransition(() => setBackground({ month, renderPage })), [month, renderPage]);
+  const backgroundMonths = background ? [-1, 0, 1].map((count) => addMonths(background.month, count)) : [];
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <View collapsable={false} style={styles.viewport}>
-        <Animated.View style={[styles.page, offsetStyle]}>
-          {pageMonths.map((pageMonth) => (
-            <Activity key={pageMonth} mode={pageMonth === month ? 'visible' : 'hidden'}>
-              <View aria-hidden={pageMonth !== month} style={styles.page}>
-                {renderPage(pageMonth)}
-              </View>
-            </Activity>
-          ))}
-        </Animated.View>
+        {[...new Set([month, ...backgroundMonths])].sort().map((pageMonth) => (
+          <SlidingPage
+            key={pageMonth}
+            pageIndex={countMonthsBetween(originMonth, pageMonth)}
+            pageInterval={pageInterval}
+            position={position}
+            isShown={pageMonth === month}
+          >
+            {pageMonth === month ? renderPage(pageMonth) : background?.renderPage(pageMonth)}
+          </SlidingPage>
+        ))}
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ viewport: { flexGrow: 1, overflow: 'hidden' }, page: { flexGrow: 1 } });
+interface SlidingPageProps {
+  pageIndex: number;
+  pageInterval: number;
+  position: SharedValue<number>;
+  isShown: boolean;
+  children: ReactNode;
+}
+
+function SlidingPage({ pageIndex, pageInterval, position, isShown, children }: SlidingPageProps): ReactNode {
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (pageIndex - position.get()) * pageInterval }],
+  }));
+  const isFocusable = useDeferredValue(isShown);
+  // Only the shown page sets the viewport's height.
+  return (
+    <Animated.View
+      aria-hidden={!isShown}
+      style={[isShown ? styles.shownPage : StyleSheet.absoluteFill, offsetStyle]}
+    >
+      <IsDayFocusableContext value={isFocusable}>{children}</IsDayFocusableContext>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flexGrow: 1, overflow: 'hidden' },
+  shownPage: { flexGrow: 1 },
+});
