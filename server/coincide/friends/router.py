@@ -12,7 +12,7 @@ from coincide.friends.match_tokens import MatchTokenInvalidError, verify_match_t
 from coincide.friends.schemas import Friend, FriendRequest, FriendRequestCreate, FriendUpdate
 from coincide.trips.models import Trip
 from coincide.trips.visibility import select_visible_trips
-from coincide.users.locks import lock_users
+from coincide.users.locks import lock_caller_and_user, lock_users
 
 router = APIRouter(tags=["friends"])
 
@@ -27,7 +27,7 @@ def list_friends(context: Context, caller: Caller) -> list[Friend]:
 def update_friend(context: Context, caller: Caller, user_id: UUID, body: FriendUpdate) -> Friend:
     """Hide or show the caller's trips. The friend gets an event only if their visible trips change."""
     with context.begin_transaction() as session:
-        lock_users(session, caller.user_id, user_id)
+        lock_caller_and_user(session, caller_id=caller.user_id, user_id=user_id)
         had_visible_trip = has_visible_trip(session, owner_id=caller.user_id, viewer_id=user_id)
         service.set_trips_hidden(
             session, owner_id=caller.user_id, friend_id=user_id, is_hidden=body.are_my_trips_hidden
@@ -41,7 +41,7 @@ def update_friend(context: Context, caller: Caller, user_id: UUID, body: FriendU
 def remove_friend(context: Context, caller: Caller, user_id: UUID) -> None:
     """End the friendship in both directions and remove each user from the other's circles."""
     with context.begin_transaction() as session:
-        lock_users(session, caller.user_id, user_id)
+        lock_caller_and_user(session, caller_id=caller.user_id, user_id=user_id)
         service.remove_friend(session, user_id=caller.user_id, friend_id=user_id)
         remove_from_circles(session, owner_ids=[caller.user_id], member_id=user_id)
         remove_from_circles(session, owner_ids=[user_id], member_id=caller.user_id)
@@ -68,7 +68,7 @@ def send_friend_request(context: Context, caller: Caller, body: FriendRequestCre
 @router.post("/friend-requests/{user_id}/accept", status_code=204)
 def accept_friend_request(context: Context, caller: Caller, user_id: UUID) -> None:
     with context.begin_transaction() as session:
-        lock_users(session, caller.user_id, user_id)
+        lock_caller_and_user(session, caller_id=caller.user_id, user_id=user_id)
         requests.accept_friend_request(session, sender_id=user_id, recipient_id=caller.user_id)
 
 
@@ -76,7 +76,7 @@ def accept_friend_request(context: Context, caller: Caller, user_id: UUID) -> No
 def decline_friend_request(context: Context, caller: Caller, user_id: UUID) -> None:
     """Decline without telling the sender, and ignore their later requests."""
     with context.begin_transaction() as session:
-        lock_users(session, caller.user_id, user_id)
+        lock_caller_and_user(session, caller_id=caller.user_id, user_id=user_id)
         requests.decline_friend_request(session, sender_id=user_id, recipient_id=caller.user_id)
 
 

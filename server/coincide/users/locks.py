@@ -26,3 +26,8 @@ def lock_users(session: Session, *user_ids: UUID, also_lock: ColumnElement[bool]
 
 def lock_user(session: Session, user_id: UUID) -> User:
     return lock_users(session, user_id)[0]
+
+
+def lock_caller_and_user(session: Session, *, caller_id: UUID, user_id: UUID) -> None:
+    """Accept a `user_id` that does not exist, because an error would reveal which accounts do."""
+    lock_users(session, caller_id, also_lock=User.id == user_id)
