@@ -54,3 +54,12 @@ class Trip(Base):
     @property
     def city(self) -> City:
         return get_city(self.city_id)
+
+
+class DeletedTrip(Base):
+    """Keeps the id in use, so that a former viewer cannot tell a deleted trip from a hidden one."""
+
+    __tablename__ = "deleted_trips"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    owner_id: Mapped[UserId] = mapped_column(index=True)

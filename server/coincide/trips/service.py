@@ -10,7 +10,7 @@ from coincide.circles.models import Circle
 from coincide.cities.catalog import get_city
 from coincide.errors import ConflictError, InvalidInputError
 from coincide.realtime.events import emit_change
-from coincide.trips.models import Trip
+from coincide.trips.models import DeletedTrip, Trip
 from coincide.trips.schemas import TripCreate, TripUpdate
 from coincide.trips.visibility import get_viewer_ids
 from coincide.users.overlap_jobs import enqueue_overlap_recomputation
@@ -28,7 +28,9 @@ def create_trip(session: Session, *, owner_id: UUID, fields: TripCreate) -> None
     trip = session.scalar(
         insert(Trip).values(owner_id=owner_id, **values).on_conflict_do_nothing().returning(Trip)
     )
-    if trip is None:
+    # The insert waits for a concurrent deletion of the same id, so this check must follow it.
+    is_deleted_by_other_user = exists().where(DeletedTrip.id == fields.id, DeletedTrip.owner_id != owner_id)
+    if trip is None or session.scalar(select(is_deleted_by_other_user)):
         raise ConflictError("trip_id_conflict", f"id={fields.id} is already in use")
     emit_change(session, resource="trips", user_ids=get_viewer_ids(session, trip))
     enqueue_overlap_job(session, trip)
@@ -56,6 +58,7 @@ def update_trip(session: Session, *, trip: Trip, changes: TripUpdate) -> None:
 def delete_trip(session: Session, *, trip: Trip) -> None:
     emit_change(session, resource="trips", user_ids=get_viewer_ids(session, trip))
     enqueue_overlap_job(session, trip)
+    session.execute(insert(DeletedTrip).values(id=trip.id, owner_id=trip.owner_id).on_conflict_do_nothing())
     session.delete(trip)
 
 

@@ -47,6 +47,7 @@ def rows_in_every_table(client, context, factory, run_jobs, user, friend):
     factory.create_trip(owner=friend, circle=factory.create_circle(owner=friend, members=[user]))
     trip = factory.create_trip(owner=user, circle=factory.create_circle(owner=user, members=[friend]))
     upload_document(client, trip)
+    client.delete(f"/trips/{factory.create_trip(owner=user).id}")
     client.post("/trips", json=build_trip_body(), headers={"Idempotency-Key": "mutation-1"})
     client.post("/auth/code", json={"email": user.email})
     client.put("/devices", json={"token": PUSH_TOKEN, "platform": "ios"})

@@ -95,6 +95,14 @@ def test_id_of_existing_trip_is_rejected(client, factory):
     assert client.post("/trips", json=build_trip_body(id=str(trip.id))).status_code == 409
 
 
+def test_owner_can_reuse_id_of_deleted_trip(client):
+    body = build_trip_body()
+    client.post("/trips", json=body).raise_for_status()
+    client.delete(f"/trips/{body['id']}").raise_for_status()
+
+    assert client.post("/trips", json=body).status_code == 201
+
+
 def test_update_keeps_absent_fields(client, factory, owner):
     trip = factory.create_trip(owner=owner, visibility="private", notes="Gate code 4711")
 
