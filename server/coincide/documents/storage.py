@@ -1,35 +1,27 @@
 """The object store for document files. Every key starts with its owner's id."""
 
 import logging
-import mmap
 import os
-import shutil
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager, suppress
-from datetime import timedelta
+from functools import partial
 from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
+import httpx2
 from obstore.exceptions import BaseError as ObjectStoreError
 from obstore.store import LocalStore, S3Store
-from pydantic import SecretStr
 
-from coincide.config import BaseUrl, EnvironmentSettings, load_settings
+from coincide.config import load_settings
+from coincide.documents.s3 import S3Settings, create_s3_store, stream_object
 from coincide.errors import ServiceUnavailableError
 
 READ_CHUNK_BYTES = 256 * 1024
+# Each thread's heap retains freed chunks, so larger ones raise the peak memory of concurrent uploads.
+WRITE_CHUNK_BYTES = 64 * 1024
 
 logger = logging.getLogger(__name__)
-
-
-class S3Settings(EnvironmentSettings):
-    """Required, because without static credentials obstore queries the instance metadata address."""
-
-    storage_endpoint_url: BaseUrl
-    storage_access_key_id: str
-    storage_secret_access_key: SecretStr
-    storage_region: str = "us-east-1"
 
 
 class FileStorage:
@@ -45,13 +37,15 @@ class FileStorage:
             self._store = LocalStore(Path(storage_url).resolve(), mkdir=True, automatic_cleanup=True)
 
     def write_file(self, file_key: str, file: BinaryIO) -> None:
-        """Store `file` from memory in one request, because an aborted multipart upload leaves parts."""
-        # A mapping returns to the OS when it is freed. malloc keeps a freed 15 MB block for each thread.
-        buffer = mmap.mmap(-1, file.seek(0, os.SEEK_END))
+        """Store `file` atomically, holding one chunk in memory at a time."""
+        byte_count = file.seek(0, os.SEEK_END)
         file.seek(0)
-        shutil.copyfileobj(file, buffer)
+        chunks = iter(partial(file.read, WRITE_CHUNK_BYTES), b"")
         with translate_storage_errors():
-            self._store.put(file_key, memoryview(buffer), use_multipart=False)
+            if isinstance(self._store, S3Store):
+                stream_object(self._store, key=file_key, chunks=chunks, byte_count=byte_count)
+            else:
+                self._store.put(file_key, chunks, chunk_size=WRITE_CHUNK_BYTES, max_concurrency=1)
 
     def read_file(self, file_key: str) -> Iterator[bytes]:
         """Open the file at once, so that a failure precedes the response, and return its chunks."""
@@ -82,28 +76,10 @@ def create_file_key(owner_id: UUID) -> str:
     return f"{owner_id}/{uuid4()}"
 
 
-def create_s3_store(storage_url: str, settings: S3Settings) -> S3Store:
-    return S3Store.from_url(
-        storage_url,
-        endpoint=settings.storage_endpoint_url,
-        region=settings.storage_region,
-        access_key_id=settings.storage_access_key_id,
-        secret_access_key=settings.storage_secret_access_key.get_secret_value(),
-        client_options={
-            "allow_http": settings.storage_endpoint_url.startswith("http://"),
-            "connect_timeout": timedelta(seconds=3),
-            "read_timeout": timedelta(seconds=30),
-            # This covers a whole download, which proceeds at the speed of the phone's connection.
-            "timeout": timedelta(minutes=15),
-        },
-        retry_config={"max_retries": 2, "retry_timeout": timedelta(seconds=10)},
-    )
-
-
 @contextmanager
 def translate_storage_errors() -> Iterator[None]:
     try:
         yield
-    except (ObjectStoreError, OSError) as error:
+    except (ObjectStoreError, httpx2.RequestError, OSError) as error:
         logger.error("File storage operation failed: %s", error)
         raise ServiceUnavailableError("service_unavailable", "The file storage is unavailable") from error

@@ -18,10 +18,8 @@ from coincide.idempotency.service import IdempotencyKeyHeader
 from coincide.rate_limits import enforce_rate_limit
 
 # These bound a process's memory use. A request that waits for one occupies no thread.
-SMALL_WRITE_LIMITER = CapacityLimiter(2)
-LARGE_WRITE_LIMITER = CapacityLimiter(1)
+WRITE_LIMITER = CapacityLimiter(4)
 PDF_PROCESS_LIMITER = CapacityLimiter(2)
-MAX_SMALL_FILE_BYTES = 2 * 1024 * 1024
 PDF_TEXT_LIMIT = RateLimitItemPerMinute(30)
 
 router = APIRouter(route_class=UploadRoute)
@@ -44,8 +42,7 @@ async def create_document(
         upload=body,
         idempotency_key=idempotency_key,
     )
-    limiter = LARGE_WRITE_LIMITER if (body.file.size or 0) > MAX_SMALL_FILE_BYTES else SMALL_WRITE_LIMITER
-    return Document.model_validate(await to_thread.run_sync(store_document, limiter=limiter))
+    return Document.model_validate(await to_thread.run_sync(store_document, limiter=WRITE_LIMITER))
 
 
 def enforce_pdf_text_limit(context: Context, caller: Caller) -> None:

@@ -1,17 +1,20 @@
 from http.server import BaseHTTPRequestHandler, HTTPServer
 from io import BytesIO
 from threading import Thread
+from urllib.parse import unquote, urlsplit
 
 import pytest
 
 from coincide.documents.storage import FileStorage
+from coincide.documents.upload_route import MAX_FILE_BYTES
 from coincide.errors import ServiceUnavailableError
+from dev.processes import HOST, reserve_port
 
 
 class PutRequestHandler(BaseHTTPRequestHandler):
     def do_PUT(self):
         body = self.rfile.read(int(self.headers["Content-Length"]))
-        self.server.requests.append((self.path, self.headers["Authorization"], body))
+        self.server.requests.append((urlsplit(self.path), body))
         self.send_response(self.server.response_status)
         self.send_header("ETag", '"1"')
         self.end_headers()
@@ -35,9 +38,35 @@ def s3_server(monkeypatch, tmp_path):
 def test_write_uses_configured_endpoint_and_credentials(s3_server):
     FileStorage("s3://bucket/documents").write_file("owner/file", BytesIO(b"content"))
 
-    [(path, authorization, body)] = s3_server.requests
-    assert (path, body) == ("/bucket/documents/owner/file", b"content")
-    assert "Credential=test-key-id/" in authorization
+    [(url, body)] = s3_server.requests
+    assert (url.path, body) == ("/bucket/documents/owner/file", b"content")
+    assert "Credential=test-key-id/" in unquote(url.query)
+
+
+def test_large_file_is_written_in_one_request(s3_server):
+    content = bytes(MAX_FILE_BYTES)
+
+    FileStorage("s3://bucket").write_file("owner/file", BytesIO(content))
+
+    assert [body for _url, body in s3_server.requests] == [content]
+
+
+def test_log_of_failed_write_has_no_signature(s3_server, caplog):
+    s3_server.response_status = 500
+
+    with pytest.raises(ServiceUnavailableError):
+        FileStorage("s3://bucket").write_file("owner/file", BytesIO(b"content"))
+
+    assert "status=500" in caplog.text
+    assert "Signature" not in caplog.text
+
+
+@pytest.mark.usefixtures("s3_server")
+def test_refused_connection_is_service_unavailable(monkeypatch):
+    monkeypatch.setenv("STORAGE_ENDPOINT_URL", f"http://{HOST}:{reserve_port()}")
+
+    with pytest.raises(ServiceUnavailableError):
+        FileStorage("s3://bucket").write_file("owner/file", BytesIO(b"content"))
 
 
 @pytest.mark.parametrize("response_status", [403, 404, 500])
