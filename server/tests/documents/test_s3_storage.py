@@ -5,6 +5,7 @@ from urllib.parse import unquote, urlsplit
 
 import pytest
 
+from coincide.documents import s3
 from coincide.documents.storage import FileStorage
 from coincide.documents.upload_route import MAX_FILE_BYTES
 from coincide.errors import ServiceUnavailableError
@@ -49,6 +50,17 @@ def test_large_file_is_written_in_one_request(s3_server):
     FileStorage("s3://bucket").write_file("owner/file", BytesIO(content))
 
     assert [body for _url, body in s3_server.requests] == [content]
+
+
+@pytest.mark.usefixtures("s3_server")
+def test_write_stops_at_transfer_timeout(monkeypatch, caplog):
+    storage = FileStorage("s3://bucket")
+    monkeypatch.setattr(s3, "TRANSFER_TIMEOUT_SECONDS", 0)
+
+    with pytest.raises(ServiceUnavailableError):
+        storage.write_file("owner/file", BytesIO(b"content"))
+
+    assert "timeout_seconds=0" in caplog.text
 
 
 def test_log_of_failed_write_has_no_signature(s3_server, caplog):
